@@ -1,0 +1,3703 @@
+# Generated from parts/ by npm run generate. Do not edit.
+openapi: 3.0.3
+info:
+  title: Adret API
+  version: 1.0.0
+  description: Money, prices and kWh cumac are decimal strings. Calendar dates are YYYY-MM-DD.
+paths:
+  /sync:
+    get:
+      operationId: pullChanges
+      tags:
+        - sync
+      summary: Records changed after a cursor, in version order.
+      parameters:
+        - name: since
+          in: query
+          description: The version of the previous page. Omitted for a full pull.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - name: epoch
+          in: query
+          description: The epoch of the previous page. If it differs from the current one, since is ignored.
+          schema:
+            type: string
+            format: uuid
+        - name: entities
+          in: query
+          description: Restricts the pull to these entities.
+          schema:
+            type: array
+            items:
+              $ref: "#/components/schemas/EntityName"
+        - name: limit
+          in: query
+          description: Maximum number of records and tombstones in the page.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 5000
+      responses:
+        "200":
+          description: One page of changes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PullPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: pushMutations
+      tags:
+        - sync
+      summary: Applies queued edits in order, with a status for each.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushRequest"
+      responses:
+        "200":
+          description: One result per mutation, in order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PushResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /audit-entries:
+    get:
+      operationId: listAuditEntries
+      tags:
+        - sync
+      summary: Audit entries. Ascending with after, otherwise descending.
+      parameters:
+        - name: after
+          in: query
+          description: Exclusive lower bound on sequence.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - name: before
+          in: query
+          description: Exclusive upper bound on sequence.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - name: projectId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: batchId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 2000
+      responses:
+        "200":
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required:
+                  - entries
+                  - hasMore
+                properties:
+                  entries:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AuditEntry"
+                  hasMore:
+                    type: boolean
+        default:
+          $ref: "#/components/responses/Error"
+  /organisations:
+    get:
+      operationId: listOrganisationRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+  /organisations/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getOrganisation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateOrganisation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /members:
+    get:
+      operationId: listMemberRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+  /members/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getMember
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateMember
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteMember
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations:
+    get:
+      operationId: listInvitationRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createInvitation
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /invitations/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getInvitation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateInvitation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteInvitation
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /obligated-parties:
+    get:
+      operationId: listObligatedPartyRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/ObligatedParty"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createObligatedParty
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ObligatedParty"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /obligated-parties/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getObligatedParty
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ObligatedParty"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateObligatedParty
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ObligatedParty"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteObligatedParty
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /batches:
+    get:
+      operationId: listBatchRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Batch"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createBatch
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Batch"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /batches/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getBatch
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Batch"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateBatch
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Batch"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteBatch
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /settlements:
+    get:
+      operationId: listSettlementRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Settlement"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createSettlement
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Settlement"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /settlements/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getSettlement
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Settlement"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSettlement
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Settlement"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /sheets:
+    get:
+      operationId: listSheetRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Sheet"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createSheet
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sheet"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /sheets/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getSheet
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sheet"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSheet
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sheet"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteSheet
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /reference-overrides:
+    get:
+      operationId: listReferenceOverrideRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/ReferenceOverride"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createReferenceOverride
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReferenceOverride"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /reference-overrides/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getReferenceOverride
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReferenceOverride"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateReferenceOverride
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReferenceOverride"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteReferenceOverride
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /contractors:
+    get:
+      operationId: listContractorRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Contractor"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createContractor
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contractor"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /contractors/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getContractor
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contractor"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateContractor
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contractor"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteContractor
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /operations:
+    get:
+      operationId: listOperationRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Operation"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createOperation
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Operation"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /operations/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getOperation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Operation"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateOperation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Operation"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteOperation
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /grant-applications:
+    get:
+      operationId: listGrantApplicationRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/GrantApplication"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createGrantApplication
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GrantApplication"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /grant-applications/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getGrantApplication
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GrantApplication"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateGrantApplication
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GrantApplication"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteGrantApplication
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /projects:
+    get:
+      operationId: listProjectRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createProject
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /projects/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getProject
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateProject
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteProject
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /roof-faces:
+    get:
+      operationId: listRoofFaceRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/RoofFace"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createRoofFace
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RoofFace"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /roof-faces/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getRoofFace
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RoofFace"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateRoofFace
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RoofFace"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteRoofFace
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /shade-zones:
+    get:
+      operationId: listShadeZoneRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/ShadeZone"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createShadeZone
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShadeZone"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /shade-zones/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getShadeZone
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShadeZone"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateShadeZone
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShadeZone"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteShadeZone
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /simulations:
+    get:
+      operationId: listSimulationRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Simulation"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createSimulation
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Simulation"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /simulations/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getSimulation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Simulation"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSimulation
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Simulation"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+    delete:
+      operationId: deleteSimulation
+      tags:
+        - records
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals:
+    get:
+      operationId: listProposalRecords
+      tags:
+        - records
+      responses:
+        "200":
+          description: Records in id order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Proposal"
+        default:
+          $ref: "#/components/responses/Error"
+      parameters:
+        - name: after
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+    post:
+      operationId: createProposal
+      tags:
+        - records
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Proposal"
+        default:
+          $ref: "#/components/responses/Error"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordFields"
+  /proposals/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getProposal
+      tags:
+        - records
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Proposal"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  schemas:
+    Role:
+      type: string
+      enum:
+        - admin
+        - editor
+        - viewer
+    Organisation:
+      description: The tenant and its defaults. Its id equals orgId.
+      x-record:
+        entity: organisation
+        collection: organisations
+        writeRole: admin
+        actions:
+          - update
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - name
+        - siren
+        - address
+        - postcode
+        - city
+        - phone
+        - email
+        - rgeNumber
+        - logo
+        - buyPrice
+        - buyPriceDate
+        - sellPrice
+        - sellPriceDate
+        - panelWp
+        - panelLengthM
+        - panelWidthM
+        - systemLossPct
+        - proposalValidityDays
+        - defaultContractorId
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+          minLength: 1
+        siren:
+          type: string
+          pattern: ^\d{9}$
+        address:
+          type: string
+          maxLength: 200
+          nullable: true
+        postcode:
+          type: string
+          pattern: ^\d{5}$
+          nullable: true
+        city:
+          type: string
+          maxLength: 200
+          nullable: true
+        phone:
+          type: string
+          maxLength: 30
+          nullable: true
+        email:
+          type: string
+          maxLength: 254
+          format: email
+          nullable: true
+        rgeNumber:
+          type: string
+          maxLength: 50
+          nullable: true
+        logo:
+          type: string
+          maxLength: 200000
+          description: PNG or JPEG data URI.
+          nullable: true
+          readOnly: true
+        buyPrice:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+          default: "0.2001"
+        buyPriceDate:
+          type: string
+          format: date
+          default: 2026-08-01
+        sellPrice:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+          default: "0.011"
+        sellPriceDate:
+          type: string
+          format: date
+          default: 2026-06-05
+        panelWp:
+          type: integer
+          minimum: 1
+          maximum: 1000
+          default: 400
+        panelLengthM:
+          type: number
+          format: double
+          minimum: 0.3
+          maximum: 3
+          default: 1.722
+        panelWidthM:
+          type: number
+          format: double
+          minimum: 0.3
+          maximum: 3
+          default: 1.134
+        systemLossPct:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 100
+          default: 14
+        proposalValidityDays:
+          type: integer
+          minimum: 1
+          maximum: 365
+          default: 30
+        defaultContractorId:
+          type: string
+          format: uuid
+          nullable: true
+    Member:
+      description: A user in an organisation.
+      x-record:
+        entity: member
+        collection: members
+        writeRole: admin
+        actions:
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - userId
+        - email
+        - role
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          maxLength: 254
+          format: email
+          readOnly: true
+        role:
+          $ref: "#/components/schemas/Role"
+    Invitation:
+      description: A pending invitation. Accepting or cancelling it deletes it.
+      x-record:
+        entity: invitation
+        collection: invitations
+        writeRole: admin
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - email
+        - role
+        - invitedBy
+        - expiresAt
+        - sentAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        email:
+          type: string
+          maxLength: 254
+          format: email
+          x-immutable: true
+        role:
+          $ref: "#/components/schemas/Role"
+        invitedBy:
+          type: string
+          format: uuid
+          description: User id of the author.
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        resend:
+          type: boolean
+          writeOnly: true
+    BatchStatus:
+      type: string
+      enum:
+        - open
+        - closed
+        - exported
+        - validated
+        - paid
+    OperationSnapshot:
+      type: object
+      additionalProperties: true
+    PartySnapshot:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - siren
+        - registryAccountId
+        - pricePerMWhc
+        - precarityPricePerMWhc
+      properties:
+        name:
+          type: string
+        siren:
+          type: string
+        registryAccountId:
+          type: string
+        pricePerMWhc:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+        precarityPricePerMWhc:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+          nullable: true
+    ObligatedParty:
+      description: A buyer of certificates.
+      x-record:
+        entity: obligatedParty
+        collection: obligated-parties
+        writeRole: admin
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - name
+        - siren
+        - registryAccountId
+        - pricePerMWhc
+        - precarityPricePerMWhc
+        - incentivePricePerMWhc
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+          minLength: 1
+        siren:
+          type: string
+          pattern: ^\d{9}$
+        registryAccountId:
+          type: string
+          maxLength: 50
+          minLength: 1
+        pricePerMWhc:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+        precarityPricePerMWhc:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+          nullable: true
+        incentivePricePerMWhc:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+          nullable: true
+    Batch:
+      description: Operations delivered together to one obligated party.
+      x-record:
+        entity: batch
+        collection: batches
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - obligatedPartyId
+        - reference
+        - name
+        - status
+        - closedAt
+        - closedBy
+        - exportedAt
+        - validatedAt
+        - registryReference
+        - operationCount
+        - totalCumac
+        - standardCumac
+        - precarityCumac
+        - rejectedCumac
+        - expectedAmount
+        - settledAmount
+        - xmlFileUri
+        - partySnapshot
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        obligatedPartyId:
+          type: string
+          format: uuid
+          x-immutable: true
+        reference:
+          type: string
+          nullable: true
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+          nullable: true
+        status:
+          allOf:
+            - $ref: "#/components/schemas/BatchStatus"
+          default: open
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        closedBy:
+          type: string
+          description: Email of the member.
+          nullable: true
+          readOnly: true
+        exportedAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        validatedAt:
+          type: string
+          format: date
+          nullable: true
+        registryReference:
+          type: string
+          maxLength: 100
+          nullable: true
+        operationCount:
+          type: integer
+          default: 0
+          readOnly: true
+        totalCumac:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          default: "0"
+          readOnly: true
+        standardCumac:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          default: "0"
+          readOnly: true
+        precarityCumac:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          default: "0"
+          readOnly: true
+        rejectedCumac:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          default: "0"
+          readOnly: true
+        expectedAmount:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          default: "0"
+          readOnly: true
+        settledAmount:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          default: "0"
+          readOnly: true
+        xmlFileUri:
+          type: string
+          nullable: true
+          readOnly: true
+        partySnapshot:
+          allOf:
+            - $ref: "#/components/schemas/PartySnapshot"
+          nullable: true
+          readOnly: true
+        addOperationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+          writeOnly: true
+        removeOperationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+          writeOnly: true
+    Settlement:
+      description: A payment on a batch that is not open. Setting voidReason voids it for good.
+      x-record:
+        entity: settlement
+        collection: settlements
+        writeRole: editor
+        actions:
+          - create
+          - update
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - batchId
+        - amount
+        - paidAt
+        - reference
+        - voidReason
+        - voidedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        batchId:
+          type: string
+          format: uuid
+          x-immutable: true
+        amount:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          x-immutable: true
+        paidAt:
+          type: string
+          format: date
+          x-immutable: true
+        reference:
+          type: string
+          maxLength: 100
+          minLength: 1
+          x-immutable: true
+        voidReason:
+          type: string
+          maxLength: 500
+          minLength: 1
+          nullable: true
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+    OperationStatus:
+      type: string
+      enum:
+        - draft
+        - eligible
+        - batched
+        - validated
+        - paid
+        - rejected
+    CertificateClass:
+      type: string
+      enum:
+        - standard
+        - precarity
+    GrantStatus:
+      type: string
+      enum:
+        - draft
+        - submitted
+        - granted
+        - refused
+        - paid
+        - withdrawn
+    ReferenceTableName:
+      type: string
+      enum:
+        - yield
+        - orientation
+        - monthly
+        - income
+        - grant
+    OperationParams:
+      type: object
+      maxProperties: 64
+      description: Numbers, strings and booleans by parameter name. An update carries only the changed keys, and null removes a key.
+      additionalProperties: true
+    CriterionResult:
+      type: object
+      additionalProperties: false
+      required:
+        - criterion
+        - pass
+        - message
+      properties:
+        criterion:
+          type: string
+        pass:
+          type: boolean
+        message:
+          type: string
+          description: Empty when the criterion passes.
+    OperationWarning:
+      type: object
+      additionalProperties: true
+    Qualification:
+      type: object
+      additionalProperties: false
+      required:
+        - number
+        - categories
+        - validFrom
+        - validTo
+      properties:
+        number:
+          type: string
+          maxLength: 50
+          minLength: 1
+        categories:
+          type: array
+          items:
+            type: integer
+            minimum: 1
+            maximum: 30
+          minItems: 1
+          maxItems: 30
+        validFrom:
+          type: string
+          format: date
+        validTo:
+          type: string
+          format: date
+    Sheet:
+      description: An organisation's sheet version. It replaces the bundled one with the same code and version.
+      x-record:
+        entity: sheet
+        collection: sheets
+        writeRole: admin
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - code
+        - version
+        - validFrom
+        - validTo
+        - params
+        - forfaitTable
+        - criteria
+        - precarityFactors
+        - details
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        code:
+          type: string
+          maxLength: 20
+          minLength: 1
+          x-immutable: true
+        version:
+          type: string
+          maxLength: 20
+          minLength: 1
+          x-immutable: true
+        validFrom:
+          type: string
+          format: date
+        validTo:
+          type: string
+          format: date
+          nullable: true
+        params:
+          type: object
+          additionalProperties: true
+        forfaitTable:
+          type: object
+          additionalProperties: true
+        criteria:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        precarityFactors:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        details:
+          type: object
+          additionalProperties: true
+          description: Labels, source, exclusions and file-level rules.
+    ReferenceOverride:
+      description: An organisation's replacement for one row of a bundled table.
+      x-record:
+        entity: referenceOverride
+        collection: reference-overrides
+        writeRole: admin
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - tableName
+        - rowKey
+        - value
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        tableName:
+          allOf:
+            - $ref: "#/components/schemas/ReferenceTableName"
+          x-immutable: true
+        rowKey:
+          type: string
+          maxLength: 200
+          minLength: 1
+          x-immutable: true
+        value:
+          type: object
+          additionalProperties: true
+    Contractor:
+      description: A firm that performs works.
+      x-record:
+        entity: contractor
+        collection: contractors
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - name
+        - siren
+        - siret
+        - qualifications
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+          minLength: 1
+        siren:
+          type: string
+          pattern: ^\d{9}$
+        siret:
+          type: string
+          pattern: ^\d{14}$
+          nullable: true
+        qualifications:
+          type: array
+          items:
+            $ref: "#/components/schemas/Qualification"
+          maxItems: 50
+          default: []
+    Operation:
+      description: One renovation measure under one sheet.
+      x-record:
+        entity: operation
+        collection: operations
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - projectId
+        - reference
+        - sheetCode
+        - sheetId
+        - sheetVersion
+        - params
+        - contractorId
+        - obligatedPartyId
+        - visitedAt
+        - incentiveOfferedAt
+        - signedAt
+        - worksStartedAt
+        - completedAt
+        - filedAt
+        - costAmount
+        - incentiveAmount
+        - grantAmount
+        - baseCumac
+        - precarityFactor
+        - finalCumac
+        - bonusCode
+        - certificateClass
+        - eligibility
+        - warnings
+        - acknowledgedWarnings
+        - isEligible
+        - status
+        - batchId
+        - isRejected
+        - rejectionReason
+        - resubmittedFromId
+        - snapshot
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        projectId:
+          type: string
+          format: uuid
+          x-immutable: true
+        reference:
+          type: string
+          description: Unique in the organisation. Null until the server assigns it.
+          nullable: true
+          readOnly: true
+        sheetCode:
+          type: string
+          maxLength: 20
+          minLength: 1
+        sheetId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        sheetVersion:
+          type: string
+          nullable: true
+          readOnly: true
+        params:
+          allOf:
+            - $ref: "#/components/schemas/OperationParams"
+          default: {}
+        contractorId:
+          type: string
+          format: uuid
+          nullable: true
+        obligatedPartyId:
+          type: string
+          format: uuid
+          nullable: true
+        visitedAt:
+          type: string
+          format: date
+          nullable: true
+        incentiveOfferedAt:
+          type: string
+          format: date
+          nullable: true
+        signedAt:
+          type: string
+          format: date
+          nullable: true
+        worksStartedAt:
+          type: string
+          format: date
+          nullable: true
+        completedAt:
+          type: string
+          format: date
+          nullable: true
+        filedAt:
+          type: string
+          format: date
+          nullable: true
+        costAmount:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+        incentiveAmount:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+        grantAmount:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+          readOnly: true
+        baseCumac:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          nullable: true
+          readOnly: true
+        precarityFactor:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          nullable: true
+          readOnly: true
+        finalCumac:
+          type: string
+          pattern: ^\d+(\.\d+)?$
+          nullable: true
+          readOnly: true
+        bonusCode:
+          type: string
+          description: CDP when a Coup de pouce rule applied.
+          nullable: true
+          readOnly: true
+        certificateClass:
+          allOf:
+            - $ref: "#/components/schemas/CertificateClass"
+          default: standard
+          readOnly: true
+        eligibility:
+          type: array
+          items:
+            $ref: "#/components/schemas/CriterionResult"
+          default: []
+          readOnly: true
+        warnings:
+          type: array
+          items:
+            $ref: "#/components/schemas/OperationWarning"
+          default: []
+          readOnly: true
+        acknowledgedWarnings:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 50
+          default: []
+        isEligible:
+          type: boolean
+          default: false
+          readOnly: true
+        status:
+          allOf:
+            - $ref: "#/components/schemas/OperationStatus"
+          default: draft
+          readOnly: true
+        batchId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        isRejected:
+          type: boolean
+          default: false
+        rejectionReason:
+          type: string
+          maxLength: 500
+          nullable: true
+        resubmittedFromId:
+          type: string
+          format: uuid
+          nullable: true
+          x-immutable: true
+        snapshot:
+          allOf:
+            - $ref: "#/components/schemas/OperationSnapshot"
+          nullable: true
+          readOnly: true
+    GrantApplication:
+      description: The MaPrimeRénov' application of an operation.
+      x-record:
+        entity: grantApplication
+        collection: grant-applications
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - operationId
+        - projectId
+        - applicationNumber
+        - status
+        - submittedAt
+        - amount
+        - paidAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        operationId:
+          type: string
+          format: uuid
+          x-immutable: true
+        projectId:
+          type: string
+          format: uuid
+          readOnly: true
+        applicationNumber:
+          type: string
+          maxLength: 50
+          nullable: true
+        status:
+          allOf:
+            - $ref: "#/components/schemas/GrantStatus"
+          default: draft
+        submittedAt:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+        paidAt:
+          type: string
+          format: date
+          nullable: true
+    ErrorCode:
+      type: string
+      enum:
+        - validation_failed
+        - unauthenticated
+        - token_expired
+        - membership_revoked
+        - forbidden
+        - not_found
+        - conflict
+        - limit_exceeded
+        - rate_limited
+        - internal_error
+        - service_unavailable
+        - batch_closed
+        - record_in_use
+        - children_changed
+        - organisation_mismatch
+        - dependency_failed
+    FieldError:
+      type: object
+      additionalProperties: false
+      required:
+        - field
+        - code
+        - message
+      properties:
+        field:
+          type: string
+        code:
+          type: string
+          description: Stable reason, such as required, invalid, out_of_range or too_long.
+        message:
+          type: string
+    Error:
+      type: object
+      additionalProperties: false
+      required:
+        - code
+        - message
+        - fieldErrors
+      properties:
+        code:
+          $ref: "#/components/schemas/ErrorCode"
+        message:
+          type: string
+          description: Technical English. The app shows a translation of code.
+        fieldErrors:
+          type: array
+          items:
+            $ref: "#/components/schemas/FieldError"
+    IncomeBracket:
+      type: string
+      enum:
+        - very_modest
+        - modest
+        - intermediate
+        - high
+    ClimateZone:
+      type: string
+      enum:
+        - H1
+        - H2
+        - H3
+    HousingType:
+      type: string
+      enum:
+        - house
+        - apartment
+    ProjectStatus:
+      type: string
+      enum:
+        - lead
+        - study
+        - signed
+        - works_done
+        - closed
+    Project:
+      description: A client and a dwelling.
+      x-record:
+        entity: project
+        collection: projects
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - clientName
+        - clientFirstName
+        - address
+        - postcode
+        - city
+        - departement
+        - climateZone
+        - phone
+        - email
+        - incomeBracket
+        - householdSize
+        - referenceIncome
+        - housingType
+        - constructionYear
+        - isMainResidence
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        clientName:
+          type: string
+          maxLength: 200
+          minLength: 1
+        clientFirstName:
+          type: string
+          maxLength: 200
+          nullable: true
+        address:
+          type: string
+          maxLength: 200
+          minLength: 1
+        postcode:
+          type: string
+          pattern: ^\d{5}$
+        city:
+          type: string
+          maxLength: 200
+          nullable: true
+        departement:
+          type: string
+          pattern: ^(\d{2,3}|2A|2B)$
+          description: Written together with postcode. Derived when omitted, unless the postcode spans departements.
+          x-derived-when-omitted: true
+        climateZone:
+          allOf:
+            - $ref: "#/components/schemas/ClimateZone"
+          readOnly: true
+        phone:
+          type: string
+          maxLength: 30
+          nullable: true
+        email:
+          type: string
+          maxLength: 254
+          format: email
+          nullable: true
+        incomeBracket:
+          $ref: "#/components/schemas/IncomeBracket"
+        householdSize:
+          type: integer
+          minimum: 1
+          maximum: 30
+        referenceIncome:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+        housingType:
+          allOf:
+            - $ref: "#/components/schemas/HousingType"
+          default: house
+        constructionYear:
+          type: integer
+          minimum: 1000
+          maximum: 2100
+          nullable: true
+        isMainResidence:
+          type: boolean
+          default: true
+        status:
+          allOf:
+            - $ref: "#/components/schemas/ProjectStatus"
+          default: lead
+    Point3:
+      type: object
+      additionalProperties: false
+      required:
+        - x
+        - y
+        - z
+      properties:
+        x:
+          type: number
+          format: double
+          minimum: -1000
+          maximum: 1000
+        y:
+          type: number
+          format: double
+          minimum: -1000
+          maximum: 1000
+        z:
+          type: number
+          format: double
+          minimum: -1000
+          maximum: 1000
+    Point2:
+      type: object
+      additionalProperties: false
+      required:
+        - x
+        - y
+      properties:
+        x:
+          type: number
+          format: double
+          minimum: -1000
+          maximum: 1000
+        y:
+          type: number
+          format: double
+          minimum: -1000
+          maximum: 1000
+    PanelOrientation:
+      type: string
+      enum:
+        - portrait
+        - landscape
+    RoofFace:
+      description: "A rigid planar polygon, in metres: x east, y north, z up."
+      x-record:
+        entity: roofFace
+        collection: roof-faces
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - projectId
+        - name
+        - sortIndex
+        - vertices
+        - tilt
+        - azimuth
+        - panelCount
+        - panelOrientation
+        - setbackM
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        projectId:
+          type: string
+          format: uuid
+          x-immutable: true
+        name:
+          type: string
+          maxLength: 200
+          nullable: true
+        sortIndex:
+          type: integer
+          minimum: 0
+          maximum: 1000000
+          default: 0
+        vertices:
+          type: array
+          items:
+            $ref: "#/components/schemas/Point3"
+          minItems: 3
+          maxItems: 64
+        tilt:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 90
+        azimuth:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+        panelCount:
+          type: integer
+          minimum: 0
+          maximum: 1000
+          default: 0
+        panelOrientation:
+          allOf:
+            - $ref: "#/components/schemas/PanelOrientation"
+          default: portrait
+        setbackM:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 5
+          default: 0.3
+    ShadeZone:
+      description: A polygon in the plane of its face, in metres.
+      x-record:
+        entity: shadeZone
+        collection: shade-zones
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - roofFaceId
+        - projectId
+        - name
+        - vertices
+        - lossPct
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        roofFaceId:
+          type: string
+          format: uuid
+          x-immutable: true
+        projectId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+          nullable: true
+        vertices:
+          type: array
+          items:
+            $ref: "#/components/schemas/Point2"
+          minItems: 3
+          maxItems: 64
+        lossPct:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 100
+    DaytimeShareSource:
+      type: string
+      enum:
+        - manual
+        - standard_profile
+        - load_curve
+    LoadCurveSummary:
+      type: object
+      additionalProperties: true
+    ProposalContent:
+      type: object
+      additionalProperties: true
+    Simulation:
+      description: The inputs and last saved results of a project. Its id equals projectId, and a create on an existing id is applied as an update.
+      x-record:
+        entity: simulation
+        collection: simulations
+        writeRole: editor
+        actions:
+          - create
+          - update
+          - delete
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - projectId
+        - panelWp
+        - systemLossPct
+        - consumptionKWh
+        - daytimeSharePct
+        - daytimeShareSource
+        - loadCurve
+        - buyPrice
+        - sellPrice
+        - systemCost
+        - kWp
+        - annualKWh
+        - monthlyKWh
+        - selfConsPct
+        - annualSavings
+        - paybackYears
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        projectId:
+          type: string
+          format: uuid
+          x-immutable: true
+        panelWp:
+          type: integer
+          minimum: 1
+          maximum: 1000
+          default: 400
+        systemLossPct:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 100
+          default: 14
+        consumptionKWh:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 100000000
+          nullable: true
+        daytimeSharePct:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 100
+          nullable: true
+        daytimeShareSource:
+          allOf:
+            - $ref: "#/components/schemas/DaytimeShareSource"
+          default: standard_profile
+        loadCurve:
+          allOf:
+            - $ref: "#/components/schemas/LoadCurveSummary"
+          nullable: true
+        buyPrice:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+        sellPrice:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,4})?$
+        systemCost:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+        kWp:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 50000
+          default: 0
+        annualKWh:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 200000000
+          default: 0
+        monthlyKWh:
+          type: array
+          items:
+            type: number
+            format: double
+            minimum: 0
+            maximum: 200000000
+          minItems: 12
+          maxItems: 12
+          nullable: true
+        selfConsPct:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 100
+          nullable: true
+        annualSavings:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+        paybackYears:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+    Proposal:
+      description: An immutable snapshot, rendered by the server.
+      x-record:
+        entity: proposal
+        collection: proposals
+        writeRole: editor
+        actions:
+          - create
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - syncVersion
+        - createdAt
+        - updatedAt
+        - projectId
+        - simulationId
+        - inputsHash
+        - kWp
+        - annualKWh
+        - systemCost
+        - version
+        - validUntil
+        - createdBy
+        - fileUri
+        - html
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        syncVersion:
+          type: integer
+          format: int64
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        projectId:
+          type: string
+          format: uuid
+        simulationId:
+          type: string
+          format: uuid
+        inputsHash:
+          type: string
+          maxLength: 64
+          description: Fingerprint of the roof and inputs, to detect an outdated version.
+        kWp:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 50000
+        annualKWh:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 200000000
+        systemCost:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+          nullable: true
+        version:
+          type: integer
+          description: Null until the server assigns it.
+          nullable: true
+          readOnly: true
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          readOnly: true
+        createdBy:
+          type: string
+          nullable: true
+          readOnly: true
+        fileUri:
+          type: string
+          nullable: true
+          readOnly: true
+        html:
+          type: string
+          nullable: true
+          readOnly: true
+        content:
+          allOf:
+            - $ref: "#/components/schemas/ProposalContent"
+          writeOnly: true
+    MutationAction:
+      type: string
+      enum:
+        - create
+        - update
+        - delete
+    Mutation:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - entity
+        - entityId
+        - action
+        - fields
+        - editedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        entity:
+          $ref: "#/components/schemas/EntityName"
+        entityId:
+          type: string
+          format: uuid
+        action:
+          $ref: "#/components/schemas/MutationAction"
+        fields:
+          $ref: "#/components/schemas/RecordFields"
+        editedAt:
+          type: string
+          format: date-time
+        baseVersion:
+          type: integer
+          format: int64
+          minimum: 0
+          description: "For a delete: the client's cursor version when the user confirmed it."
+    RecordFields:
+      type: object
+      additionalProperties: true
+      description: The changed fields only. Each is validated against its property in the entity's schema, which must not be readOnly, nor x-immutable in an update.
+    PushRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - orgId
+        - deviceId
+        - sentAt
+        - mutations
+      properties:
+        orgId:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          format: uuid
+        sentAt:
+          type: string
+          format: date-time
+        mutations:
+          type: array
+          items:
+            $ref: "#/components/schemas/Mutation"
+          maxItems: 200
+    MutationResult:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - status
+      properties:
+        id:
+          type: string
+        status:
+          type: integer
+          description: "HTTP status: 200, 403, 404, 409 or 422."
+        error:
+          $ref: "#/components/schemas/Error"
+        supersededFields:
+          type: array
+          items:
+            type: string
+    PushResponse:
+      type: object
+      additionalProperties: false
+      required:
+        - epoch
+        - version
+        - results
+      properties:
+        epoch:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          format: int64
+          description: A cursor at or past this version includes the effects of the push.
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/MutationResult"
+    Tombstone:
+      type: object
+      additionalProperties: false
+      required:
+        - entity
+        - id
+      properties:
+        entity:
+          $ref: "#/components/schemas/EntityName"
+        id:
+          type: string
+          format: uuid
+    PullPage:
+      type: object
+      additionalProperties: false
+      required:
+        - epoch
+        - version
+        - hasMore
+        - records
+        - tombstones
+      properties:
+        epoch:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          format: int64
+        hasMore:
+          type: boolean
+        remainingCount:
+          type: integer
+          description: Records after this page. Present on the first page of a pull that has more.
+        records:
+          $ref: "#/components/schemas/RecordsByEntity"
+        tombstones:
+          type: array
+          items:
+            $ref: "#/components/schemas/Tombstone"
+    AuditEntry:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - orgId
+        - sequence
+        - userId
+        - userEmail
+        - at
+        - entity
+        - entityId
+        - action
+        - field
+        - oldValue
+        - newValue
+        - isSuperseded
+        - mutationId
+        - projectId
+        - batchId
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          format: int64
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        userEmail:
+          type: string
+          nullable: true
+        at:
+          type: string
+          format: date-time
+        entity:
+          $ref: "#/components/schemas/EntityName"
+        entityId:
+          type: string
+          format: uuid
+        action:
+          $ref: "#/components/schemas/MutationAction"
+        field:
+          type: string
+          nullable: true
+        oldValue:
+          type: string
+          nullable: true
+        newValue:
+          type: string
+          nullable: true
+        isSuperseded:
+          type: boolean
+        mutationId:
+          type: string
+          format: uuid
+          nullable: true
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        batchId:
+          type: string
+          format: uuid
+          nullable: true
+      description: An update has one entry per field (params.<key> for a parameter). A create or delete has one entry with a null field and the whole record. Values are JSON text in the wire format.
+    EntityName:
+      type: string
+      enum:
+        - organisation
+        - member
+        - invitation
+        - obligatedParty
+        - batch
+        - settlement
+        - sheet
+        - referenceOverride
+        - contractor
+        - operation
+        - grantApplication
+        - project
+        - roofFace
+        - shadeZone
+        - simulation
+        - proposal
+    RecordsByEntity:
+      type: object
+      properties:
+        organisation:
+          type: array
+          items:
+            $ref: "#/components/schemas/Organisation"
+        member:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+        invitation:
+          type: array
+          items:
+            $ref: "#/components/schemas/Invitation"
+        obligatedParty:
+          type: array
+          items:
+            $ref: "#/components/schemas/ObligatedParty"
+        batch:
+          type: array
+          items:
+            $ref: "#/components/schemas/Batch"
+        settlement:
+          type: array
+          items:
+            $ref: "#/components/schemas/Settlement"
+        sheet:
+          type: array
+          items:
+            $ref: "#/components/schemas/Sheet"
+        referenceOverride:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReferenceOverride"
+        contractor:
+          type: array
+          items:
+            $ref: "#/components/schemas/Contractor"
+        operation:
+          type: array
+          items:
+            $ref: "#/components/schemas/Operation"
+        grantApplication:
+          type: array
+          items:
+            $ref: "#/components/schemas/GrantApplication"
+        project:
+          type: array
+          items:
+            $ref: "#/components/schemas/Project"
+        roofFace:
+          type: array
+          items:
+            $ref: "#/components/schemas/RoofFace"
+        shadeZone:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShadeZone"
+        simulation:
+          type: array
+          items:
+            $ref: "#/components/schemas/Simulation"
+        proposal:
+          type: array
+          items:
+            $ref: "#/components/schemas/Proposal"
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Error"
+security:
+  - bearerAuth: []

@@ -1,0 +1,1 @@
+export type ApiClient = Record<string, unknown>;
