@@ -1,0 +1,46 @@
+import Big from 'big.js';
+
+import type { Batch, Operation, PartyPrices } from './types';
+
+const MWH_PER_KWH = '0.001';
+
+export function getClassPrice(
+  certificateClass: Operation['certificateClass'],
+  prices: PartyPrices,
+): string {
+  const classPrice = certificateClass === 'precarity' ? prices.precarityPricePerMWhc : null;
+  return classPrice ?? prices.pricePerMWhc;
+}
+
+/** Returns euros, unrounded, so that a sum is rounded only once. */
+export function getVolumeValue(cumac: Big.BigSource, pricePerMWhc: string): Big {
+  return Big(cumac).times(MWH_PER_KWH).times(pricePerMWhc);
+}
+
+/** Rounds half up to the cent. */
+export function roundAmount(amount: Big): string {
+  return amount.toFixed(2, Big.roundHalfUp);
+}
+
+/** Returns the CEE value in euros, or null while the operation has no volume. */
+export function getOperationValue(
+  operation: Pick<Operation, 'finalCumac' | 'certificateClass'>,
+  prices: PartyPrices,
+): string | null {
+  if (operation.finalCumac === null) return null;
+  const price = getClassPrice(operation.certificateClass, prices);
+  return roundAmount(getVolumeValue(operation.finalCumac, price));
+}
+
+export interface Balance {
+  state: 'due' | 'settled' | 'overpaid';
+  /** Never negative. */
+  amount: string;
+}
+
+export function getBalance(batch: Pick<Batch, 'expectedAmount' | 'settledAmount'>): Balance {
+  const difference = Big(batch.expectedAmount).minus(batch.settledAmount);
+  const amount = roundAmount(difference.abs());
+  if (difference.eq(0)) return { state: 'settled', amount };
+  return { state: difference.gt(0) ? 'due' : 'overpaid', amount };
+}
