@@ -1937,6 +1937,14 @@ components:
         - last_admin
         - mail_unavailable
         - image_invalid
+        - batch_changed
+        - batch_not_closable
+        - batch_not_closed
+        - batch_not_exported
+        - operation_not_batchable
+        - operation_not_fileable
+        - party_mismatch
+        - settlement_voided
         - validation_failed
         - unauthenticated
         - token_expired
@@ -2484,9 +2492,119 @@ components:
         - exported
         - validated
         - paid
-    OperationSnapshot:
+    ExportFormat:
+      type: string
+      enum:
+        - xml
+        - xlsx
+    CloseBatchRequest:
+      description: What the user confirmed. The request is refused with batch_changed if the batch differs.
       type: object
-      additionalProperties: true
+      additionalProperties: false
+      required:
+        - obligatedPartyId
+        - operationIds
+        - totalCumac
+        - acknowledgedWarnings
+      properties:
+        obligatedPartyId:
+          type: string
+          format: uuid
+        operationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+        totalCumac:
+          type: string
+          pattern: ^\d{1,20}(\.\d{1,4})?$
+        acknowledgedWarnings:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 50
+          description: The warning codes that the confirmation listed.
+    RecordSettlementRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - amount
+        - paidAt
+        - reference
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry cannot record the payment twice.
+        amount:
+          type: string
+          pattern: ^\d{1,12}(\.\d{1,2})?$
+        paidAt:
+          type: string
+          format: date
+        reference:
+          type: string
+          maxLength: 100
+          minLength: 1
+    OperationSnapshot:
+      description: The project, contractor and sheet data of an operation when its batch was closed. An empty value is omitted.
+      type: object
+      additionalProperties: false
+      required:
+        - clientName
+        - address
+        - postcode
+        - climateZone
+        - incomeBracket
+        - householdSize
+        - housingType
+      properties:
+        clientName:
+          type: string
+        clientFirstName:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        address:
+          type: string
+        postcode:
+          type: string
+        city:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        phone:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        email:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        climateZone:
+          $ref: "#/components/schemas/ClimateZone"
+        incomeBracket:
+          $ref: "#/components/schemas/IncomeBracket"
+        householdSize:
+          type: integer
+        housingType:
+          $ref: "#/components/schemas/HousingType"
+        contractorName:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        contractorSiren:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        contractorSiret:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        rgeNumbers:
+          type: array
+          items:
+            type: string
+          description: The contractor's qualifications that were valid on signedAt.
+          x-go-type-skip-optional-pointer: true
+        sheetTitle:
+          type: string
+          x-go-type-skip-optional-pointer: true
     PartySnapshot:
       type: object
       additionalProperties: false
