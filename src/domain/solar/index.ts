@@ -1,0 +1,11 @@
+export { computeFaceYield, getOrientationFactor } from './faceYield';
+export type { FaceYield, FaceYieldInput, SystemSettings } from './faceYield';
+export {
+  applySolarOverrides,
+  listSolarTableRows,
+  SOLAR_VALUE_RANGES,
+  validateSolarRowValues,
+} from './overrides';
+export type { SolarRowError, SolarTableName, SolarTableRow } from './overrides';
+export { findSolarSite } from './site';
+export type { SolarSite } from './site';
