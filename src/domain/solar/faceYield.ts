@@ -52,7 +52,11 @@ export function getOrientationFactor(site: SolarSite, { tilt, azimuth }: FaceOri
       columnPosition - columnIndex,
     );
   };
-  return interpolate(interpolateRow(rowIndex), interpolateRow(rowIndex + 1), rowPosition - rowIndex);
+  return interpolate(
+    interpolateRow(rowIndex),
+    interpolateRow(rowIndex + 1),
+    rowPosition - rowIndex,
+  );
 }
 
 export function computeFaceYield(

@@ -104,7 +104,8 @@ export function applySolarOverrides(
   );
   const resolveValues = (tableName: SolarTableName, rowKey: string, values: number[]) => {
     const stored = storedValues.get(`${tableName}/${rowKey}`);
-    const isUsable = Array.isArray(stored) && !validateSolarRowValues({ tableName, values }, stored);
+    const isUsable =
+      Array.isArray(stored) && !validateSolarRowValues({ tableName, values }, stored);
     return isUsable ? (stored as number[]) : values;
   };
   const resolveRegion = (region: SolarRegion): SolarRegionTables => {

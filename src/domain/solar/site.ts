@@ -2,9 +2,7 @@ import type { SolarReferenceData, SolarRegionTables } from '@/api/generated/sche
 
 /** The tables that apply in one département. */
 export interface SolarSite
-  extends
-    SolarRegionTables,
-    Pick<SolarReferenceData, 'tilts' | 'azimuths' | 'consumptionProfile'> {
+  extends SolarRegionTables, Pick<SolarReferenceData, 'tilts' | 'azimuths' | 'consumptionProfile'> {
   /** kWh per kWp and year, at tilt 30 facing south, before system loss. */
   referenceYield: number;
 }
