@@ -23,7 +23,7 @@ function restrictImports(files, layers, packages = []) {
 }
 
 module.exports = defineConfig(
-  { ignores: ['build/', 'android/', 'ios/', '**/.expo/', 'server/', 'src/api/generated/'] },
+  { ignores: ['**/build/', 'android/', 'ios/', '**/.expo/', 'server/', 'src/api/generated/'] },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,0 +1,2 @@
+<!doctype html>
+<title>Lets a test write to storage before the app starts</title>
