@@ -1,0 +1,3 @@
+import type { ErrorTranslations } from './types';
+
+export const ceeErrors: ErrorTranslations = {};

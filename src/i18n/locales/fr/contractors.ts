@@ -1,0 +1,3 @@
+import type { contractors as english } from '../en/contractors';
+
+export const contractors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { operations as english } from '../en/operations';
+
+export const operations: typeof english = {};

@@ -1,0 +1,3 @@
+import type { sheetLibrary as english } from '../en/sheetLibrary';
+
+export const sheetLibrary: typeof english = {};

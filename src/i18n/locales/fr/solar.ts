@@ -1,0 +1,3 @@
+import type { solar as english } from '../en/solar';
+
+export const solar: typeof english = {};
