@@ -13,7 +13,7 @@ const transformedPackages = [
 ];
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')}))`],
 };

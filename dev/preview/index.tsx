@@ -6,6 +6,7 @@ import type { Services } from '@/platform/services';
 
 import { createMemoryFileCache } from '../standIns/createMemoryFileCache';
 import { previewAddresses } from './previewAddresses';
+import { browserAssetReader } from './services/browserAssetReader';
 import { browserConnectivity } from './services/browserConnectivity';
 import { browserFilePicker, downloadFile } from './services/browserFiles';
 import { browserPasskeys } from './services/browserPasskeys';
@@ -26,6 +27,7 @@ const services: Services = {
   fileCache: createMemoryFileCache(({ bytes, mimeType }) =>
     URL.createObjectURL(new Blob([bytes], { type: mimeType })),
   ),
+  assetReader: browserAssetReader,
   pdfPrinter: createChromiumPdfPrinter(previewAddresses.printerUrl),
   PdfViewer: FramePdfViewer,
   filePicker: browserFilePicker,

@@ -24,6 +24,7 @@ export function createTestPlatformServices() {
     },
     connectivity: createManualConnectivity(),
     fileCache: createMemoryFileCache(({ name }) => `file:///cache/${name}`),
+    assetReader: { readBase64: jest.fn().mockResolvedValue('AAAA') },
     pdfPrinter: { printHtml: jest.fn().mockResolvedValue(new TextEncoder().encode('%PDF-1.7')) },
     PdfViewer: EmptyPdfViewer,
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },

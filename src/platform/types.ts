@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 
-/** Persistent string storage. A write rejects when the disk is full, and `setItems` is atomic. */
+/**
+ * Persistent string storage. A write rejects when the disk is full. Each value is written
+ * atomically, but on iOS a crash or a full disk can leave `setItems` partly applied.
+ */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   /** Returns one value per key, in the order of `keys`. */
@@ -51,6 +54,11 @@ export interface FileCache {
   clearFiles(): Promise<void>;
 }
 
+export interface AssetReader {
+  /** `assetModule` is the value of a bundled file's import, such as a font. */
+  readBase64(assetModule: number): Promise<string>;
+}
+
 export interface PdfPrinter {
   /** Prints `html` on A4 pages without margins. Fonts and images must be inlined. */
   printHtml(html: string): Promise<Uint8Array<ArrayBuffer>>;
@@ -97,6 +105,7 @@ export interface PlatformServices {
   passkeys: Passkeys;
   connectivity: Connectivity;
   fileCache: FileCache;
+  assetReader: AssetReader;
   pdfPrinter: PdfPrinter;
   PdfViewer: ComponentType<PdfViewerProps>;
   filePicker: FilePicker;
