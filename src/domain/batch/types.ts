@@ -7,7 +7,8 @@ export type BatchStatus = Schemas['BatchStatus'];
 export type Contractor = Schemas['Contractor'];
 export type GrantApplication = Schemas['GrantApplication'];
 export type ObligatedParty = Schemas['ObligatedParty'];
-export type Operation = Schemas['Operation'];
+/** The rules of this directory need none of the fields that the cache keeps on disk. */
+export type Operation = Omit<Schemas['Operation'], 'eligibility' | 'snapshot'>;
 export type OperationSnapshot = Schemas['OperationSnapshot'];
 export type OperationStatus = Schemas['OperationStatus'];
 export type Project = Schemas['Project'];

@@ -1,0 +1,82 @@
+import { getBalance } from '@/domain/batch/amounts';
+import {
+  getNearFilingDeadline,
+  getNoticeCompletionRange,
+  getNoticeLimit,
+} from '@/domain/batch/filingDeadline';
+import type { Batch, Contractor, GrantApplication, Operation } from '@/domain/batch/types';
+
+type Qualification = Contractor['qualifications'][number];
+
+/** Returns the operations that must be filed within 60 days, the most urgent first. */
+export function listOperationsNearDeadline<
+  Member extends Pick<Operation, 'completedAt' | 'isRejected' | 'batchId'>,
+>(
+  operations: readonly Member[],
+  batchesById: ReadonlyMap<string, Pick<Batch, 'status'>>,
+  today: string,
+): Member[] {
+  const { from, to } = getNoticeCompletionRange(today);
+  return operations
+    .filter((operation) => {
+      const { completedAt, batchId } = operation;
+      if (completedAt === null || completedAt < from || completedAt > to) return false;
+      const batch = batchId === null ? undefined : batchesById.get(batchId);
+      const deadline = getNearFilingDeadline(operation, batch?.status ?? null, today);
+      return deadline !== null && deadline >= today;
+    })
+    .sort((left, right) => compareDates(left.completedAt, right.completedAt));
+}
+
+export interface ExpiringQualification<Holder> {
+  contractor: Holder;
+  qualification: Qualification;
+}
+
+function isRenewed(expiring: Qualification, qualifications: readonly Qualification[]): boolean {
+  return expiring.categories.every((category) =>
+    qualifications.some(
+      ({ categories, validTo }) => validTo > expiring.validTo && categories.includes(category),
+    ),
+  );
+}
+
+/** Returns the RGE qualifications that end within 60 days and have no successor. */
+export function listExpiringQualifications<Holder extends Pick<Contractor, 'qualifications'>>(
+  contractors: readonly Holder[],
+  today: string,
+): ExpiringQualification<Holder>[] {
+  const limit = getNoticeLimit(today);
+  return contractors
+    .flatMap((contractor) =>
+      contractor.qualifications
+        .filter(({ validTo }) => validTo >= today && validTo <= limit)
+        .filter((qualification) => !isRenewed(qualification, contractor.qualifications))
+        .map((qualification) => ({ contractor, qualification })),
+    )
+    .sort((left, right) => compareDates(left.qualification.validTo, right.qualification.validTo));
+}
+
+/** Returns the closed batches that are not fully settled, the oldest first. */
+export function listBatchesWithBalanceDue<
+  Member extends Pick<Batch, 'closedAt' | 'expectedAmount' | 'settledAmount'>,
+>(batches: readonly Member[]): Member[] {
+  return batches
+    .filter((batch) => batch.closedAt !== null && getBalance(batch).state === 'due')
+    .sort((left, right) => compareDates(left.closedAt, right.closedAt));
+}
+
+/** Returns the applications that await ANAH's decision or payment, the oldest first. */
+export function listPendingGrants<Member extends Pick<GrantApplication, 'status' | 'submittedAt'>>(
+  grants: readonly Member[],
+): Member[] {
+  return grants
+    .filter(({ status }) => status === 'submitted' || status === 'granted')
+    .sort((left, right) => compareDates(left.submittedAt, right.submittedAt));
+}
+
+/** Orders ISO dates and instants, with null first. */
+export function compareDates(left: string | null, right: string | null): number {
+  if (left === right) return 0;
+  return (left ?? '') < (right ?? '') ? -1 : 1;
+}

@@ -1,0 +1,141 @@
+import Big from 'big.js';
+
+import { getClassPrice, getVolumeValue, roundAmount } from '@/domain/batch/amounts';
+import type { Batch, Operation, PartyPrices } from '@/domain/batch/types';
+
+export const PIPELINE_COLUMNS = [
+  'draft',
+  'eligible',
+  'filed',
+  'batched',
+  'validated',
+  'paid',
+  'rejected',
+] as const;
+
+export type PipelineColumn = (typeof PIPELINE_COLUMNS)[number];
+
+export type PipelineOperation = Pick<
+  Operation,
+  | 'status'
+  | 'filedAt'
+  | 'signedAt'
+  | 'batchId'
+  | 'obligatedPartyId'
+  | 'contractorId'
+  | 'finalCumac'
+  | 'certificateClass'
+>;
+
+/** A null value filters nothing. `month` is the YYYY-MM of `signedAt`. */
+export interface PipelineFilter {
+  obligatedPartyId: string | null;
+  contractorId: string | null;
+  month: string | null;
+}
+
+export interface PipelineLookups {
+  batchesById: ReadonlyMap<string, Pick<Batch, 'obligatedPartyId' | 'partySnapshot'>>;
+  partiesById: ReadonlyMap<string, PartyPrices>;
+}
+
+export interface ColumnSummary<Member> {
+  operations: Member[];
+  totalCumac: number;
+  /** Euros, over the operations that have an obligated party. */
+  amount: string;
+  /** The operations that have a volume but no party, and so no price. */
+  unpricedCount: number;
+}
+
+export function getPipelineColumn({
+  status,
+  filedAt,
+}: Pick<Operation, 'status' | 'filedAt'>): PipelineColumn {
+  return status === 'eligible' && filedAt !== null ? 'filed' : status;
+}
+
+/** An operation without a party of its own takes that of its batch. */
+export function getOperationPartyId(
+  { obligatedPartyId, batchId }: Pick<Operation, 'obligatedPartyId' | 'batchId'>,
+  { batchesById }: Pick<PipelineLookups, 'batchesById'>,
+): string | null {
+  if (obligatedPartyId !== null || batchId === null) return obligatedPartyId;
+  return batchesById.get(batchId)?.obligatedPartyId ?? null;
+}
+
+/** Returns the prices frozen with the operation's batch, or else its party's current ones. */
+export function getOperationPrices(
+  operation: Pick<Operation, 'obligatedPartyId' | 'batchId'>,
+  lookups: PipelineLookups,
+): PartyPrices | undefined {
+  const batch = operation.batchId === null ? undefined : lookups.batchesById.get(operation.batchId);
+  if (batch?.partySnapshot) return batch.partySnapshot;
+  const partyId = batch?.obligatedPartyId ?? operation.obligatedPartyId;
+  return partyId === null ? undefined : lookups.partiesById.get(partyId);
+}
+
+export function filterOperations<Member extends PipelineOperation>(
+  operations: readonly Member[],
+  { obligatedPartyId, contractorId, month }: PipelineFilter,
+  lookups: PipelineLookups,
+): Member[] {
+  return operations.filter(
+    (operation) =>
+      (contractorId === null || operation.contractorId === contractorId) &&
+      (month === null || operation.signedAt?.startsWith(month)) &&
+      (obligatedPartyId === null || getOperationPartyId(operation, lookups) === obligatedPartyId),
+  );
+}
+
+function summarizeColumn<Member extends PipelineOperation>(
+  operations: Member[],
+  lookups: PipelineLookups,
+): ColumnSummary<Member> {
+  // Whole kWh add up exactly as numbers, which leaves one decimal product per distinct price.
+  const cumacByPrice = new Map<string, number>();
+  let totalCumac = 0;
+  let unpricedCount = 0;
+  for (const operation of operations) {
+    if (operation.finalCumac === null) continue;
+    const cumac = Number(operation.finalCumac);
+    totalCumac += cumac;
+    const prices = getOperationPrices(operation, lookups);
+    if (prices) {
+      const price = getClassPrice(operation.certificateClass, prices);
+      cumacByPrice.set(price, (cumacByPrice.get(price) ?? 0) + cumac);
+    } else {
+      unpricedCount += 1;
+    }
+  }
+  const amount = [...cumacByPrice].reduce(
+    (sum, [price, cumac]) => sum.plus(getVolumeValue(cumac, price)),
+    Big(0),
+  );
+  return { operations, totalCumac, amount: roundAmount(amount), unpricedCount };
+}
+
+function mapColumns<Value>(getValue: (column: PipelineColumn) => Value) {
+  const entries = PIPELINE_COLUMNS.map((column) => [column, getValue(column)]);
+  return Object.fromEntries(entries) as Record<PipelineColumn, Value>;
+}
+
+export function summarizePipeline<Member extends PipelineOperation>(
+  operations: readonly Member[],
+  lookups: PipelineLookups,
+): Record<PipelineColumn, ColumnSummary<Member>> {
+  const operationsByColumn = mapColumns((): Member[] => []);
+  for (const operation of operations) {
+    operationsByColumn[getPipelineColumn(operation)].push(operation);
+  }
+  return mapColumns((column) => summarizeColumn(operationsByColumn[column], lookups));
+}
+
+/** Returns the YYYY-MM months in which an operation was signed, newest first. */
+export function listSignatureMonths(operations: readonly Pick<Operation, 'signedAt'>[]): string[] {
+  const months = new Set<string>();
+  for (const { signedAt } of operations) {
+    if (signedAt !== null) months.add(signedAt.slice(0, 'YYYY-MM'.length));
+  }
+  return [...months].sort().reverse();
+}
