@@ -4151,7 +4151,6 @@ components:
     ProposalShapeKind:
       type: string
       enum:
-        - ground
         - wall
         - face
         - panel
@@ -4211,9 +4210,15 @@ components:
       required:
         - width
         - height
+        - unitsPerMetre
         - shapes
         - labels
       properties:
+        unitsPerMetre:
+          type: number
+          format: double
+          minimum: 0.1
+          maximum: 100000
         width:
           type: integer
           minimum: 1
@@ -4573,7 +4578,6 @@ components:
         systemCost:
           type: string
           pattern: ^\d{1,12}(\.\d{1,2})?$
-          nullable: true
         version:
           type: integer
           description: Null until the server assigns it.

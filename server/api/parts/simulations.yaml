@@ -117,7 +117,7 @@ components:
         annualKWh: { type: number, format: double, minimum: 0, maximum: 200000000 }
     ProposalShapeKind:
       type: string
-      enum: [ ground, wall, face, panel, shade ]
+      enum: [ wall, face, panel, shade ]
     ProposalShape:
       description: Polygons that share a fill.
       type: object
@@ -143,8 +143,9 @@ components:
       description: A projected roof, back to front, with y down.
       type: object
       additionalProperties: false
-      required: [ width, height, shapes, labels ]
+      required: [ width, height, unitsPerMetre, shapes, labels ]
       properties:
+        unitsPerMetre: { type: number, format: double, minimum: 0.1, maximum: 100000 }
         width: { type: integer, minimum: 1, maximum: 2000 }
         height: { type: integer, minimum: 1, maximum: 2000 }
         shapes: { type: array, items: { $ref: "#/components/schemas/ProposalShape" }, maxItems: 5000 }
@@ -247,7 +248,7 @@ components:
         inputsHash: { type: string, maxLength: 64, description: "Fingerprint of the roof and inputs, to detect an outdated version." }
         kWp: { type: number, format: double, minimum: 0, maximum: 50000 }
         annualKWh: { type: number, format: double, minimum: 0, maximum: 200000000 }
-        systemCost: { type: string, pattern: "^\\d{1,12}(\\.\\d{1,2})?$", nullable: true }
+        systemCost: { type: string, pattern: "^\\d{1,12}(\\.\\d{1,2})?$" }
         version: { type: integer, description: Null until the server assigns it., nullable: true, readOnly: true }
         validUntil: { type: string, format: date, nullable: true, readOnly: true }
         createdBy: { type: string, nullable: true, readOnly: true }
