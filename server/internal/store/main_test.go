@@ -1,0 +1,11 @@
+package store_test
+
+import (
+	"testing"
+
+	"adret/server/internal/testdatabase"
+)
+
+func TestMain(m *testing.M) {
+	testdatabase.Main(m)
+}
