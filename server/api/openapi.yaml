@@ -4106,7 +4106,6 @@ components:
         - azimuth
         - areaM2
         - panelCount
-        - orientationFactor
         - shadeLossPct
         - annualKWh
       properties:
@@ -4133,11 +4132,6 @@ components:
           type: integer
           minimum: 0
           maximum: 1000
-        orientationFactor:
-          type: number
-          format: double
-          minimum: 0
-          maximum: 1.5
         shadeLossPct:
           type: number
           format: double
@@ -4151,26 +4145,29 @@ components:
     ProposalShapeKind:
       type: string
       enum:
+        - shadow
         - wall
+        - opening
         - face
         - panel
-        - shade
+        - zone
     ProposalShape:
       description: Polygons that share a fill.
       type: object
       additionalProperties: false
       required:
         - kind
-        - lightness
+        - intensity
         - polygons
       properties:
         kind:
           $ref: "#/components/schemas/ProposalShapeKind"
-        lightness:
+        intensity:
           type: number
           format: double
           minimum: 0
           maximum: 1
+          description: The lighting of a surface, or the loss of a zone.
         polygons:
           description: Each polygon is x0, y0, x1, y1 and so on.
           type: array
@@ -4219,6 +4216,8 @@ components:
           format: double
           minimum: 0.1
           maximum: 100000
+          nullable: true
+          description: Null in a perspective.
         width:
           type: integer
           minimum: 1

@@ -105,27 +105,26 @@ components:
     ProposalFace:
       type: object
       additionalProperties: false
-      required: [ name, tilt, azimuth, areaM2, panelCount, orientationFactor, shadeLossPct, annualKWh ]
+      required: [ name, tilt, azimuth, areaM2, panelCount, shadeLossPct, annualKWh ]
       properties:
         name: { type: string, maxLength: 200, nullable: true }
         tilt: { type: number, format: double, minimum: 0, maximum: 90 }
         azimuth: { type: number, format: double, minimum: -180, maximum: 180 }
         areaM2: { type: number, format: double, minimum: 0, maximum: 10000000 }
         panelCount: { type: integer, minimum: 0, maximum: 1000 }
-        orientationFactor: { type: number, format: double, minimum: 0, maximum: 1.5 }
         shadeLossPct: { type: number, format: double, minimum: 0, maximum: 100 }
         annualKWh: { type: number, format: double, minimum: 0, maximum: 200000000 }
     ProposalShapeKind:
       type: string
-      enum: [ wall, face, panel, shade ]
+      enum: [ shadow, wall, opening, face, panel, zone ]
     ProposalShape:
       description: Polygons that share a fill.
       type: object
       additionalProperties: false
-      required: [ kind, lightness, polygons ]
+      required: [ kind, intensity, polygons ]
       properties:
         kind: { $ref: "#/components/schemas/ProposalShapeKind" }
-        lightness: { type: number, format: double, minimum: 0, maximum: 1 }
+        intensity: { type: number, format: double, minimum: 0, maximum: 1, description: "The lighting of a surface, or the loss of a zone." }
         polygons:
           description: Each polygon is x0, y0, x1, y1 and so on.
           type: array
@@ -145,7 +144,7 @@ components:
       additionalProperties: false
       required: [ width, height, unitsPerMetre, shapes, labels ]
       properties:
-        unitsPerMetre: { type: number, format: double, minimum: 0.1, maximum: 100000 }
+        unitsPerMetre: { type: number, format: double, minimum: 0.1, maximum: 100000, nullable: true, description: Null in a perspective. }
         width: { type: integer, minimum: 1, maximum: 2000 }
         height: { type: integer, minimum: 1, maximum: 2000 }
         shapes: { type: array, items: { $ref: "#/components/schemas/ProposalShape" }, maxItems: 5000 }

@@ -16,17 +16,18 @@ const (
 
 type rgbColor struct{ red, green, blue float64 }
 
+// shapeStyle fills a shape with a colour between dark and light, by its intensity.
 type shapeStyle struct {
-	fill    rgbColor
-	stroke  string
-	opacity float64
+	dark, light rgbColor
+	stroke      string
 }
 
 var shapeStyles = map[api.ProposalShapeKind]shapeStyle{
-	api.ProposalShapeKindWall:  {rgbColor{246, 238, 226}, "#B8AC9A", 1},
-	api.ProposalShapeKindFace:  {rgbColor{222, 124, 82}, "#8F4325", 1},
-	api.ProposalShapeKindPanel: {rgbColor{27, 56, 112}, "#B9CBEA", 1},
-	api.ProposalShapeKindShade: {rgbColor{17, 24, 39}, "#111827", 0.4},
+	api.ProposalShapeKindWall:    {rgbColor{185, 178, 166}, rgbColor{251, 247, 239}, "#B8AC9A"},
+	api.ProposalShapeKindOpening: {rgbColor{51, 70, 95}, rgbColor{84, 110, 143}, "#FFFFFF"},
+	api.ProposalShapeKindFace:    {rgbColor{122, 59, 40}, rgbColor{222, 128, 86}, "#8F4325"},
+	api.ProposalShapeKindPanel:   {rgbColor{16, 28, 54}, rgbColor{24, 48, 98}, "#9FB0C8"},
+	api.ProposalShapeKindZone:    {rgbColor{92, 72, 190}, rgbColor{92, 72, 190}, "#5C48BE"},
 }
 
 // drawing is a roof view, defined once in the document and placed by figures.
@@ -61,13 +62,7 @@ type figureLabel struct {
 func newDrawing(id string, view api.ProposalView) drawing {
 	paths := make([]drawingPath, len(view.Shapes))
 	for index, shape := range view.Shapes {
-		style := shapeStyles[shape.Kind]
-		paths[index] = drawingPath{
-			Data:    formatPathData(shape.Polygons),
-			Fill:    formatLitColor(style.fill, shape.Lightness),
-			Stroke:  style.stroke,
-			Opacity: style.opacity,
-		}
+		paths[index] = newDrawingPath(shape)
 	}
 	return drawing{ID: id, Paths: paths}
 }
@@ -80,9 +75,24 @@ func formatPathData(polygons [][]int) string {
 	return data.String()
 }
 
-func formatLitColor(color rgbColor, lightness float64) string {
-	factor := 0.62 + 0.38*lightness
-	return fmt.Sprintf("#%02X%02X%02X", int(color.red*factor), int(color.green*factor), int(color.blue*factor))
+func newDrawingPath(shape api.ProposalShape) drawingPath {
+	path := drawingPath{Data: formatPathData(shape.Polygons), Opacity: 1}
+	if shape.Kind == api.ProposalShapeKindShadow {
+		// Each page sets the colour, to suit its background.
+		path.Fill, path.Stroke = "currentColor", "currentColor"
+		return path
+	}
+	style := shapeStyles[shape.Kind]
+	path.Fill, path.Stroke = mixColors(style.dark, style.light, shape.Intensity), style.stroke
+	if shape.Kind == api.ProposalShapeKindZone {
+		path.Opacity = roundCoordinate(0.25 + 0.35*shape.Intensity)
+	}
+	return path
+}
+
+func mixColors(from, to rgbColor, ratio float64) string {
+	mixChannel := func(start, end float64) int { return int(start + (end-start)*ratio) }
+	return fmt.Sprintf("#%02X%02X%02X", mixChannel(from.red, to.red), mixChannel(from.green, to.green), mixChannel(from.blue, to.blue))
 }
 
 func newFigure(drawingID string, view api.ProposalView, width, height float64) figure {
@@ -104,8 +114,10 @@ func newFigure(drawingID string, view api.ProposalView, width, height float64) f
 			Y:      roundCoordinate(result.Y + float64(label.Y)*scale),
 		})
 	}
-	millimetresPerMetre := view.UnitsPerMetre * scale
-	result.ScaleBarM = math.Max(1, roundUpToStep(width*maxScaleBarPart/millimetresPerMetre/2))
-	result.ScaleBarWidth = roundCoordinate(result.ScaleBarM * millimetresPerMetre)
+	if view.UnitsPerMetre != nil {
+		millimetresPerMetre := *view.UnitsPerMetre * scale
+		result.ScaleBarM = math.Max(1, roundUpToStep(width*maxScaleBarPart/millimetresPerMetre/2))
+		result.ScaleBarWidth = roundCoordinate(result.ScaleBarM * millimetresPerMetre)
+	}
 	return result
 }

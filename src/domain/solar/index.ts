@@ -9,3 +9,8 @@ export {
 export type { SolarRowError, SolarTableName, SolarTableRow } from './overrides';
 export { findSolarSite } from './site';
 export type { SolarSite } from './site';
+export { computeInputsHash } from './inputsHash';
+export { buildProposalFields } from './proposalFields';
+export { buildSimulationFields } from './simulationFields';
+export { computeStudy, getSimulationInputs } from './study';
+export type { BlockedReason, ReadyStudy, SimulationInputs, Study, StudyRecords } from './study';

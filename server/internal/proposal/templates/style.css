@@ -27,7 +27,7 @@ footer .issuer { flex: 1; min-width: 0; overflow: hidden; text-overflow: ellipsi
 .hero .eyebrow { font-size: 10pt; color: #FD8F5A; }
 .hero h1 { position: relative; margin-top: 2mm; font-size: 34pt; line-height: 1.1; }
 .sun { position: absolute; top: -14mm; right: -12mm; width: 88mm; height: 88mm; fill: var(--orange); }
-.house { position: absolute; left: 8mm; top: 50mm; width: 194mm; height: calc(100% - 66mm); }
+.house { position: absolute; left: 8mm; top: 50mm; width: 194mm; height: calc(100% - 66mm); color: #182846; }
 .figures { position: relative; display: flex; margin: -13mm 16mm 0; padding: 5.5mm 0; border: .25mm solid var(--rule); border-top: 1mm solid var(--orange); border-radius: 2mm; background: #FFF; text-align: center; }
 .figures div { flex: 1 1 auto; padding: 0 2mm; }
 .figures div + div { border-left: .25mm solid var(--rule); }
@@ -41,7 +41,7 @@ dt { font-size: 8.5pt; color: var(--muted); }
 .recipient .dates { flex: none; text-align: right; font-size: 9.5pt; line-height: 1.6; }
 
 .views { display: flex; flex-wrap: wrap; justify-content: space-between; row-gap: 4mm; }
-.views svg { border-radius: 2.5mm; background: var(--tint); fill: var(--muted); }
+.views svg { border-radius: 2.5mm; background: var(--tint); color: #DDE2E8; fill: var(--muted); }
 .caption { font-size: 2.9px; font-weight: 700; fill: var(--navy); }
 .north { fill: var(--accent); }
 .scale-bar { fill: none; stroke: var(--muted); stroke-width: .25; }
@@ -49,9 +49,9 @@ circle.marker { fill: #FFF; stroke: var(--navy); stroke-width: .25; }
 text.marker { font-weight: 700; text-anchor: middle; fill: var(--navy); }
 .legend { display: flex; justify-content: center; gap: 5mm; font-size: 8pt; color: var(--muted); }
 i { display: inline-block; width: 2.4mm; height: 2.4mm; margin-right: 1.5mm; border-radius: .6mm; }
-i.panel { background: #1B3870; }
+i.panel { background: #183062; }
 i.roof { background: #DE7C52; }
-i.shade { background: #8C5441; }
+i.shade { background: #8B7CD3; }
 i.consumption { width: 4mm; height: .6mm; vertical-align: middle; background: var(--navy); }
 .self { background: var(--orange); fill: var(--orange); }
 .surplus { background: var(--peach); fill: var(--peach); }
