@@ -1,10 +1,20 @@
-import type { TokenStorage } from '@/platform/types';
-
 import type { ApiClient } from './ApiClient';
+import { createHttpClient, type HttpClientOptions } from './http/createHttpClient';
+import { createAccountsService } from './services/accountsService';
+import { createBatchesService } from './services/batchesService';
+import { createCeeService } from './services/ceeService';
+import { createSolarService } from './services/solarService';
+import { createSyncService } from './services/syncService';
 
-export function createHttpApiClient(options: {
-  baseUrl: string;
-  tokenStorage: TokenStorage;
-}): ApiClient {
-  return { options };
+export function createHttpApiClient(options: HttpClientOptions): ApiClient {
+  const http = createHttpClient(options);
+  return {
+    accounts: createAccountsService(http),
+    batches: createBatchesService(http),
+    cee: createCeeService(http),
+    solar: createSolarService(http),
+    sync: createSyncService(http),
+    refreshTokens: http.refreshTokens,
+    onSessionEnded: http.onSessionEnded,
+  };
 }
