@@ -15,19 +15,33 @@ components:
     OperationParams:
       type: object
       maxProperties: 64
-      description: Numbers, strings and booleans by parameter name. An update carries only the changed keys, and null removes a key.
-      additionalProperties: true
+      description: Values by parameter name. An update carries only the changed keys, and null removes a key.
+      x-go-type: map[string]any
+      additionalProperties:
+        nullable: true
+        oneOf: [ { type: number }, { type: boolean }, { type: string, maxLength: 50 } ]
+    FailureReason:
+      type: string
+      enum: [ missing, invalid, not_met ]
     CriterionResult:
       type: object
       additionalProperties: false
-      required: [ criterion, pass, message ]
+      required: [ criterion, pass ]
       properties:
-        criterion: { type: string }
+        criterion: { type: string, description: "The id of a sheet criterion, the name of a file-level criterion, or param:<name>." }
         pass: { type: boolean }
-        message: { type: string, description: Empty when the criterion passes. }
+        message: { allOf: [ { $ref: "#/components/schemas/FailureReason" } ], x-go-type-skip-optional-pointer: true, description: Absent when the criterion passes. The app renders it in the user's language. }
+    WarningCode:
+      type: string
+      enum: [ construction_year_missing, building_age_uncertain, qualification_missing, visit_date_missing, offer_date_missing, works_start_missing, duplicate_operation, works_before_grant_submission ]
     OperationWarning:
+      description: A point to confirm. It leaves the status alone.
       type: object
-      additionalProperties: true
+      additionalProperties: false
+      required: [ code ]
+      properties:
+        code: { $ref: "#/components/schemas/WarningCode" }
+        operationId: { type: string, format: uuid, x-go-type: string, x-go-type-skip-optional-pointer: true, description: The other operation of a duplicate. }
     Qualification:
       type: object
       additionalProperties: false
@@ -57,13 +71,13 @@ components:
         version: { type: string, maxLength: 20, minLength: 1, x-immutable: true }
         validFrom: { type: string, format: date }
         validTo: { type: string, format: date, nullable: true }
-        params: { type: object, additionalProperties: true }
-        forfaitTable: { type: object, additionalProperties: true }
-        criteria: { type: array, items: { type: object, additionalProperties: true } }
-        precarityFactors: { type: array, items: { type: object, additionalProperties: true } }
-        details: { type: object, additionalProperties: true, description: "Labels, source, exclusions and file-level rules." }
+        params: { $ref: "#/components/schemas/ParameterSchema" }
+        forfaitTable: { $ref: "#/components/schemas/ForfaitTable" }
+        criteria: { type: array, items: { $ref: "#/components/schemas/Criterion" }, maxItems: 50 }
+        precarityFactors: { type: array, items: { $ref: "#/components/schemas/FactorRule" }, maxItems: 30 }
+        details: { $ref: "#/components/schemas/SheetDetails" }
     ReferenceOverride:
-      description: An organisation's replacement for one row of a bundled table.
+      description: An organisation's row of a reference table. It replaces the bundled row with the same key, or adds one.
       x-record:
         entity: referenceOverride
         collection: reference-overrides
@@ -120,7 +134,7 @@ components:
         projectId: { type: string, format: uuid, x-immutable: true }
         reference: { type: string, description: Unique in the organisation. Null until the server assigns it., nullable: true, readOnly: true }
         sheetCode: { type: string, maxLength: 20, minLength: 1 }
-        sheetId: { type: string, format: uuid, nullable: true, readOnly: true }
+        sheetId: { type: string, format: uuid, description: The id of a bundled or an organisation's sheet version., nullable: true, readOnly: true }
         sheetVersion: { type: string, nullable: true, readOnly: true }
         params: { allOf: [ { $ref: "#/components/schemas/OperationParams" } ], default: {} }
         contractorId: { type: string, format: uuid, nullable: true }

@@ -1,0 +1,20 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { ReferenceData } from '@/api/generated/schema';
+
+// Relative to the repository root, from which the tests, benchmarks and dev tools run.
+const DATA_DIRECTORY = 'server/internal/referencedata/data';
+
+function readJsonFiles(directory: string): object[] {
+  return readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .sort()
+    .map((fileName) => JSON.parse(readFileSync(join(directory, fileName), 'utf8')) as object);
+}
+
+/** The body of GET /reference-data, assembled from the files that the server embeds. */
+export const bundledReferenceData = Object.assign(
+  { sheets: readJsonFiles(join(DATA_DIRECTORY, 'sheets')) },
+  ...readJsonFiles(DATA_DIRECTORY),
+) as ReferenceData;
