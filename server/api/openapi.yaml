@@ -2954,26 +2954,64 @@ components:
     OperationParams:
       type: object
       maxProperties: 64
-      description: Numbers, strings and booleans by parameter name. An update carries only the changed keys, and null removes a key.
-      additionalProperties: true
+      description: Values by parameter name. An update carries only the changed keys, and null removes a key.
+      x-go-type: map[string]any
+      additionalProperties:
+        nullable: true
+        oneOf:
+          - type: number
+          - type: boolean
+          - type: string
+            maxLength: 50
+    FailureReason:
+      type: string
+      enum:
+        - missing
+        - invalid
+        - not_met
     CriterionResult:
       type: object
       additionalProperties: false
       required:
         - criterion
         - pass
-        - message
       properties:
         criterion:
           type: string
+          description: The id of a sheet criterion, the name of a file-level criterion, or param:<name>.
         pass:
           type: boolean
         message:
-          type: string
-          description: Empty when the criterion passes.
+          allOf:
+            - $ref: "#/components/schemas/FailureReason"
+          x-go-type-skip-optional-pointer: true
+          description: Absent when the criterion passes. The app renders it in the user's language.
+    WarningCode:
+      type: string
+      enum:
+        - construction_year_missing
+        - building_age_uncertain
+        - qualification_missing
+        - visit_date_missing
+        - offer_date_missing
+        - works_start_missing
+        - duplicate_operation
+        - works_before_grant_submission
     OperationWarning:
+      description: A point to confirm. It leaves the status alone.
       type: object
-      additionalProperties: true
+      additionalProperties: false
+      required:
+        - code
+      properties:
+        code:
+          $ref: "#/components/schemas/WarningCode"
+        operationId:
+          type: string
+          format: uuid
+          x-go-type: string
+          x-go-type-skip-optional-pointer: true
+          description: The other operation of a duplicate.
     Qualification:
       type: object
       additionalProperties: false
@@ -3067,27 +3105,23 @@ components:
           format: date
           nullable: true
         params:
-          type: object
-          additionalProperties: true
+          $ref: "#/components/schemas/ParameterSchema"
         forfaitTable:
-          type: object
-          additionalProperties: true
+          $ref: "#/components/schemas/ForfaitTable"
         criteria:
           type: array
           items:
-            type: object
-            additionalProperties: true
+            $ref: "#/components/schemas/Criterion"
+          maxItems: 50
         precarityFactors:
           type: array
           items:
-            type: object
-            additionalProperties: true
+            $ref: "#/components/schemas/FactorRule"
+          maxItems: 30
         details:
-          type: object
-          additionalProperties: true
-          description: Labels, source, exclusions and file-level rules.
+          $ref: "#/components/schemas/SheetDetails"
     ReferenceOverride:
-      description: An organisation's replacement for one row of a bundled table.
+      description: An organisation's row of a reference table. It replaces the bundled row with the same key, or adds one.
       x-record:
         entity: referenceOverride
         collection: reference-overrides
@@ -3287,6 +3321,7 @@ components:
         sheetId:
           type: string
           format: uuid
+          description: The id of a bundled or an organisation's sheet version.
           nullable: true
           readOnly: true
         sheetVersion:
@@ -3667,6 +3702,245 @@ components:
           allOf:
             - $ref: "#/components/schemas/ProjectStatus"
           default: lead
+    IncomeRegion:
+      type: string
+      enum:
+        - ile_de_france
+        - other
+    Departement:
+      type: object
+      additionalProperties: false
+      required:
+        - code
+        - name
+        - climateZone
+        - incomeRegion
+        - isOverseas
+        - isZni
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        climateZone:
+          $ref: "#/components/schemas/ClimateZone"
+        incomeRegion:
+          $ref: "#/components/schemas/IncomeRegion"
+        isOverseas:
+          type: boolean
+        isZni:
+          type: boolean
+          description: Not connected to the mainland grid.
+    PostcodeException:
+      description: A postcode with communes outside the departement of its prefix.
+      type: object
+      additionalProperties: false
+      required:
+        - postcode
+        - departement
+        - communes
+        - isShared
+      properties:
+        postcode:
+          type: string
+        departement:
+          type: string
+          description: The departement of the communes.
+        communes:
+          type: array
+          items:
+            type: string
+        isShared:
+          type: boolean
+          description: The postcode also serves the departement of its prefix.
+    CertificateClassPeriod:
+      type: object
+      additionalProperties: false
+      required:
+        - validFrom
+        - validTo
+        - precarityBrackets
+      properties:
+        validFrom:
+          type: string
+          format: date
+          x-go-type: string
+        validTo:
+          type: string
+          format: date
+          x-go-type: string
+          nullable: true
+        precarityBrackets:
+          type: array
+          items:
+            $ref: "#/components/schemas/IncomeBracket"
+    IncomeCeilings:
+      description: Inclusive ceilings of reference income, in euros.
+      type: object
+      additionalProperties: false
+      required:
+        - bySize
+        - perExtraPerson
+      properties:
+        bySize:
+          type: array
+          items:
+            type: integer
+            minimum: 0
+            maximum: 10000000
+          minItems: 5
+          maxItems: 5
+          description: Households of 1 to 5 people.
+        perExtraPerson:
+          type: integer
+          minimum: 0
+          maximum: 10000000
+    IncomeRow:
+      type: object
+      additionalProperties: false
+      required:
+        - key
+        - year
+        - region
+        - very_modest
+        - modest
+        - intermediate
+      properties:
+        key:
+          type: string
+          description: <year>-<region>
+        year:
+          type: integer
+          minimum: 2000
+          maximum: 2100
+        region:
+          $ref: "#/components/schemas/IncomeRegion"
+        very_modest:
+          $ref: "#/components/schemas/IncomeCeilings"
+        modest:
+          $ref: "#/components/schemas/IncomeCeilings"
+        intermediate:
+          $ref: "#/components/schemas/IncomeCeilings"
+    GrantRow:
+      description: A MaPrimeRénov' measure. Dates are inclusive and compare with the submission date.
+      type: object
+      additionalProperties: false
+      required:
+        - key
+        - label
+        - sheetCode
+        - validFrom
+        - validTo
+        - amounts
+        - expenseCeiling
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 200
+        label:
+          $ref: "#/components/schemas/LocalizedText"
+        sheetCode:
+          type: string
+          minLength: 1
+          maxLength: 20
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+        validFrom:
+          type: string
+          format: date
+          x-go-type: string
+        validTo:
+          type: string
+          format: date
+          x-go-type: string
+          nullable: true
+        amounts:
+          $ref: "#/components/schemas/BracketValues"
+        expenseCeiling:
+          $ref: "#/components/schemas/SheetDecimal"
+        quantityField:
+          allOf:
+            - $ref: "#/components/schemas/FieldName"
+          description: The parameter that multiplies amounts and expenseCeiling.
+        maxQuantity:
+          type: number
+          format: double
+          minimum: 0
+        requiredSheetCodes:
+          type: array
+          items:
+            type: string
+            maxLength: 20
+          maxItems: 20
+          x-go-type-skip-optional-pointer: true
+          description: The project must also have an operation under one of these sheets.
+    GrantLimits:
+      type: object
+      additionalProperties: false
+      required:
+        - capRates
+        - minBuildingAgeYears
+        - minOverseasBuildingAgeYears
+      properties:
+        capRates:
+          allOf:
+            - $ref: "#/components/schemas/BracketValues"
+          description: The share of the eligible expense that the grant and the CEE premium may cover together.
+        minBuildingAgeYears:
+          type: integer
+        minOverseasBuildingAgeYears:
+          type: integer
+    ReferenceData:
+      type: object
+      required:
+        - checkedUntil
+        - sheets
+        - certificateClasses
+        - departements
+        - postcodeExceptions
+        - income
+        - grant
+        - grantLimits
+        - solar
+      properties:
+        checkedUntil:
+          type: string
+          format: date
+          x-go-type: string
+          description: Rules published after this date are unknown.
+        sheets:
+          type: array
+          items:
+            $ref: "#/components/schemas/SheetDefinition"
+        certificateClasses:
+          type: array
+          items:
+            $ref: "#/components/schemas/CertificateClassPeriod"
+        departements:
+          type: array
+          items:
+            $ref: "#/components/schemas/Departement"
+        postcodeExceptions:
+          type: array
+          items:
+            $ref: "#/components/schemas/PostcodeException"
+        income:
+          type: array
+          items:
+            $ref: "#/components/schemas/IncomeRow"
+        grant:
+          type: array
+          items:
+            $ref: "#/components/schemas/GrantRow"
+        grantLimits:
+          $ref: "#/components/schemas/GrantLimits"
+        solar:
+          $ref: "#/components/schemas/SolarReferenceData"
     Point3:
       type: object
       additionalProperties: false
@@ -3871,18 +4145,486 @@ components:
           format: double
           minimum: 0
           maximum: 100
+    SheetDecimal:
+      type: string
+      pattern: ^\d{1,9}(\.\d{1,4})?$
+    FieldName:
+      description: A parameter of the sheet, or one of climateZone, housingType, incomeBracket, isMainResidence, isOverseas, isZni, signedAt and completedAt.
+      type: string
+      pattern: ^[a-zA-Z][a-zA-Z0-9]{0,39}$
+    ConditionValue:
+      x-go-type: any
+      oneOf:
+        - type: number
+        - type: boolean
+        - type: string
+          maxLength: 50
+        - type: array
+          items:
+            type: string
+            maxLength: 50
+          maxItems: 20
+    Operator:
+      type: string
+      enum:
+        - eq
+        - in
+        - gt
+        - gte
+        - lt
+        - lte
+    ParameterType:
+      type: string
+      enum:
+        - number
+        - integer
+        - boolean
+        - choice
+    LookupTableKind:
+      type: string
+      enum:
+        - amount
+        - factor
+    LocalizedText:
+      type: object
+      additionalProperties: false
+      required:
+        - fr
+        - en
+      properties:
+        fr:
+          type: string
+          minLength: 1
+          maxLength: 400
+        en:
+          type: string
+          minLength: 1
+          maxLength: 400
+    Condition:
+      description: A comparison. A list of conditions holds when all of them hold.
+      type: object
+      additionalProperties: false
+      required:
+        - field
+        - op
+        - value
+      properties:
+        field:
+          $ref: "#/components/schemas/FieldName"
+        op:
+          $ref: "#/components/schemas/Operator"
+        value:
+          $ref: "#/components/schemas/ConditionValue"
+        holdsIfMissing:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: The condition holds while the field has no value.
+    ParameterOption:
+      type: object
+      additionalProperties: false
+      required:
+        - value
+        - label
+      properties:
+        value:
+          type: string
+          minLength: 1
+          maxLength: 50
+        label:
+          $ref: "#/components/schemas/LocalizedText"
+    ParameterDefinition:
+      description: A field of the operation form. It applies only while its conditions hold, and they name earlier parameters only.
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - type
+        - label
+      properties:
+        name:
+          $ref: "#/components/schemas/FieldName"
+        type:
+          $ref: "#/components/schemas/ParameterType"
+        label:
+          $ref: "#/components/schemas/LocalizedText"
+        help:
+          $ref: "#/components/schemas/LocalizedText"
+        unit:
+          type: string
+          maxLength: 20
+        minimum:
+          type: number
+          format: double
+        maximum:
+          type: number
+          format: double
+        options:
+          type: array
+          items:
+            $ref: "#/components/schemas/ParameterOption"
+          maxItems: 20
+          x-go-type-skip-optional-pointer: true
+        default:
+          type: number
+          format: double
+          description: Used while a numeric parameter has no value.
+        isOptional:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+    ParameterSchema:
+      type: object
+      additionalProperties: false
+      required:
+        - fields
+      properties:
+        fields:
+          type: array
+          items:
+            $ref: "#/components/schemas/ParameterDefinition"
+          maxItems: 30
+    Band:
+      description: A range of numbers, with at most one lower and one upper bound.
+      type: object
+      additionalProperties: false
+      properties:
+        gte:
+          type: number
+          format: double
+        gt:
+          type: number
+          format: double
+        lt:
+          type: number
+          format: double
+        lte:
+          type: number
+          format: double
+    ZoneValues:
+      type: object
+      additionalProperties: false
+      required:
+        - H1
+        - H2
+        - H3
+      properties:
+        H1:
+          $ref: "#/components/schemas/SheetDecimal"
+        H2:
+          $ref: "#/components/schemas/SheetDecimal"
+        H3:
+          $ref: "#/components/schemas/SheetDecimal"
+    LookupRow:
+      description: A row has either value or valueByZone.
+      type: object
+      additionalProperties: false
+      properties:
+        choices:
+          type: object
+          maxProperties: 5
+          additionalProperties:
+            type: string
+            maxLength: 50
+          x-go-type-skip-optional-pointer: true
+          description: The option that each choice field must have.
+        band:
+          $ref: "#/components/schemas/Band"
+        value:
+          $ref: "#/components/schemas/SheetDecimal"
+        valueByZone:
+          $ref: "#/components/schemas/ZoneValues"
+    LookupTable:
+      description: Gives the value of the row that matches the operation.
+      type: object
+      additionalProperties: false
+      required:
+        - kind
+        - label
+        - rows
+      properties:
+        kind:
+          $ref: "#/components/schemas/LookupTableKind"
+        label:
+          $ref: "#/components/schemas/LocalizedText"
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+        bandField:
+          $ref: "#/components/schemas/FieldName"
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/LookupRow"
+          minItems: 1
+          maxItems: 60
+    Quantity:
+      description: A numeric parameter that multiplies the amount.
+      type: object
+      additionalProperties: false
+      required:
+        - field
+      properties:
+        field:
+          $ref: "#/components/schemas/FieldName"
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+    ForfaitTable:
+      description: baseCumac is the product of the tables and quantities whose conditions hold.
+      type: object
+      additionalProperties: false
+      required:
+        - tables
+        - quantities
+      properties:
+        tables:
+          type: array
+          items:
+            $ref: "#/components/schemas/LookupTable"
+          minItems: 1
+          maxItems: 10
+        quantities:
+          type: array
+          items:
+            $ref: "#/components/schemas/Quantity"
+          maxItems: 5
+    Criterion:
+      description: Applies while its conditions hold. It passes when the comparison holds and, if anyOf is present, one of its groups holds.
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - field
+        - op
+        - value
+        - message
+      properties:
+        id:
+          type: string
+          pattern: ^[a-zA-Z][a-zA-Z0-9_]{0,39}$
+        field:
+          $ref: "#/components/schemas/FieldName"
+        op:
+          $ref: "#/components/schemas/Operator"
+        value:
+          $ref: "#/components/schemas/ConditionValue"
+        message:
+          allOf:
+            - $ref: "#/components/schemas/LocalizedText"
+          description: The requirement. The app replaces {value} with value.
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+        anyOf:
+          type: array
+          items:
+            type: array
+            items:
+              $ref: "#/components/schemas/Condition"
+            minItems: 1
+            maxItems: 10
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+    BracketValues:
+      type: object
+      additionalProperties: false
+      required:
+        - very_modest
+        - modest
+        - intermediate
+        - high
+      properties:
+        very_modest:
+          $ref: "#/components/schemas/SheetDecimal"
+        modest:
+          $ref: "#/components/schemas/SheetDecimal"
+        intermediate:
+          $ref: "#/components/schemas/SheetDecimal"
+        high:
+          $ref: "#/components/schemas/SheetDecimal"
+    FactorRule:
+      description: "finalCumac = baseCumac × factor + addition. Rules do not stack: the highest factor that applies is used."
+      type: object
+      additionalProperties: false
+      required:
+        - label
+        - validFrom
+        - validTo
+        - factors
+      properties:
+        label:
+          $ref: "#/components/schemas/LocalizedText"
+        validFrom:
+          type: string
+          format: date
+          x-go-type: string
+        validTo:
+          type: string
+          format: date
+          x-go-type: string
+          nullable: true
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+        factors:
+          $ref: "#/components/schemas/BracketValues"
+        additions:
+          $ref: "#/components/schemas/BracketValues"
+        bonusCode:
+          type: string
+          minLength: 1
+          maxLength: 10
+          description: The code of the bonus in exports.
+    QualificationRequirement:
+      description: The contractor must hold one of these RGE categories on the signature date.
+      type: object
+      additionalProperties: false
+      required:
+        - categories
+      properties:
+        categories:
+          type: array
+          items:
+            type: integer
+            minimum: 1
+            maximum: 30
+          minItems: 1
+          maxItems: 10
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+    Exclusion:
+      description: Sheets that cannot be claimed in the same project.
+      type: object
+      additionalProperties: false
+      required:
+        - sheetCodes
+      properties:
+        sheetCodes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 20
+          minItems: 1
+          maxItems: 20
+        conditions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Condition"
+          maxItems: 10
+          x-go-type-skip-optional-pointer: true
+    SheetDetails:
+      description: Labels, source and file-level rules.
+      type: object
+      additionalProperties: false
+      required:
+        - title
+        - source
+        - requiresVisit
+        - minDaysBeforeWorks
+        - qualifications
+        - exclusions
+      properties:
+        title:
+          $ref: "#/components/schemas/LocalizedText"
+        source:
+          type: string
+          maxLength: 400
+        caveat:
+          allOf:
+            - $ref: "#/components/schemas/LocalizedText"
+          description: What is unverified in this version.
+        requiresVisit:
+          type: boolean
+        minDaysBeforeWorks:
+          type: integer
+          minimum: 0
+          maximum: 60
+          description: Days from the signature to the earliest start of works.
+        qualifications:
+          type: array
+          items:
+            $ref: "#/components/schemas/QualificationRequirement"
+          maxItems: 5
+        exclusions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Exclusion"
+          maxItems: 5
+    SheetDefinition:
+      description: A sheet version, bundled or not. Dates are inclusive and compare with signedAt.
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - code
+        - version
+        - validFrom
+        - validTo
+        - params
+        - forfaitTable
+        - criteria
+        - precarityFactors
+        - details
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-go-type: string
+        code:
+          type: string
+        version:
+          type: string
+        validFrom:
+          type: string
+          format: date
+          x-go-type: string
+        validTo:
+          type: string
+          format: date
+          x-go-type: string
+          nullable: true
+        params:
+          $ref: "#/components/schemas/ParameterSchema"
+        forfaitTable:
+          $ref: "#/components/schemas/ForfaitTable"
+        criteria:
+          type: array
+          items:
+            $ref: "#/components/schemas/Criterion"
+        precarityFactors:
+          type: array
+          items:
+            $ref: "#/components/schemas/FactorRule"
+        details:
+          $ref: "#/components/schemas/SheetDetails"
     DaytimeShareSource:
       type: string
       enum:
         - manual
         - standard_profile
         - load_curve
-    ReferenceData:
-      required:
-        - solar
-      properties:
-        solar:
-          $ref: "#/components/schemas/SolarReferenceData"
     SolarRegion:
       type: string
       enum:

@@ -1,8 +1,4 @@
-import type {
-  OperationParams,
-  ParameterDefinition,
-  SheetDefinition,
-} from '@/api/generated/schema';
+import type { OperationParams, ParameterDefinition, SheetDefinition } from '@/api/generated/schema';
 
 import { areConditionsMet, type FieldValue, type FieldValues } from './conditions';
 

@@ -15,8 +15,7 @@ import { isInPeriod } from './periods';
 
 /** One operand of the product that gives baseCumac. */
 export type VolumeTerm =
-  | { value: string; table: LookupTable; row: LookupRow }
-  | { value: string; quantityField: string };
+  { value: string; table: LookupTable; row: LookupRow } | { value: string; quantityField: string };
 
 export type BaseVolume =
   | { status: 'computed'; baseCumac: Big; terms: VolumeTerm[] }
@@ -70,7 +69,9 @@ export function computeBaseVolume(
   }
   if (!terms.some((term) => 'table' in term && term.table.kind === 'amount')) {
     const conditions = tables.flatMap((table) => table.conditions ?? []);
-    return { status: conditions.some(({ field }) => isMissing(field)) ? 'incomplete' : 'unmatched' };
+    return {
+      status: conditions.some(({ field }) => isMissing(field)) ? 'incomplete' : 'unmatched',
+    };
   }
   for (const { field, conditions } of quantities) {
     if (!areConditionsMet(conditions, values)) continue;
