@@ -1,0 +1,3 @@
+import type { AreaRules } from './types';
+
+export const solarRules: AreaRules = {};
