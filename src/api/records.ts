@@ -25,7 +25,9 @@ export type EntityWithDetails = keyof typeof DETAIL_FIELDS;
 type DetailField<E> = E extends EntityWithDetails ? (typeof DETAIL_FIELDS)[E][number] : never;
 
 type FullRecords = { [E in EntityName]: NonNullable<RecordsByEntity[E]>[number] };
-type Summaries = { [E in EntityName]: Omit<FullRecords[E], DetailField<E>> };
+type Summaries = {
+  [E in EntityName]: Omit<FullRecords[E], DetailField<E>> & { readonly id: string };
+};
 type WritableFields<E extends EntityName> = Omit<FullRecords[E], FieldsWith<E, { readOnly: true }>>;
 type CreateFieldsByEntity = {
   [E in EntityName]: Partial<WritableFields<E>> &

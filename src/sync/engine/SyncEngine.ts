@@ -12,6 +12,7 @@ import type { FailedMutation, QueuedMutation } from '../queue/types';
 import type { ResolvedReferenceData } from '../rules/resolveReferenceData';
 import { AccountStorage } from '../storage/AccountStorage';
 import { clearAccountData } from '../storage/clearAccountData';
+import { DraftStorage } from '../storage/DraftStorage';
 import type { RecordView } from '../store/RecordView';
 import type { Account, MutationInput } from '../types';
 import { DEFAULT_BACKOFF, type BackoffPolicy } from './backoff';
@@ -39,6 +40,7 @@ export class SyncEngine {
   readonly account: Account;
   readonly records: RecordView;
   readonly auditLog: AuditLog;
+  readonly drafts: DraftStorage;
   /** Emits when the status, the queue or the bundled reference data may have changed. */
   readonly stateChanges = new Emitter();
   private readonly storage: AccountStorage;
@@ -72,6 +74,7 @@ export class SyncEngine {
     this.pusher = new MutationPusher(queue, service, account.orgId, getNow);
     this.puller = new ChangePuller(cache, queue, service, getNow);
     this.auditLog = new AuditLog(storage, service, () => this.isOnline);
+    this.drafts = new DraftStorage(storage);
     this.syncJob = new RetryingJob(() => this.exchangeChanges(), backoff, reportError);
     this.auditJob = new RetryingJob(() => this.downloadAuditEntries(), backoff, reportError);
     this.liveUpdates = new LiveUpdates(service, backoff, () => this.syncJob.schedule());
