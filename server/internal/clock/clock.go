@@ -7,7 +7,8 @@ import (
 	_ "time/tzdata" // The container image has no time zone database.
 )
 
-var paris = mustLoadLocation("Europe/Paris")
+// Paris is the time zone of every calendar date.
+var Paris = mustLoadLocation("Europe/Paris")
 
 // Clock is a source of the current instant.
 type Clock interface {

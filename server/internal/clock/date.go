@@ -11,7 +11,7 @@ type Date string
 
 // DateOf returns the date in Europe/Paris at instant.
 func DateOf(instant time.Time) Date {
-	return Date(instant.In(paris).Format(time.DateOnly))
+	return Date(instant.In(Paris).Format(time.DateOnly))
 }
 
 // ToTime returns midnight UTC on the date, or the zero time if the date is malformed.

@@ -78,3 +78,13 @@ func (tx *Tx) RequireRole(minimumRole api.Role) error {
 	}
 	return apperror.Forbidden("role %s is required, but the member has role %q", minimumRole, tx.Role)
 }
+
+// Query runs SQL with $n placeholders. Unlike Raw, it passes a slice as one PostgreSQL array.
+func (tx *Tx) Query(query string, arguments ...any) (*sql.Rows, error) {
+	return tx.Statement.ConnPool.QueryContext(tx.Statement.Context, query, arguments...)
+}
+
+// QueryRow is Query for a statement that returns one row.
+func (tx *Tx) QueryRow(query string, arguments ...any) *sql.Row {
+	return tx.Statement.ConnPool.QueryRowContext(tx.Statement.Context, query, arguments...)
+}
