@@ -23,4 +23,5 @@ export const railWidths = { compact: 92, expanded: 232, drawer: 296 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
+export const HEADER_HEIGHT = 64;
 export const DISABLED_OPACITY = 0.45;

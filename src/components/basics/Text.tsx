@@ -1,0 +1,23 @@
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { textColors, typography, type TextVariant, type Tone } from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', tone = 'primary', align, style, ...props }: TextProps) {
+  return (
+    <NativeText
+      style={[styles.text, typography[variant], { color: textColors[tone], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a row, long text wraps instead of pushing its neighbours off the screen.
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,5 @@
+import type { Project } from '@/api/generated/schema';
+
+export function PaymentsTab(_props: { project: Project }) {
+  return null;
+}
