@@ -1,5 +1,25 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { InterfaceProvider } from '@/components/InterfaceProvider';
+import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext, type Services } from '@/platform/services';
+import { fontAssets } from '@/theme/fontAssets';
 
 export function App({ services }: { services: Services }) {
-  return <ServicesContext.Provider value={services} />;
+  // If a font fails to load, the system font stands in.
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <ServicesContext.Provider value={services}>
+      <StatusBar style="light" />
+      <InterfaceProvider>
+        <ErrorBoundary onError={(error) => services.crashReporter.reportError(error)}>
+          <RootNavigator />
+        </ErrorBoundary>
+      </InterfaceProvider>
+    </ServicesContext.Provider>
+  );
 }

@@ -22,13 +22,20 @@ export function useConfirmDiscard(): () => Promise<boolean> {
  * Asks before the screen is left with unsaved changes, by any button or gesture. Returns a function
  * that leaves without asking, for use after a save. By default it goes back.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  { onDiscard }: { onDiscard?(): void } = {},
+) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeaving = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeaving.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeaving.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return useCallback(

@@ -17,7 +17,19 @@ import type { SyncParamList } from '@/screens/sync/routes';
 
 import type { SectionName } from './sections';
 
-export type StackParamList = AuditParamList & BatchesParamList & ContractorsParamList & ObligatedPartiesParamList & OperationsParamList & PipelineParamList & ProjectsParamList & ProposalParamList & RoofDesignerParamList & SettingsParamList & SheetLibraryParamList & SimulationParamList & SyncParamList;
+export type StackParamList = AuditParamList &
+  BatchesParamList &
+  ContractorsParamList &
+  ObligatedPartiesParamList &
+  OperationsParamList &
+  PipelineParamList &
+  ProjectsParamList &
+  ProposalParamList &
+  RoofDesignerParamList &
+  SettingsParamList &
+  SheetLibraryParamList &
+  SimulationParamList &
+  SyncParamList;
 
 export type RouteName = keyof StackParamList;
 
@@ -29,6 +41,8 @@ interface RouteDefinition<Name extends RouteName> {
   path: string;
   /** The rail entry that is highlighted when the screen is opened by a link. */
   section: SectionName;
+  /** Hides the rail and turns off the back swipe, for a canvas that is dragged from its edges. */
+  isFullWindow?: boolean;
 }
 
 export type RouteTable<ParamList> = {

@@ -25,7 +25,13 @@ export function Logo({ size = 40, hasWordmark = false }: LogoProps) {
         </Defs>
         <Rect width={64} height={64} rx={15} fill={colors.elevated} />
         <Circle cx={26} cy={29} r={15} fill={`url(#${sunId})`} />
-        <Path d="M6 51 L41 22 L58 51 Z" fill={colors.elevated} stroke={colors.elevated} strokeWidth={6} strokeLinejoin="round" />
+        <Path
+          d="M6 51 L41 22 L58 51 Z"
+          fill={colors.elevated}
+          stroke={colors.elevated}
+          strokeWidth={6}
+          strokeLinejoin="round"
+        />
         <Path d="M9 51 L41 24.5 L37 51 Z" fill={textColors.primary} />
         <Path d="M41 24.5 L56 51 L37 51 Z" fill={colors.controlBorder} />
       </Svg>

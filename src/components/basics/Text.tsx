@@ -11,7 +11,12 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone = 'primary', align, style, ...props }: TextProps) {
   return (
     <NativeText
-      style={[styles.text, typography[variant], { color: textColors[tone], textAlign: align }, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: textColors[tone], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );

@@ -15,7 +15,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a role, the minimum touch size, and pressed and disabled states. */
-export function Touchable({ role = 'button', disabled, isDimmedWhenDisabled = true, style, ...props }: TouchableProps) {
+export function Touchable({
+  role = 'button',
+  disabled,
+  isDimmedWhenDisabled = true,
+  style,
+  ...props
+}: TouchableProps) {
   return (
     <Pressable
       role={role}

@@ -17,7 +17,14 @@ interface FormDialogProps extends Pick<PanelProps, 'title' | 'onClose' | 'width'
 }
 
 /** A form in a dialog. The form's `onSubmit` closes it. */
-export function FormDialog({ form, submitLabel, isDestructive, onClose, children, ...props }: FormDialogProps) {
+export function FormDialog({
+  form,
+  submitLabel,
+  isDestructive,
+  onClose,
+  children,
+  ...props
+}: FormDialogProps) {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
 

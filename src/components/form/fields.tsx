@@ -65,37 +65,75 @@ export function Field<Value>({
   );
 }
 
-export function TextField({ name, disabled, onChange, ...props }: FieldProps<TextInputProps, string>) {
+export function TextField({
+  name,
+  disabled,
+  onChange,
+  ...props
+}: FieldProps<TextInputProps, string>) {
   return (
-    <Field {...{ name, disabled, onChange }}>{(input) => <TextInput {...input} {...props} />}</Field>
+    <Field {...{ name, disabled, onChange }}>
+      {(input) => <TextInput {...input} {...props} />}
+    </Field>
   );
 }
 
-export function NumberField({ name, disabled, onChange, ...props }: FieldProps<NumberInputProps, string>) {
+export function NumberField({
+  name,
+  disabled,
+  onChange,
+  ...props
+}: FieldProps<NumberInputProps, string>) {
   return (
-    <Field {...{ name, disabled, onChange }}>{(input) => <NumberInput {...input} {...props} />}</Field>
+    <Field {...{ name, disabled, onChange }}>
+      {(input) => <NumberInput {...input} {...props} />}
+    </Field>
   );
 }
 
-export function DateField({ name, disabled, onChange, ...props }: FieldProps<TextInputProps, string>) {
+export function DateField({
+  name,
+  disabled,
+  onChange,
+  ...props
+}: FieldProps<TextInputProps, string>) {
   return (
-    <Field {...{ name, disabled, onChange }}>{(input) => <DateInput {...input} {...props} />}</Field>
+    <Field {...{ name, disabled, onChange }}>
+      {(input) => <DateInput {...input} {...props} />}
+    </Field>
   );
 }
 
-export function SelectField<Value>({ name, disabled, onChange, ...props }: FieldProps<SelectProps<Value>, Value | null>) {
+export function SelectField<Value>({
+  name,
+  disabled,
+  onChange,
+  ...props
+}: FieldProps<SelectProps<Value>, Value | null>) {
   return (
     <Field {...{ name, disabled, onChange }}>{(input) => <Select {...input} {...props} />}</Field>
   );
 }
 
-export function PillField<Value>({ name, disabled, onChange, ...props }: FieldProps<PillGroupProps<Value>, Value>) {
+export function PillField<Value>({
+  name,
+  disabled,
+  onChange,
+  ...props
+}: FieldProps<PillGroupProps<Value>, Value>) {
   return (
-    <Field {...{ name, disabled, onChange }}>{(input) => <PillGroup {...input} {...props} />}</Field>
+    <Field {...{ name, disabled, onChange }}>
+      {(input) => <PillGroup {...input} {...props} />}
+    </Field>
   );
 }
 
-export function SwitchField({ name, disabled, onChange, ...props }: FieldProps<ToggleProps, boolean>) {
+export function SwitchField({
+  name,
+  disabled,
+  onChange,
+  ...props
+}: FieldProps<ToggleProps, boolean>) {
   return (
     <Field {...{ name, disabled, onChange }}>
       {(input) => <SwitchRow {...input} {...props} value={input.value === true} />}
@@ -103,7 +141,12 @@ export function SwitchField({ name, disabled, onChange, ...props }: FieldProps<T
   );
 }
 
-export function CheckboxField({ name, disabled, onChange, ...props }: FieldProps<ToggleProps, boolean>) {
+export function CheckboxField({
+  name,
+  disabled,
+  onChange,
+  ...props
+}: FieldProps<ToggleProps, boolean>) {
   return (
     <Field {...{ name, disabled, onChange }}>
       {(input) => <Checkbox {...input} {...props} value={input.value === true} />}

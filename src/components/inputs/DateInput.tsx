@@ -58,7 +58,12 @@ export function DateInput({ value, onChange, onBlur, ...props }: TextInputProps)
         }}
         trailing={
           !props.disabled && (
-            <IconButton icon="calendar-blank-outline" tone="secondary" label={t('form.openCalendar')} onPress={openCalendar} />
+            <IconButton
+              icon="calendar-blank-outline"
+              tone="secondary"
+              label={t('form.openCalendar')}
+              onPress={openCalendar}
+            />
           )
         }
         {...props}

@@ -22,7 +22,12 @@ export function NumberInput({ isInteger, allowsNegative, ...props }: NumberInput
       trailing={
         allowsNegative &&
         !disabled && (
-          <IconButton icon="plus-minus-variant" tone="accent" label={t('form.toggleSign')} onPress={toggleSign} />
+          <IconButton
+            icon="plus-minus-variant"
+            tone="accent"
+            label={t('form.toggleSign')}
+            onPress={toggleSign}
+          />
         )
       }
       {...props}

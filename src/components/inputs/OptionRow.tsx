@@ -6,7 +6,13 @@ import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import type { Option } from './InputFrame';
 
-export function OptionRow({ option, isSelected }: { option: Option<unknown>; isSelected: boolean }) {
+export function OptionRow({
+  option,
+  isSelected,
+}: {
+  option: Option<unknown>;
+  isSelected: boolean;
+}) {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>

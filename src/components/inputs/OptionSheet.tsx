@@ -33,7 +33,8 @@ export function OptionSheet<Value>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const searchTexts = useMemo(
-    () => options.map(({ label, description = '' }) => normalizeSearchText(`${label} ${description}`)),
+    () =>
+      options.map(({ label, description = '' }) => normalizeSearchText(`${label} ${description}`)),
     [options],
   );
   const matchesQuery = createSearchMatcher(query);

@@ -9,7 +9,12 @@ export interface PillGroupProps<Value> extends InputProps {
   onChange(value: Value): void;
 }
 
-export function PillGroup<Value>({ options, value, onChange, ...frameProps }: PillGroupProps<Value>) {
+export function PillGroup<Value>({
+  options,
+  value,
+  onChange,
+  ...frameProps
+}: PillGroupProps<Value>) {
   return (
     <InputFrame {...frameProps}>
       <Row role="radiogroup" aria-label={frameProps.label} testID={frameProps.testID} gap="sm" wrap>

@@ -43,7 +43,10 @@ export function Select<Value>({
   const [isOpen, setIsOpen] = useState(false);
   // The dropdown writes to its items, so it gets copies.
   const items = useMemo<Option<Value | null>[]>(
-    () => [...(emptyLabel ? [{ value: null, label: emptyLabel }] : []), ...options.map((option) => ({ ...option }))],
+    () => [
+      ...(emptyLabel ? [{ value: null, label: emptyLabel }] : []),
+      ...options.map((option) => ({ ...option })),
+    ],
     [options, emptyLabel],
   );
   const selected = options.find((option) => option.value === value);
@@ -79,7 +82,12 @@ export function Select<Value>({
               onBlur={() => setIsOpen(false)}
               onChange={(item: Option<Value | null>) => onChange(item.value)}
               renderItem={(item: Option<Value | null>) => (
-                <View accessible role="option" aria-label={item.label} aria-selected={item.value === value}>
+                <View
+                  accessible
+                  role="option"
+                  aria-label={item.label}
+                  aria-selected={item.value === value}
+                >
                   <OptionRow option={item} isSelected={item.value === value} />
                 </View>
               )}

@@ -12,8 +12,7 @@ import { Text } from '../basics/Text';
 import { getControlStyle, InputFrame, type InputProps } from './InputFrame';
 
 export interface TextInputProps
-  extends InputProps,
-    Omit<NativeTextInputProps, 'onChange' | 'onChangeText' | 'onBlur' | 'style'> {
+  extends InputProps, Omit<NativeTextInputProps, 'onChange' | 'onChangeText' | 'onBlur' | 'style'> {
   value: string;
   onChange(text: string): void;
   onBlur?(): void;

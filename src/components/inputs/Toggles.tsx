@@ -85,7 +85,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  activeTrack: { alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accent },
+  activeTrack: {
+    alignItems: 'flex-end',
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
   thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: textColors.muted },
   activeThumb: { backgroundColor: colors.white },
 });

@@ -5,7 +5,8 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { spacing } from '@/theme';
 
 function listButtons(children: ReactNode): ReactNode[] {
-  const isFragment = isValidElement<{ children: ReactNode }>(children) && children.type === Fragment;
+  const isFragment =
+    isValidElement<{ children: ReactNode }>(children) && children.type === Fragment;
   return Children.toArray(isFragment ? children.props.children : children);
 }
 

@@ -31,8 +31,6 @@ export interface HeaderProps {
   menuActions?: readonly MenuAction[];
 }
 
-
-
 export function Header({ title, subtitle, actions = [], menuActions = [] }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -18,11 +18,11 @@ interface ScreenProps extends HeaderProps {
 
 export function Screen({ footer, hasBottomBar = false, children, ...headerProps }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const { gutter } = useBreakpoint();
+  const { gutter, isRailVisible } = useBreakpoint();
   const paddingBottom = footer || hasBottomBar ? 0 : insets.bottom;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, !isRailVisible && { paddingLeft: insets.left }]}>
       <Header {...headerProps} />
       <View style={[styles.body, { paddingBottom, paddingRight: insets.right }]}>{children}</View>
       {!!footer && (

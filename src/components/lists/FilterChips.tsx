@@ -25,11 +25,20 @@ interface FilterChipsProps<Value> {
 }
 
 /** One scrolling line of exclusive filters, which runs to the edges of the padded screen. */
-export function FilterChips<Value>({ label, options, value, onChange, allLabel }: FilterChipsProps<Value>) {
+export function FilterChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  allLabel,
+}: FilterChipsProps<Value>) {
   const { t } = useTranslation();
   const format = useFormat();
   const { gutter } = useBreakpoint();
-  const chips: FilterOption<Value | null>[] = [{ value: null, label: allLabel ?? t('all') }, ...options];
+  const chips: FilterOption<Value | null>[] = [
+    { value: null, label: allLabel ?? t('all') },
+    ...options,
+  ];
 
   return (
     <ScrollView

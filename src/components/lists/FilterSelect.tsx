@@ -17,7 +17,14 @@ interface FilterSelectProps<Value> {
 }
 
 /** A filter chip that opens the list of its options. */
-export function FilterSelect<Value>({ label, allLabel, icon, options, value, onChange }: FilterSelectProps<Value>) {
+export function FilterSelect<Value>({
+  label,
+  allLabel,
+  icon,
+  options,
+  value,
+  onChange,
+}: FilterSelectProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const items = useMemo<Option<Value | null>[]>(
     () => [{ value: null, label: allLabel }, ...options],

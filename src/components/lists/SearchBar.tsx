@@ -35,7 +35,12 @@ export function SearchBar({ value, onChangeText, placeholder }: SearchBarProps) 
         enterKeyHint="search"
       />
       {value !== '' && (
-        <IconButton icon="close" tone="muted" label={t('actions.clearSearch')} onPress={() => onChangeText('')} />
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={t('actions.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );

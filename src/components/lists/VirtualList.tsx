@@ -78,7 +78,10 @@ export function VirtualList<Item>({
       }
       ListFooterComponent={footer ? <View style={{ padding: halfGap }}>{footer}</View> : null}
       ListEmptyComponent={empty ? <View style={{ padding: halfGap }}>{empty}</View> : null}
-      contentContainerStyle={{ paddingHorizontal: margin - halfGap, paddingVertical: gutter - halfGap }}
+      contentContainerStyle={{
+        paddingHorizontal: margin - halfGap,
+        paddingVertical: gutter - halfGap,
+      }}
       // A row added at the top must appear, not be scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

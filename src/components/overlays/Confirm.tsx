@@ -94,7 +94,11 @@ export function ConfirmOutlet() {
       onClose={cancel}
       actions={
         <>
-          <Button variant="secondary" label={request.cancelLabel ?? t('actions.cancel')} onPress={cancel} />
+          <Button
+            variant="secondary"
+            label={request.cancelLabel ?? t('actions.cancel')}
+            onPress={cancel}
+          />
           <Button
             variant={request.isDestructive ? 'danger' : 'primary'}
             label={request.confirmLabel}

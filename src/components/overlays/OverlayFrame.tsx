@@ -18,7 +18,13 @@ export interface OverlayFrameProps {
  * A panel over a scrim, in its own native window. The window itself is not animated, because iOS
  * cannot present one while another is still being dismissed.
  */
-export function OverlayFrame({ label, onClose, containerStyle, panelStyle, children }: OverlayFrameProps) {
+export function OverlayFrame({
+  label,
+  onClose,
+  containerStyle,
+  panelStyle,
+  children,
+}: OverlayFrameProps) {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.short }));

@@ -13,7 +13,11 @@ const DRAWINGS = {
       <Path d="M100 98 H166 V132 H100 Z" fill={colors.highlight} />
       <Path d="M78 62 H146 L173 98 H103 Z" fill={colors.elevated} stroke={LIGHT} />
       <Path d="M52 98 L78 62" stroke={LIGHT} />
-      <Path d="M93 69 H141 L157 91 H108 Z" fill={withOpacity(textColors.info, 0.45)} stroke="none" />
+      <Path
+        d="M93 69 H141 L157 91 H108 Z"
+        fill={withOpacity(textColors.info, 0.45)}
+        stroke="none"
+      />
       <Path d="M109 69 L124 91 M125 69 L141 91 M100 80 H149" stroke={colors.elevated} />
       <Path d="M71 132 V110 H85 V132" />
       <Rect x={113} y={108} width={14} height={12} rx={1} fill={colors.accent} stroke="none" />
@@ -22,7 +26,15 @@ const DRAWINGS = {
   ),
   documents: (
     <>
-      <Rect x={62} y={56} width={58} height={72} rx={6} fill={colors.card} transform="rotate(-9 91 92)" />
+      <Rect
+        x={62}
+        y={56}
+        width={58}
+        height={72}
+        rx={6}
+        fill={colors.card}
+        transform="rotate(-9 91 92)"
+      />
       <Rect x={86} y={48} width={64} height={84} rx={6} fill={colors.highlight} stroke={LIGHT} />
       <Path d="M114 70 H138 M114 90 H138 M114 110 H130" />
       <Path d="M96 70 l4 4 l7 -8 M96 90 l4 4 l7 -8" stroke={textColors.success} />
@@ -49,10 +61,22 @@ const DRAWINGS = {
   coins: (
     <>
       {[120, 108, 96, 84].map((top, index) => (
-        <Rect key={top} x={58 + (index % 2) * 3} y={top} width={48} height={12} rx={4} fill={colors.card} />
+        <Rect
+          key={top}
+          x={58 + (index % 2) * 3}
+          y={top}
+          width={48}
+          height={12}
+          rx={4}
+          fill={colors.card}
+        />
       ))}
       <Circle cx={128} cy={100} r={32} fill={colors.highlight} stroke={LIGHT} />
-      <Path d="M139 88 a15 16 0 1 0 0 24 M110 96 H130 M110 104 H128" stroke={LIGHT} strokeWidth={3} />
+      <Path
+        d="M139 88 a15 16 0 1 0 0 24 M110 96 H130 M110 104 H128"
+        stroke={LIGHT}
+        strokeWidth={3}
+      />
     </>
   ),
   people: (

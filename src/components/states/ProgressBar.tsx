@@ -27,6 +27,11 @@ export function ProgressBar({ progress, label, color = colors.accent }: Progress
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, alignSelf: 'stretch', borderRadius: radii.pill, backgroundColor: colors.border },
+  track: {
+    height: 8,
+    alignSelf: 'stretch',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   fill: { height: '100%', borderRadius: radii.pill },
 });

@@ -26,7 +26,15 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-export function Banner({ tone = 'info', icon, title, message, action, testID, children }: BannerProps) {
+export function Banner({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  testID,
+  children,
+}: BannerProps) {
   const borderColor = withOpacity(textColors[tone], 0.35);
   return (
     <View

@@ -20,7 +20,15 @@ interface ListRowProps {
 }
 
 /** A row for a `Card` without padding. */
-export function ListRow({ title, subtitle, icon, iconTone, trailing, onPress, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  trailing,
+  onPress,
+  ...props
+}: ListRowProps) {
   const content = (
     <>
       {icon && <IconBadge name={icon} tone={iconTone} />}

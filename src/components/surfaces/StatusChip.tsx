@@ -23,7 +23,11 @@ export function getStatusColor(kind: StatusKind, status: StatusChipProps['status
 export function StatusChip({ kind, status }: StatusChipProps) {
   const { t } = useTranslation();
   return (
-    <Chip backgroundColor={getStatusColor(kind, status)} tone="inverse" label={t(`status.${kind}.${status}` as StatusKey)} />
+    <Chip
+      backgroundColor={getStatusColor(kind, status)}
+      tone="inverse"
+      label={t(`status.${kind}.${status}` as StatusKey)}
+    />
   );
 }
 

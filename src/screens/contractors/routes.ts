@@ -1,7 +1,7 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type ContractorsParamList = {
-Contractors: undefined;
+  Contractors: undefined;
 };
 
 export const contractorsRoutes: RouteTable<ContractorsParamList> = {};

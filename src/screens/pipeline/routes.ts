@@ -1,7 +1,7 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type PipelineParamList = {
-Pipeline: undefined;
+  Pipeline: undefined;
 };
 
 export const pipelineRoutes: RouteTable<PipelineParamList> = {};

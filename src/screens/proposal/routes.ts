@@ -1,7 +1,7 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type ProposalParamList = {
-Proposal: { projectId: string; proposalId?: string };
+  Proposal: { projectId: string; proposalId?: string };
 };
 
 export const proposalRoutes: RouteTable<ProposalParamList> = {};

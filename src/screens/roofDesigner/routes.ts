@@ -1,7 +1,7 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type RoofDesignerParamList = {
-RoofDesigner: { projectId: string };
+  RoofDesigner: { projectId: string };
 };
 
 export const roofDesignerRoutes: RouteTable<RoofDesignerParamList> = {};

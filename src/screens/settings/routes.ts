@@ -1,7 +1,7 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type SettingsParamList = {
-Settings: undefined;
+  Settings: undefined;
 };
 
 export const settingsRoutes: RouteTable<SettingsParamList> = {};

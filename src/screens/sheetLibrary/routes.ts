@@ -1,7 +1,9 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type SheetLibraryParamList = {
-SheetLibrary: undefined; SheetVersion: { code: string; version: string }; SheetFactors: { code: string; version: string };
+  SheetLibrary: undefined;
+  SheetVersion: { code: string; version: string };
+  SheetFactors: { code: string; version: string };
 };
 
 export const sheetLibraryRoutes: RouteTable<SheetLibraryParamList> = {};

@@ -1,7 +1,7 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type SimulationParamList = {
-Simulation: { projectId: string };
+  Simulation: { projectId: string };
 };
 
 export const simulationRoutes: RouteTable<SimulationParamList> = {};

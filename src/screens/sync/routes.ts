@@ -1,7 +1,7 @@
 import type { RouteTable } from '@/navigation/types';
 
 export type SyncParamList = {
-Sync: undefined;
+  Sync: undefined;
 };
 
 export const syncRoutes: RouteTable<SyncParamList> = {};
