@@ -1956,6 +1956,13 @@ components:
         - rate_limited
         - internal_error
         - service_unavailable
+        - load_curve_unknown_format
+        - load_curve_daily
+        - load_curve_production
+        - load_curve_invalid_row
+        - load_curve_mixed_meters
+        - load_curve_too_short
+        - load_curve_too_large
         - batch_closed
         - record_in_use
         - children_changed
