@@ -43,20 +43,23 @@ function createNotFoundError(entity: EntityName, id: string): ApiError {
   return new ApiError({ code: 'not_found', status: 404, message: `No ${entity} has the id ${id}` });
 }
 
-function createRecord({ entity, entityId, fields }: Mutation, context: RuleContext): AnyRecord {
+/** A record with the defaults of its schema, and null in its other fields. */
+export function createEmptyRecord(entity: EntityName, id: string, context: RuleContext): AnyRecord {
   const defaults = Object.entries(getRecordSchema(entity).properties)
     .filter(([, property]) => !property.writeOnly)
     .map(([field, property]): [string, unknown] => [field, property.default ?? null]);
-  const emptyRecord: AnyRecord = {
+  return {
     ...Object.fromEntries(defaults),
-    id: entityId,
+    id,
     orgId: context.account.orgId,
     syncVersion: 0,
     createdAt: context.now,
     updatedAt: context.now,
   };
-  const record = mergeFields(entity, emptyRecord, fields);
+}
 
+function createRecord({ entity, entityId, fields }: Mutation, context: RuleContext): AnyRecord {
+  const record = mergeFields(entity, createEmptyRecord(entity, entityId, context), fields);
   const parentKey = getParentKey(entity, record);
   if (!parentKey) return record;
   const parent: AnyRecord | undefined = context.records.get(parentKey.entity, parentKey.id);
