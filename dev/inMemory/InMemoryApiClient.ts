@@ -42,7 +42,12 @@ export class InMemoryApiClient implements ApiClient {
   async refreshTokens(): Promise<StoredTokens> {
     const { userId, email } = readClaims(await readRequiredTokens(this.tokenStorage));
     const [member] = this.server.listRecords('member', { userId });
-    const tokens = createInMemoryTokens({ userId, email, orgId: member?.orgId, role: member?.role });
+    const tokens = createInMemoryTokens({
+      userId,
+      email,
+      orgId: member?.orgId,
+      role: member?.role,
+    });
     await this.tokenStorage.writeTokens(tokens);
     return tokens;
   }

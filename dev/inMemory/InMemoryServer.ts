@@ -59,7 +59,11 @@ export class InMemoryServer {
     return this.database.records.list(entity, filter) as FullRecord<E>[];
   }
 
-  createRecord<E extends EntityName>(entity: E, fields: CreateFields<E>, id: string = randomUUID()) {
+  createRecord<E extends EntityName>(
+    entity: E,
+    fields: CreateFields<E>,
+    id: string = randomUUID(),
+  ) {
     this.applyAdminEdit({ entity, entityId: id, action: 'create', fields });
     return id;
   }
@@ -97,19 +101,20 @@ export class InMemoryServer {
     const { database } = this;
     const { entity, entityId, action } = mutation;
     validateFields(mutation);
+    const before = this.getRecord(entity, entityId);
+    if (action === 'delete' && !before) return [];
     const conflicts = resolveFieldConflicts(database, mutation, edit);
     const winning = { ...mutation, fields: conflicts.winningFields };
     const draft = applyMutation(winning, database.records, this.createEnvironment(account));
     if (action === 'delete') requireUnchangedChildren(database, mutation, edit.deviceId);
 
     const origin = this.createOrigin(account, mutation.id);
-    const before = this.getRecord(entity, entityId);
     if (before) {
       const superseded = mergeFields(entity, before, conflicts.supersededFields);
       const entries = createAuditEntries(entity, before, superseded, origin);
       database.appendAuditEntries(entries.map((entry) => ({ ...entry, isSuperseded: true })));
     }
-    storeFieldEdits(database, winning, edit);
+    if (before || entity === 'simulation') storeFieldEdits(database, winning, edit);
     database.commit(draft, origin, edit.deviceId);
     return conflicts.supersededNames;
   }

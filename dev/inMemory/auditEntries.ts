@@ -9,7 +9,14 @@ import type { Fields } from '@/sync/types';
 export type AuditOrigin = Pick<AuditEntry, 'orgId' | 'userId' | 'userEmail' | 'at' | 'mutationId'>;
 type NewAuditEntry = Omit<AuditEntry, 'sequence'>;
 
-const UNAUDITED_FIELDS = ['syncVersion', 'updatedAt'];
+const UNAUDITED_FIELDS = [
+  'syncVersion',
+  'updatedAt',
+  'eligibility',
+  'warnings',
+  'snapshot',
+  'html',
+];
 
 /** Turns each key of `params` into a field named `params.<key>`. */
 export function flattenFields(entity: EntityName, fields: Fields): Fields {
@@ -23,7 +30,7 @@ export function flattenFields(entity: EntityName, fields: Fields): Fields {
 }
 
 function formatValue(value: unknown): string | null {
-  return value === undefined || value === null ? null : JSON.stringify(value);
+  return value === undefined ? null : JSON.stringify(value);
 }
 
 function getParentId(entity: EntityName, record: AnyRecord, parent: EntityName): string | null {
@@ -51,7 +58,8 @@ export function createAuditEntries(
       newValue: formatValue(newValue),
       isSuperseded: false,
       projectId: getParentId(entity, record, 'project'),
-      batchId: getParentId(entity, record, 'batch') ?? getParentId(entity, before ?? record, 'batch'),
+      batchId:
+        getParentId(entity, record, 'batch') ?? getParentId(entity, before ?? record, 'batch'),
     }) satisfies NewAuditEntry;
   if (!before || !after) return [createEntry(null, before, after)];
 

@@ -33,7 +33,8 @@ export function resolveFieldConflicts(
   const resolved: ResolvedFields = { winningFields: {}, supersededFields: {}, supersededNames: [] };
   for (const [name, value] of Object.entries(flattenFields(mutation.entity, mutation.fields))) {
     const lastEdit = state.fieldEdits.get(getFieldKey(mutation, name));
-    const isSuperseded = lastEdit && lastEdit.deviceId !== edit.deviceId && lastEdit.time > edit.time;
+    const isSuperseded =
+      lastEdit && lastEdit.deviceId !== edit.deviceId && lastEdit.time > edit.time;
     setNestedField(isSuperseded ? resolved.supersededFields : resolved.winningFields, name, value);
     if (isSuperseded) resolved.supersededNames.push(name);
   }

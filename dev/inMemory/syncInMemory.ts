@@ -27,7 +27,9 @@ function pullChanges({ database }: InMemoryServer, query: PullQuery): PullPage {
     hasMore,
     remainingCount: hasMore && since === 0 ? changes.length - limit : undefined,
     records,
-    tombstones: pageChanges.filter(({ record }) => !record).map(({ entity, id }) => ({ entity, id })),
+    tombstones: pageChanges
+      .filter(({ record }) => !record)
+      .map(({ entity, id }) => ({ entity, id })),
   };
 }
 

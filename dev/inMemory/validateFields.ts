@@ -31,7 +31,8 @@ function isRequiredAtCreation(property: PropertySchema): boolean {
 export function validateFields({ entity, action, fields }: Mutation): void {
   const { properties } = getRecordSchema(entity);
   const fieldErrors: FieldError[] = [];
-  const addError = (field: string, code: string) => fieldErrors.push({ field, code, message: code });
+  const addError = (field: string, code: string) =>
+    fieldErrors.push({ field, code, message: code });
 
   for (const [field, value] of Object.entries(fields)) {
     const property = properties[field];

@@ -130,6 +130,11 @@ export class SyncEngine {
     return this.syncJob.runNow();
   }
 
+  /** The audit log downloads in the background after each pull. This waits for it. */
+  synchroniseAuditLog(): Promise<void> {
+    return this.auditJob.runNow();
+  }
+
   /** Runs a request that needs the server to have the pending edits, then pulls its effects. */
   async runOnlineAction<Result>(action: (apiClient: ApiClient) => Promise<Result>) {
     await this.synchronise();
