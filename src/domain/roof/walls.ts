@@ -6,8 +6,7 @@ import type { Point2, Point3, Rectangle } from './types';
 import { add2, cross2, dot2, getDirection2, getDistance2, toRadians } from './vector';
 
 const OVERHANG_M = 0.35;
-/** Below this tilt a face is a terrace, which does not overhang its walls. */
-const MIN_OVERHANG_TILT = 3;
+const MIN_PITCHED_TILT = 3;
 const MIN_WALL_SIZE_M = 0.05;
 const MIN_CORNER_SINE = 0.2;
 
@@ -27,6 +26,11 @@ export interface Wall extends Plane {
   outline: Point2[];
   /** Decorative: they give the drawing its scale and affect no figure. */
   openings: Opening[];
+}
+
+/** A terrace is drawn with a parapet, and without tiles or an overhang. */
+export function isTerrace({ tilt }: { tilt: number }): boolean {
+  return tilt < MIN_PITCHED_TILT;
 }
 
 /** Moves each edge of a counter-clockwise polygon inwards by its entry in `distances`. */
@@ -92,7 +96,7 @@ function listFaceWalls(model: FaceModel, building: readonly FaceModel[]): Wall[]
   const planScale = Math.max(Math.cos(toRadians(face.tilt)), Number.EPSILON);
   const plan = outline.map(({ x, y }) => ({ x, y: y * planScale }));
   const { width, height } = getBounds(plan);
-  const overhang = face.tilt < MIN_OVERHANG_TILT ? 0 : Math.min(OVERHANG_M, width / 8, height / 8);
+  const overhang = isTerrace(face) ? 0 : Math.min(OVERHANG_M, width / 8, height / 8);
   const distances = joints.map((isShared) => (isShared ? 0 : overhang));
   const tops = insetPolygon(plan, distances).map(({ x, y }) =>
     toWorld(frame, { x, y: y / planScale }),
