@@ -40,6 +40,8 @@ function parseChannels(color: string): number[] {
 export function sampleGradient(stops: readonly string[], ratio: number): string {
   const position = Math.min(1, Math.max(0, ratio)) * (stops.length - 1);
   const [low = [], high = low] = stops.slice(Math.floor(position)).map(parseChannels);
-  const channels = low.map((value, index) => value + ((high[index] ?? value) - value) * (position % 1));
+  const channels = low.map(
+    (value, index) => value + ((high[index] ?? value) - value) * (position % 1),
+  );
   return `rgb(${channels.map(Math.round).join(', ')})`;
 }

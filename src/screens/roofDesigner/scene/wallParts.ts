@@ -25,7 +25,12 @@ function createRelief(wall: Wall, rectangle: Rectangle, depth: number, color: st
 function listOpeningBoxes(wall: Wall, { kind, x, y, width, height }: Opening): Box[] {
   const margin = FRAME_WIDTH_M;
   const frame = createRelief(wall, { x, y, width, height }, 0.03, roofColors.joinery);
-  const inner = { x: x + margin, y: y + margin, width: width - 2 * margin, height: height - 2 * margin };
+  const inner = {
+    x: x + margin,
+    y: y + margin,
+    width: width - 2 * margin,
+    height: height - 2 * margin,
+  };
   if (kind === 'door') {
     const step = { x: x - 0.2, y: 0, width: width + 0.4, height: 0.16 };
     const light = { x: x + width / 2 - 0.1, y: y + 1, width: 0.2, height: 0.85 };
@@ -44,7 +49,12 @@ function listOpeningBoxes(wall: Wall, { kind, x, y, width, height }: Opening): B
     createRelief(wall, mullion, 0.07, roofColors.joinery),
     createRelief(wall, sill, 0.12, roofColors.plinth),
     ...[x - SHUTTER_WIDTH_M, x + width].map((shutterX) =>
-      createRelief(wall, { x: shutterX, y, width: SHUTTER_WIDTH_M, height }, 0.06, roofColors.shutter),
+      createRelief(
+        wall,
+        { x: shutterX, y, width: SHUTTER_WIDTH_M, height },
+        0.06,
+        roofColors.shutter,
+      ),
     ),
   ];
 }
