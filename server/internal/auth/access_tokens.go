@@ -2,6 +2,7 @@ package auth
 
 import (
 	"errors"
+	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
@@ -16,6 +17,8 @@ type Identity struct {
 	Email  string    `json:"email"`
 	OrgID  uuid.UUID `json:"orgId,omitzero"`
 	Role   api.Role  `json:"role,omitempty"`
+	// ExpiresAt is set by VerifyAccessToken.
+	ExpiresAt time.Time `json:"-"`
 }
 
 type accessTokenClaims struct {
@@ -48,5 +51,6 @@ func (s *Service) VerifyAccessToken(token string) (Identity, error) {
 	if err != nil {
 		return Identity{}, newUnauthorizedError(api.ErrorCodeUnauthenticated, "the access token is missing or invalid")
 	}
+	claims.Identity.ExpiresAt = claims.RegisteredClaims.ExpiresAt.Time
 	return claims.Identity, nil
 }

@@ -62,12 +62,7 @@ func (s *server) authenticateRequest(c fiber.Ctx, operation *openapi3.Operation)
 	return nil
 }
 
-// getAccessToken also reads the subprotocols "bearer, <token>", since the WebSocket API cannot set
-// an Authorization header on every platform.
 func getAccessToken(c fiber.Ctx) string {
-	if token, hasToken := strings.CutPrefix(c.Get(fiber.HeaderSecWebSocketProtocol), "bearer,"); hasToken {
-		return strings.TrimSpace(token)
-	}
 	if scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " "); strings.EqualFold(scheme, "Bearer") {
 		return token
 	}
