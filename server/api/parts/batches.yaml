@@ -5,7 +5,7 @@ components:
       enum: [ open, closed, exported, validated, paid ]
     ErrorCode:
       type: string
-      enum: [ batch_changed, batch_not_closable, batch_not_closed, batch_not_exported, operation_not_batchable, operation_not_fileable, party_mismatch, settlement_voided ]
+      enum: [ batch_changed, batch_not_closable, batch_not_closed, batch_not_exported, operation_filed, operation_not_batchable, operation_not_fileable, party_mismatch, settlement_voided ]
     ExportFormat:
       type: string
       enum: [ xml, xlsx ]

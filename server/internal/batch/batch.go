@@ -1,0 +1,66 @@
+// Package batch keeps the membership, totals and statuses of batches, closes them and stores their
+// exports. Every statement is set-based, since a batch holds up to MaxOperationCount operations.
+package batch
+
+import (
+	"errors"
+	"net/http"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"adret/server/api"
+	"adret/server/internal/apperror"
+	"adret/server/internal/store"
+)
+
+// MaxOperationCount is the largest number of operations in one batch.
+const MaxOperationCount = 5000
+
+// Get returns a batch, or a not_found error.
+func Get(tx *store.Tx, batchID uuid.UUID) (*store.Batch, error) {
+	var batch store.Batch
+	err := tx.Take(&batch, "id = ?", batchID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apperror.NotFound("batch %s does not exist", batchID)
+	}
+	return &batch, err
+}
+
+// GetClosed is Get for an action that needs a closed batch.
+func GetClosed(tx *store.Tx, batchID uuid.UUID) (*store.Batch, error) {
+	batch, err := Get(tx, batchID)
+	if err == nil && batch.Status == api.BatchStatusOpen {
+		return nil, apperror.New(http.StatusConflict, api.ErrorCodeBatchNotClosed, "batch %s is still open", batchID)
+	}
+	return batch, err
+}
+
+// execute runs a statement with $n placeholders, and passes a slice as one PostgreSQL array.
+func execute(tx *store.Tx, statement string, arguments ...any) error {
+	_, err := tx.Statement.ConnPool.ExecContext(tx.Statement.Context, statement, arguments...)
+	return err
+}
+
+// queryIDs runs a statement that returns one uuid column.
+func queryIDs(tx *store.Tx, statement string, arguments ...any) ([]uuid.UUID, error) {
+	rows, err := tx.Query(statement, arguments...)
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	var ids []uuid.UUID
+	for rows.Next() {
+		var id uuid.UUID
+		if err := rows.Scan(&id); err != nil {
+			return nil, err
+		}
+		ids = append(ids, id)
+	}
+	return ids, rows.Err()
+}
+
+// getOperationField names an operation in the field errors of a refusal.
+func getOperationField(operationID uuid.UUID) string {
+	return "operations." + operationID.String()
+}
