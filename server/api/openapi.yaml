@@ -1941,6 +1941,7 @@ components:
         - batch_not_closable
         - batch_not_closed
         - batch_not_exported
+        - operation_filed
         - operation_not_batchable
         - operation_not_fileable
         - party_mismatch
