@@ -63,7 +63,7 @@ WHERE batch.org_id = $1 AND batch.id = $2 AND (party.org_id, party.id) = (batch.
 // Freeze snapshots an open batch that passed CheckClose, and closes it. From then on the database
 // refuses changes to it.
 func Freeze(tx *store.Tx, batchID uuid.UUID, sheets []api.SheetDefinition, now time.Time) error {
-	titlesByID := make(map[uuid.UUID]string, len(sheets))
+	titlesByID := make(map[string]string, len(sheets))
 	for _, sheet := range sheets {
 		titlesByID[sheet.ID] = sheet.Details.Title.Fr
 	}
