@@ -1,12 +1,16 @@
 import type { ReferenceData, ReferenceOverride, Sheet } from '@/api/generated/schema';
+import { overlayReferenceData } from '@/domain/cee/overlay';
 
-export type ResolvedReferenceData = ReferenceData;
+export interface ResolvedReferenceData extends ReferenceData {
+  /** The data as the server ships it, to which an admin can return. */
+  bundled: ReferenceData;
+}
 
 /** Lays the organisation's sheets and table rows over the bundled data. */
 export function resolveReferenceData(
   bundled: ReferenceData,
-  _sheets: readonly Sheet[],
-  _overrides: readonly ReferenceOverride[],
+  sheets: readonly Sheet[],
+  overrides: readonly ReferenceOverride[],
 ): ResolvedReferenceData {
-  return bundled;
+  return { ...overlayReferenceData(bundled, sheets, overrides), bundled };
 }
