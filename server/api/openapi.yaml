@@ -376,6 +376,33 @@ paths:
           description: The logo is removed.
         default:
           $ref: "#/components/responses/Error"
+  /reference-data:
+    get:
+      operationId: getReferenceData
+      summary: The bundled sheets and tables, without the organisation's overlays.
+      tags:
+        - referenceData
+      parameters:
+        - name: If-None-Match
+          in: header
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "200":
+          description: The bundled data.
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReferenceData"
+        "304":
+          description: If-None-Match is the current ETag.
+        default:
+          $ref: "#/components/responses/Error"
   /sync:
     get:
       operationId: pullChanges

@@ -10,7 +10,9 @@ import type { RecordDraft } from '../store/RecordDraft';
 import type { RuleContext } from './types';
 
 function listVersions<Item>(changes: { before?: Item; after?: Item }[]): Item[] {
-  return changes.flatMap(({ before, after }) => [before, after]).filter((item): item is Item => !!item);
+  return changes
+    .flatMap(({ before, after }) => [before, after])
+    .filter((item): item is Item => !!item);
 }
 
 /** Lists the projects that the mutation touches, at their former and their current address. */
@@ -59,7 +61,12 @@ export function reevaluateOperations({ records, today, getReferenceData }: RuleC
     records.list('grantApplication', { projectId: id }),
   );
   const contractors = records.list('contractor');
-  const resolveInput = createInputResolver({ projects, operations, contractors, grantApplications });
+  const resolveInput = createInputResolver({
+    projects,
+    operations,
+    contractors,
+    grantApplications,
+  });
   const grantsByOperation = new Map(grantApplications.map((grant) => [grant.operationId, grant]));
   const referenceData = getReferenceData();
 
