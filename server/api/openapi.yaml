@@ -466,6 +466,50 @@ paths:
                 $ref: "#/components/schemas/PushResponse"
         default:
           $ref: "#/components/responses/Error"
+  /sync/receipts:
+    post:
+      operationId: listMutationReceipts
+      tags:
+        - sync
+      summary: Tells which of the user's mutations have a stored result. After a restore, the others were lost.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - mutationIds
+              properties:
+                mutationIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 2000
+      responses:
+        "200":
+          description: The ids that have a result.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MutationReceipts"
+        default:
+          $ref: "#/components/responses/Error"
+  /sync/socket:
+    get:
+      operationId: openSyncSocket
+      tags:
+        - sync
+      summary: A WebSocket that tells the client when to pull.
+      description: "The client's first text frame is {\"accessToken\": \"…\"}. The server sends {\"type\": \"sync_required\"} at once and after each change in the organisation, and {\"type\": \"heartbeat\"} every 25 seconds. It closes with code 4401 when the token is invalid or expires, or when the member is removed."
+      security: []
+      responses:
+        "101":
+          description: The connection is upgraded.
+        default:
+          $ref: "#/components/responses/Error"
   /audit-entries:
     get:
       operationId: listAuditEntries
@@ -5481,6 +5525,17 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/MutationResult"
+    MutationReceipts:
+      type: object
+      additionalProperties: false
+      required:
+        - knownIds
+      properties:
+        knownIds:
+          type: array
+          items:
+            type: string
+            format: uuid
     Tombstone:
       type: object
       additionalProperties: false
