@@ -31,7 +31,7 @@ var evaluatedFields = map[api.EntityName][]string{
 func getCEERules() map[api.EntityName]entityRules {
 	return map[api.EntityName]entityRules{
 		api.EntityNameProject:           {beforeWrite: deriveClimateZone},
-		api.EntityNameOperation:         {beforeWrite: checkSheetCode},
+		api.EntityNameOperation:         {beforeWrite: checkOperation, afterWrite: checkOperationFiling},
 		api.EntityNameContractor:        {beforeWrite: checkQualificationDates},
 		api.EntityNameGrantApplication:  {beforeWrite: inheritGrantProject},
 		api.EntityNameSheet:             {beforeWrite: checkSheetChange},
@@ -59,6 +59,13 @@ func deriveClimateZone(_ *writeContext, change *Change) error {
 	change.Fields["departement"] = departement.Code
 	change.Fields["climateZone"] = string(departement.ClimateZone)
 	return nil
+}
+
+func checkOperation(w *writeContext, change *Change) error {
+	if err := checkOperationBatchRules(w, change); err != nil {
+		return err
+	}
+	return checkSheetCode(w, change)
 }
 
 func checkSheetCode(w *writeContext, change *Change) error {
