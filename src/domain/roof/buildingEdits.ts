@@ -1,8 +1,8 @@
-import { placeFace, translateFace } from './faceEdits';
+import { placeFace, translateFace, updateFaces } from './faceEdits';
 import { createVertices, getFaceFrame } from './faceFrame';
-import { getBounds, getRectangleCenter } from './polygon';
+import { getBounds, getCyclic, getRectangleCenter, getVertexMean } from './polygon';
 import type { FaceModel } from './roofModel';
-import type { Face, Point2 } from './types';
+import type { Point2, Point3, Roof } from './types';
 import { normalizeAngle, roundPoint, subtract2, toDegrees, toRadians } from './vector';
 
 const BUILDING_GAP_M = 2;
@@ -18,7 +18,10 @@ export function getEaveHeight(models: readonly FaceModel[]): number {
 }
 
 /** Returns the offset that puts `added` east of `existing` and level with it. */
-export function getOffsetBeside(added: readonly FaceModel[], existing: readonly FaceModel[]) {
+export function getOffsetBeside(
+  added: readonly FaceModel[],
+  existing: readonly FaceModel[],
+): Point3 {
   if (existing.length === 0) return { x: 0, y: 0, z: 0 };
   const [source, target] = [getFootprint(added), getFootprint(existing)];
   return {
@@ -28,45 +31,60 @@ export function getOffsetBeside(added: readonly FaceModel[], existing: readonly 
   };
 }
 
-export function raiseFace(face: Face, heightM: number): Face {
-  return translateFace(face, { x: 0, y: 0, z: heightM });
+/** The first face is the main one: it gives the building its tilt and azimuth. */
+function measureBuilding(roof: Roof, faceIds: readonly string[]) {
+  const faces = roof.filter(({ id }) => faceIds.includes(id));
+  const pivots = faces.map((face) => getFaceFrame(face).pivot);
+  return {
+    mainFace: getCyclic(faces, 0),
+    center: getVertexMean(pivots),
+    eaveHeightM: Math.min(...pivots.map(({ z }) => z)),
+  };
 }
 
-/** Turns `face` about the vertical through `center`, so that its azimuth grows by `angle`. */
-export function rotateFace(face: Face, center: Point2, angle: number): Face {
-  const { pivot } = getFaceFrame(face);
-  const { x, y } = subtract2(pivot, center);
+export function setEaveHeight(roof: Roof, faceIds: readonly string[], heightM: number): Roof {
+  const z = heightM - measureBuilding(roof, faceIds).eaveHeightM;
+  return updateFaces(roof, faceIds, (face) => translateFace(face, { x: 0, y: 0, z }));
+}
+
+/** Turns the faces together about the centre of their building. */
+export function setBuildingAzimuth(roof: Roof, faceIds: readonly string[], azimuth: number): Roof {
+  const { mainFace, center } = measureBuilding(roof, faceIds);
+  const angle = azimuth - mainFace.azimuth;
   const [sine, cosine] = [Math.sin(toRadians(angle)), Math.cos(toRadians(angle))];
-  return {
-    ...placeFace(face, {
+  return updateFaces(roof, faceIds, (face) => {
+    const { pivot } = getFaceFrame(face);
+    const { x, y } = subtract2(pivot, center);
+    const turnedPivot = {
       x: center.x + x * cosine + y * sine,
       y: center.y - x * sine + y * cosine,
       z: pivot.z,
-    }),
-    azimuth: roundAngle(normalizeAngle(face.azimuth + angle)),
-  };
-}
-
-/** Returns the factor on heights that takes a slope from `tilt` to `newTilt`. */
-export function getHeightScale(tilt: number, newTilt: number): number {
-  return Math.tan(toRadians(newTilt)) / Math.tan(toRadians(tilt));
+    };
+    const turnedAzimuth = roundAngle(normalizeAngle(face.azimuth + angle));
+    return { ...placeFace(face, turnedPivot), azimuth: turnedAzimuth };
+  });
 }
 
 /**
- * Multiplies heights above `eaveHeightM` by `heightScale` and keeps the footprint. Applied to
- * every face of a building, it changes the pitch and leaves the faces joined.
+ * Scales every height above the eaves by one factor, which keeps the footprint and the joints.
+ * The main face must be neither flat nor vertical.
  */
-export function scaleFaceHeight(face: Face, eaveHeightM: number, heightScale: number): Face {
-  const { outline, pivot } = getFaceFrame(face);
-  const tiltRadians = Math.atan(Math.tan(toRadians(face.tilt)) * heightScale);
-  const slopeScale = Math.cos(toRadians(face.tilt)) / Math.cos(tiltRadians);
-  const stretch = (points: readonly Point2[]) =>
-    points.map(({ x, y }) => roundPoint({ x, y: y * slopeScale }));
-  const z = eaveHeightM + (pivot.z - eaveHeightM) * heightScale;
-  return {
-    ...face,
-    tilt: roundAngle(toDegrees(tiltRadians)),
-    vertices: createVertices(stretch(outline), { ...pivot, z }),
-    zones: face.zones.map((zone) => ({ ...zone, vertices: stretch(zone.vertices) })),
-  };
+export function setBuildingTilt(roof: Roof, faceIds: readonly string[], tilt: number): Roof {
+  const { mainFace, eaveHeightM } = measureBuilding(roof, faceIds);
+  const heightScale = Math.tan(toRadians(tilt)) / Math.tan(toRadians(mainFace.tilt));
+  return updateFaces(roof, faceIds, (face) => {
+    const { outline, pivot } = getFaceFrame(face);
+    const tiltRadians = Math.atan(Math.tan(toRadians(face.tilt)) * heightScale);
+    const slopeScale =
+      face.tilt === 90 ? heightScale : Math.cos(toRadians(face.tilt)) / Math.cos(tiltRadians);
+    const stretch = (points: readonly Point2[]) =>
+      points.map(({ x, y }) => roundPoint({ x, y: y * slopeScale }));
+    const z = eaveHeightM + (pivot.z - eaveHeightM) * heightScale;
+    return {
+      ...face,
+      tilt: roundAngle(toDegrees(tiltRadians)),
+      vertices: createVertices(stretch(outline), { ...pivot, z }),
+      zones: face.zones.map((zone) => ({ ...zone, vertices: stretch(zone.vertices) })),
+    };
+  });
 }

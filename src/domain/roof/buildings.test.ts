@@ -1,5 +1,5 @@
 import { createSampleBuilding } from '../../../dev/testing/roofSamples';
-import { getFootprint, getHeightScale, rotateFace, scaleFaceHeight } from './buildingEdits';
+import { getFootprint, setBuildingAzimuth, setBuildingTilt, setEaveHeight } from './buildingEdits';
 import { listBuildings } from './buildings';
 import { PRESET_SHAPES } from './presets';
 import { evaluateRoof } from './roofModel';
@@ -7,6 +7,12 @@ import type { Roof } from './types';
 import { listWalls } from './walls';
 
 const evaluate = (roof: Roof) => evaluateRoof(roof, 400);
+const editAll = (roof: Roof, edit: typeof setBuildingTilt, value: number) =>
+  edit(
+    roof,
+    roof.map(({ id }) => id),
+    value,
+  );
 const FOOTPRINT = { width: expect.closeTo(12), height: expect.closeTo(9) };
 
 describe.each(PRESET_SHAPES)('the %s preset', (shape) => {
@@ -47,7 +53,7 @@ test('a vertical face has only the wall under it, seen from both sides', () => {
 });
 
 test('rotating a building gives the building that the preset makes at that azimuth', () => {
-  const rotated = createSampleBuilding().map((face) => rotateFace(face, { x: 0, y: 0 }, 90));
+  const rotated = editAll(createSampleBuilding(), setBuildingAzimuth, 90);
   const listGeometry = (roof: Roof) => roof.map(({ vertices, azimuth }) => ({ vertices, azimuth }));
   expect(listGeometry(rotated)).toEqual(listGeometry(createSampleBuilding({ azimuth: 90 })));
 });
@@ -55,9 +61,14 @@ test('rotating a building gives the building that the preset makes at that azimu
 test('a new pitch keeps the footprint and the joints of a building', () => {
   const roof = createSampleBuilding({ shape: 'hip' });
 
-  const models = evaluate(roof.map((face) => scaleFaceHeight(face, 3, getHeightScale(30, 45))));
+  const models = evaluate(editAll(roof, setBuildingTilt, 45));
 
   expect(models.map(({ face }) => face.tilt)).toEqual([45, 45, 45, 45]);
   expect(getFootprint(models)).toMatchObject(FOOTPRINT);
   expect(listBuildings(models)).toHaveLength(1);
+});
+
+test('a new eave height raises every face of a building', () => {
+  const models = evaluate(editAll(createSampleBuilding(), setEaveHeight, 5.5));
+  expect(models.map(({ frame }) => frame.pivot.z)).toEqual([5.5, 5.5]);
 });

@@ -1,6 +1,6 @@
 import { projectPoint, type Projection } from './camera';
 import { toWorld } from './faceFrame';
-import { getSignedArea, listEdges } from './polygon';
+import { getSignedArea, getVertexMean, listEdges } from './polygon';
 import type { SelectedObject, SelectedShape } from './selection';
 import type { Point2, Point3 } from './types';
 import { add2, getCenter3, getDirection2, getDistance2, interpolate2 } from './vector';
@@ -22,10 +22,6 @@ export function getObjectCenter(selected: SelectedObject): Point3 {
     return getCenter3(selected.models.flatMap((model) => model.worldOutline));
   }
   return toWorld(selected.plane, getVertexMean(selected.outline));
-}
-
-export function getVertexMean(outline: readonly Point2[]): Point2 {
-  return outline.reduce((mean, vertex) => add2(mean, vertex, 1 / outline.length), { x: 0, y: 0 });
 }
 
 function listShapeHandles({ plane, outline }: SelectedShape, projection: Projection): Handle[] {

@@ -1,6 +1,6 @@
 import { MAX_EDGE_LENGTH_M, MAX_VERTEX_COUNT } from './limits';
 import type { Point2, Rectangle } from './types';
-import { clamp, cross2, dot2, getDistance2, interpolate2, subtract2 } from './vector';
+import { add2, clamp, cross2, dot2, getDistance2, interpolate2, subtract2 } from './vector';
 
 const MIN_AREA_M2 = 0.01;
 const CONTACT_DISTANCE_M = 0.001;
@@ -39,6 +39,10 @@ export function getBounds(points: readonly Point2[]): Rectangle {
 
 export function getRectangleCenter({ x, y, width, height }: Rectangle): Point2 {
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function getVertexMean(polygon: readonly Point2[]): Point2 {
+  return polygon.reduce((mean, vertex) => add2(mean, vertex, 1 / polygon.length), { x: 0, y: 0 });
 }
 
 export function listCorners({ x, y, width, height }: Rectangle): Point2[] {

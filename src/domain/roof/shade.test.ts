@@ -64,3 +64,29 @@ test('a zone across the notch of a face is clipped to two parts', () => {
   const uShape = toPoints([0, 0], [6, 0], [6, 4], [4, 4], [4, 2], [2, 2], [2, 4], [0, 4]);
   expect(clipZone(uShape, createSampleZone(createRectangle(-1, 3, 8, 2), 50))).toHaveLength(2);
 });
+
+test('zones whose edges and vertices lie exactly on other edges are measured', () => {
+  const outline = toPoints([0.3, 0.44], [0, 0.66], [0.2, 0.11], [0.4, 0.11], [0.3, 0.22]);
+  const zones = [
+    toPoints([0.6, 0.11], [0.3, 0.66], [0.6, 0]),
+    toPoints([0.4, 0.11], [0.4, 0], [0, 0], [0.6, 0.33]),
+  ].map((vertices) => createSampleZone(vertices, 100));
+
+  // The second zone covers a triangle of 0.00733 m², out of 0.0825 m².
+  expect(computeShadeLossPct(outline, zones)).toBeCloseTo(8.89);
+});
+
+test('zones that defeat the first clipping attempt are still measured', () => {
+  const outline = toPoints([5, 1.1], [6, 1.1], [1, 2.2]);
+  const zones = [
+    toPoints([0, 4.4], [6, 6.6], [4, 4.4]),
+    toPoints([1, 6.6], [6, 5.5], [2, 5.5], [3, 2.2], [2, 2.2]),
+    toPoints([0, 5.5], [6, 1.1], [5, 4.4]),
+    toPoints([1, 1.1], [1, 0], [4, 3.3]),
+    toPoints([2, 1.1], [4, 1.1], [6, 2.2]),
+  ].map((vertices) => createSampleZone(vertices, 100));
+  const sumOfLosses = zones.reduce((sum, zone) => sum + computeShadeLossPct(outline, [zone]), 0);
+
+  // The zones do not overlap inside the outline, so their losses add up.
+  expect(computeShadeLossPct(outline, zones)).toBeCloseTo(sumOfLosses);
+});

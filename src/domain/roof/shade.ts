@@ -2,9 +2,12 @@ import polygonClipping, { type MultiPolygon, type Polygon } from 'polygon-clippi
 
 import { getArea } from './polygon';
 import type { Point2, Zone } from './types';
-import { clamp } from './vector';
+import { add2, clamp } from './vector';
 
-const LOSS_PRECISION = 1e9;
+const PERTURBATION_M = 1e-7;
+const MAX_ATTEMPT_COUNT = 8;
+/** Rounding to a thousandth of a percent removes the effect of the perturbation. */
+const LOSS_PRECISION = 1000;
 
 type ZoneShape = Pick<Zone, 'vertices' | 'lossPct'>;
 
@@ -12,12 +15,34 @@ function toClippingPolygon(points: readonly Point2[]): Polygon {
   return [points.map(({ x, y }) => [x, y])];
 }
 
-/** Returns the part of `outline` that `zones` cover, as polygons of an outer ring then holes. */
-function intersectZones(outline: readonly Point2[], zones: readonly ZoneShape[]): Point2[][][] {
-  const zonePolygons: MultiPolygon = zones.map((zone) => toClippingPolygon(zone.vertices));
-  return polygonClipping
-    .intersection(toClippingPolygon(outline), zonePolygons)
-    .map((rings) => rings.map((ring) => ring.slice(1).map(([x, y]) => ({ x, y }))));
+function perturbZone({ vertices }: ZoneShape, angle: number): Point2[] {
+  const direction = { x: Math.cos(angle), y: Math.sin(angle) };
+  return vertices.map((vertex) => add2(vertex, direction, PERTURBATION_M));
+}
+
+/**
+ * Returns the part of `outline` that `zones` cover, as polygons of an outer ring then holes.
+ *
+ * Snapping puts vertices exactly on other edges, where polygon-clipping can throw "Unable to
+ * complete output ring". Each zone is therefore shifted by a tiny distance in its own direction,
+ * and in another direction if the library still throws.
+ */
+function intersectZones(
+  outline: readonly Point2[],
+  zones: readonly ZoneShape[],
+  attempt = 1,
+): Point2[][][] {
+  const zonePolygons: MultiPolygon = zones.map((zone, index) =>
+    toClippingPolygon(perturbZone(zone, attempt * (index + 1))),
+  );
+  try {
+    return polygonClipping
+      .intersection(toClippingPolygon(outline), zonePolygons)
+      .map((rings) => rings.map((ring) => ring.slice(1).map(([x, y]) => ({ x, y }))));
+  } catch (error) {
+    if (attempt === MAX_ATTEMPT_COUNT) throw error;
+    return intersectZones(outline, zones, attempt + 1);
+  }
 }
 
 function getCoveredArea(outline: readonly Point2[], zones: readonly ZoneShape[]): number {

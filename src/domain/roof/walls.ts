@@ -1,12 +1,12 @@
 import { isJoint } from './buildings';
 import { toWorld, type Plane } from './faceFrame';
+import { MIN_BUILDING_TILT } from './limits';
 import { getBounds, getCyclic, getSignedArea, listEdges } from './polygon';
 import type { FaceModel } from './roofModel';
 import type { Point2, Point3, Rectangle } from './types';
 import { add2, cross2, dot2, getDirection2, getDistance2, toRadians } from './vector';
 
 const OVERHANG_M = 0.35;
-const MIN_PITCHED_TILT = 3;
 const MIN_WALL_SIZE_M = 0.05;
 const MIN_CORNER_SINE = 0.2;
 
@@ -30,7 +30,7 @@ export interface Wall extends Plane {
 
 /** A terrace is drawn with a parapet, and without tiles or an overhang. */
 export function isTerrace({ tilt }: { tilt: number }): boolean {
-  return tilt < MIN_PITCHED_TILT;
+  return tilt < MIN_BUILDING_TILT;
 }
 
 /** Moves each edge of a counter-clockwise polygon inwards by its entry in `distances`. */
