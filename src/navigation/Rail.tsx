@@ -6,6 +6,7 @@ import { Icon, Logo, Text, Touchable } from '@/components';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { colors, CONTROL_HEIGHT, HEADER_HEIGHT, radii, spacing } from '@/theme';
 
+import { RailFooter } from './RailFooter';
 import { SECTION_ICONS, SECTION_NAMES, type SectionName } from './sections';
 
 interface RailItemProps {
@@ -47,7 +48,7 @@ interface RailProps {
 }
 
 /** The content of the side rail on a tablet, and of the drawer on a phone. */
-export function Rail({ activeSection, onOpenSection }: RailProps) {
+export function Rail({ activeSection, onOpenSection, onOpenSync }: RailProps) {
   const { isRailCompact: isCompact } = useBreakpoint();
   const insets = useSafeAreaInsets();
 
@@ -78,6 +79,7 @@ export function Rail({ activeSection, onOpenSection }: RailProps) {
           />
         ))}
       </View>
+      <RailFooter isCompact={isCompact} onOpenSync={onOpenSync} />
     </ScrollView>
   );
 }

@@ -6,7 +6,10 @@ import type { StackParamList } from './types';
 /** The drawer has one screen, the stack, so that the rail stays beside pushed screens. */
 export type DrawerParamList = { Stack: NavigatorScreenParams<StackParamList> };
 
-const paths = Object.entries(routes).map(([name, route]) => [name, route.path]);
+const paths = Object.entries(routes).map(([name, { path, tabPaths }]) => [
+  name,
+  { path, ...(tabPaths && { screens: tabPaths }) },
+]);
 
 export const linking: LinkingOptions<DrawerParamList> = {
   prefixes: ['adret://'],

@@ -39,6 +39,8 @@ interface RouteDefinition<Name extends RouteName> {
   component: ComponentType<ScreenProps<Name>>;
   /** The path of its `adret://` link, such as `projects/:projectId`. */
   path: string;
+  /** For a screen with tabs: the path of each, relative to `path`. */
+  tabPaths?: Record<string, string>;
   /** The rail entry that is highlighted when the screen is opened by a link. */
   section: SectionName;
   /** Hides the rail and turns off the back swipe, for a canvas that is dragged from its edges. */

@@ -13,6 +13,7 @@ import type { IconName } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { ActionMenu, type MenuAction } from '../overlays/ActionMenu';
+import { HeaderSyncIndicator } from '../sync/SyncIndicator';
 
 export interface HeaderAction {
   label: string;
@@ -34,8 +35,9 @@ export interface HeaderProps {
 export function Header({ title, subtitle, actions = [], menuActions = [] }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSectionRoot = isSectionName(useRoute().name);
-  const { isPhone } = useBreakpoint();
+  const { name } = useRoute();
+  const isSectionRoot = isSectionName(name);
+  const { isPhone, isRailVisible } = useBreakpoint();
   const insets = useSafeAreaInsets();
 
   return (
@@ -61,6 +63,9 @@ export function Header({ title, subtitle, actions = [], menuActions = [] }: Head
             </Text>
           )}
         </View>
+        {!isRailVisible && name !== 'Sync' && (
+          <HeaderSyncIndicator onPress={() => navigation.navigate('Sync')} />
+        )}
         {actions.map(({ isLoading, ...action }) =>
           action.isPrimary && !isPhone ? (
             <Button

@@ -12,10 +12,11 @@ import { themedInputProps } from '../inputs/TextInput';
 interface SearchBarProps {
   value: string;
   onChangeText(text: string): void;
+  onFocus?(): void;
   placeholder: string;
 }
 
-export function SearchBar({ value, onChangeText, placeholder }: SearchBarProps) {
+export function SearchBar({ value, onChangeText, onFocus, placeholder }: SearchBarProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -28,7 +29,10 @@ export function SearchBar({ value, onChangeText, placeholder }: SearchBarProps) 
         placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}

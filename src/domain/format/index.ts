@@ -65,6 +65,10 @@ export function createFormatter(language: Language) {
     return formatTime(value && !isIsoDate(value) ? toParisDate(value) : value, template);
   }
 
+  function formatMonth(monthIndex: number, template: string) {
+    return dayjs(new Date(2000, monthIndex)).locale(language).format(template);
+  }
+
   return {
     number: (value: Numeric, maxDecimals = 0, minDecimals = 0) =>
       formatNumber(value, maxDecimals, minDecimals),
@@ -85,8 +89,8 @@ export function createFormatter(language: Language) {
     /** `month` is YYYY-MM. */
     month: (month: string) => capitalize(formatTime(`${month}-01`, 'MMMM YYYY')),
     /** `monthIndex` is 0 for January. */
-    shortMonth: (monthIndex: number) =>
-      dayjs(new Date(2000, monthIndex)).locale(language).format('MMM'),
+    monthName: (monthIndex: number) => capitalize(formatMonth(monthIndex, 'MMMM')),
+    shortMonth: (monthIndex: number) => formatMonth(monthIndex, 'MMM'),
     time: (instant: DateText) => formatTime(instant, 'HH:mm'),
     dateTime: (instant: DateText) =>
       formatTime(instant, isFrench ? 'D MMM YYYY [à] HH:mm' : 'D MMM YYYY, HH:mm'),
