@@ -1,6 +1,7 @@
 version: "2"
 run:
   allow-parallel-runners: true
+  build-tags: [redis]
 linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, rowserrcheck, unconvert]
