@@ -21,7 +21,13 @@ function runExpo(projectDirectory: string, commandArguments: string[]): void {
 function checkBundles(outputDirectory: string): void {
   const platforms = ['ios', 'android'];
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
-  runExpo(ROOT_DIRECTORY, ['export', ...platformFlags, '--source-maps', '--output-dir', outputDirectory]);
+  runExpo(ROOT_DIRECTORY, [
+    'export',
+    ...platformFlags,
+    '--source-maps',
+    '--output-dir',
+    outputDirectory,
+  ]);
   for (const platform of platforms) {
     const directory = path.join(outputDirectory, '_expo/static/js', platform);
     const mapName = readdirSync(directory).find((name) => name.endsWith('.map'));
@@ -39,7 +45,10 @@ function checkNativeProjects(projectDirectory: string): void {
   for (const name of PREBUILD_INPUTS) {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   }
-  symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'));
+  symlinkSync(
+    path.join(ROOT_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
   runExpo(projectDirectory, ['prebuild', '--no-install']);
 
   const readProjectFile = (name: string) => readFileSync(path.join(projectDirectory, name), 'utf8');

@@ -376,6 +376,21 @@ paths:
           description: The logo is removed.
         default:
           $ref: "#/components/responses/Error"
+  /backup-status:
+    get:
+      operationId: getBackupStatus
+      tags:
+        - operations
+      summary: The state of WAL archiving and of the last backup. Admins only.
+      responses:
+        "200":
+          description: The current state.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BackupStatus"
+        default:
+          $ref: "#/components/responses/Error"
   /reference-data:
     get:
       operationId: getReferenceData
@@ -3637,6 +3652,31 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/FieldError"
+    BackupState:
+      type: string
+      enum:
+        - healthy
+        - archive_failing
+        - backup_overdue
+        - not_configured
+    BackupStatus:
+      type: object
+      additionalProperties: false
+      required:
+        - state
+        - lastArchivedAt
+        - lastBackupAt
+      properties:
+        state:
+          $ref: "#/components/schemas/BackupState"
+        lastArchivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        lastBackupAt:
+          type: string
+          format: date-time
+          nullable: true
     IncomeBracket:
       type: string
       enum:

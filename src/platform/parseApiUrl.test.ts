@@ -1,7 +1,9 @@
 import { parseApiUrl } from './parseApiUrl';
 
 test('removes a trailing slash', () => {
-  expect(parseApiUrl('https://api.adret.test/', { allowsHttp: false })).toBe('https://api.adret.test');
+  expect(parseApiUrl('https://api.adret.test/', { allowsHttp: false })).toBe(
+    'https://api.adret.test',
+  );
 });
 
 test('accepts HTTP in development', () => {

@@ -23,8 +23,11 @@ test('returns every file of a multiple selection', async () => {
 });
 
 // expo-file-system reports a failure of the picker as a cancellation.
-test.each([true, false])('returns no file on cancellation (multiple: %s)', async (allowsMultiple) => {
-  pickFileAsync.mockResolvedValue({ canceled: true, result: null });
+test.each([true, false])(
+  'returns no file on cancellation (multiple: %s)',
+  async (allowsMultiple) => {
+    pickFileAsync.mockResolvedValue({ canceled: true, result: null });
 
-  expect(await systemFilePicker.pickFiles({ mimeTypes: [], allowsMultiple })).toEqual([]);
-});
+    expect(await systemFilePicker.pickFiles({ mimeTypes: [], allowsMultiple })).toEqual([]);
+  },
+);
