@@ -5,6 +5,8 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { InterfaceProvider } from '@/components/InterfaceProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext, type Services } from '@/platform/services';
+import { SessionGate } from '@/screens/signIn/SessionGate';
+import { SessionProvider } from '@/session';
 import { fontAssets } from '@/theme/fontAssets';
 
 export function App({ services }: { services: Services }) {
@@ -17,7 +19,11 @@ export function App({ services }: { services: Services }) {
       <StatusBar style="light" />
       <InterfaceProvider>
         <ErrorBoundary onError={(error) => services.crashReporter.reportError(error)}>
-          <RootNavigator />
+          <SessionProvider>
+            <SessionGate>
+              <RootNavigator />
+            </SessionGate>
+          </SessionProvider>
         </ErrorBoundary>
       </InterfaceProvider>
     </ServicesContext.Provider>

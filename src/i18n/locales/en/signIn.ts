@@ -1,1 +1,68 @@
-export const signIn = {};
+export const signIn = {
+  or: 'or',
+  showcase: {
+    title: 'From the roof to the certificate',
+    description:
+      'Solar studies, CEE cases and batches in one place, even on a site with no signal.',
+  },
+  signedOut: {
+    expired:
+      'Your session has expired. Sign in again: your unsent changes are still on this device.',
+    membership_revoked:
+      'You are no longer a member of this organisation. Its data has been removed from this device.',
+    account_deleted: 'Your account has been deleted.',
+  },
+  email: {
+    title: 'Sign in',
+    description: 'No password to remember: we email you a code.',
+    label: 'Email',
+    placeholder: 'name@company.fr',
+    submit: 'Send me a code',
+    usePasskey: 'Sign in with a passkey',
+    hasCode: 'I already have a code',
+    firstTime: 'New to Adret? Your account is created when you first sign in.',
+  },
+  code: {
+    title: 'Check your email',
+    description: 'Enter the 6-digit code sent to {{email}}. It is valid for 10 minutes.',
+    label: 'One-time code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{duration}}',
+    resent: 'A new code has been sent',
+    changeEmail: 'Use another address',
+  },
+  failure: {
+    rateLimited: 'Too many attempts',
+    wait: 'You can try again in {{duration}}.',
+    unreachable: 'Check your connection, then try again.',
+    timeout: 'It did not answer within 15 seconds.',
+  },
+  passkeyOffer: {
+    title: 'Sign in faster',
+    description: 'Create a passkey on this device. You can also do it later, in Settings.',
+    unlock: 'Sign in with your fingerprint, face or screen lock',
+    noCode: 'No more waiting for a code',
+    private: 'Your biometric data never leaves your device',
+    skip: 'Not now',
+  },
+  setup: {
+    welcome: 'Welcome',
+    checking: 'Looking for your invitations…',
+    title: 'Create your organisation',
+    description: 'You will be its admin, and can invite your colleagues afterwards.',
+    create: 'Create organisation',
+    invitedTitle: 'You have been invited',
+    invitedDescription: 'Join your team, or create your own organisation.',
+    invitedBy: 'Invited by {{email}}',
+    role: 'Role: {{role}}',
+    join: 'Join',
+    joinNamed: 'Join {{name}}',
+    signedInAs: 'Signed in as {{email}}',
+    askForInvitation: 'Does your company already use Adret? Ask an admin to invite {{email}}.',
+    check: 'Check for an invitation',
+    noInvitation: 'No invitation for {{email}} yet',
+    checkFailed: 'Your invitations could not be loaded',
+    deleteMessage: 'Your account and its passkeys will be deleted for good.',
+  },
+};

@@ -1,0 +1,1 @@
+export const EMAIL_INPUT_PROPS = { inputMode: 'email', autoCapitalize: 'none' } as const;
