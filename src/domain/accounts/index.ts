@@ -1,2 +1,3 @@
 export * from './formRules';
+export * from './members';
 export * from './signInCode';
