@@ -21,6 +21,10 @@ export async function removeKeysByPrefix(storage: KeyValueStorage, prefix: strin
   if (keys.length > 0) await storage.removeItems(keys);
 }
 
+function listKeys(items: Item[]): string[] {
+  return items.map(([key]) => key);
+}
+
 function isHighSurrogate(charCode: number): boolean {
   return charCode >= 0xd800 && charCode <= 0xdbff;
 }
@@ -78,19 +82,19 @@ export class AccountStorage {
 
   /** Each value is written atomically. The entries as a whole are not. */
   writeValues(entries: readonly StorageEntry[]): Promise<void> {
-    const values = entries.map(([shortKey, value]) => {
-      const key = this.keyPrefix + shortKey;
-      const json = JSON.stringify(value);
-      const parts = splitIntoParts(key, json);
-      const partKeys = parts.map(([partKey]) => partKey);
-      const text = parts.length > 0 ? SPLIT_MARKER + JSON.stringify(partKeys) : json;
-      return { key, text, parts, partKeys };
+    const values = entries.map(([key, value]) => {
+      const text = JSON.stringify(value);
+      return { key: this.keyPrefix + key, text, parts: splitIntoParts(this.keyPrefix + key, text) };
     });
     return this.runTask(async () => {
-      const parts = values.flatMap((value) => value.parts);
-      if (parts.length > 0) await this.storage.setItems(parts);
-      await this.storage.setItems(values.map(({ key, text }) => [key, text]));
-      for (const { key, partKeys } of values) await this.replaceParts(key, partKeys);
+      const wholeValues = values.filter(({ parts }) => parts.length === 0);
+      if (wholeValues.length > 0) {
+        await this.storage.setItems(wholeValues.map(({ key, text }) => [key, text]));
+      }
+      for (const { key, parts } of values) {
+        if (parts.length > 0) await this.writeParts(key, parts);
+        await this.replaceParts(key, listKeys(parts));
+      }
     });
   }
 
@@ -127,6 +131,16 @@ export class AccountStorage {
     const partKeys = JSON.parse(text.slice(SPLIT_MARKER.length)) as string[];
     this.partKeys.set(key, partKeys);
     return (await this.storage.getItems(partKeys)).join('');
+  }
+
+  private async writeParts(key: string, parts: Item[]): Promise<void> {
+    try {
+      await this.storage.setItems(parts);
+      await this.storage.setItems([[key, SPLIT_MARKER + JSON.stringify(listKeys(parts))]]);
+    } catch (error) {
+      await this.storage.removeItems(listKeys(parts));
+      throw error;
+    }
   }
 
   private async replaceParts(key: string, partKeys: string[]): Promise<void> {
