@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Emitter } from '@/api/Emitter';
 import type { AuditEntry, EntityName, MutationResult } from '@/api/generated/schema';
 import { ENTITY_NAMES, type FullRecord } from '@/api/records';
-import { isDeepEqual } from '@/sync/isDeepEqual';
+import { isDeepEqual } from '@/domain/isDeepEqual';
 import type { RecordDraft } from '@/sync/store/RecordDraft';
 import { RecordStore } from '@/sync/store/RecordStore';
 import type { AnyRecord } from '@/sync/store/types';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AuditEntry, EntityName } from '@/api/generated/schema';
-import { isDeepEqual, isPlainObject, listKeysOfBoth } from '@/sync/isDeepEqual';
+import { isDeepEqual, isPlainObject, listKeysOfBoth } from '@/domain/isDeepEqual';
 import { isMergedByKey } from '@/sync/rules/mergeFields';
 import type { AnyRecord } from '@/sync/store/types';
 import type { Fields } from '@/sync/types';

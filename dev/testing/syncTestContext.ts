@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { ApiError } from '@/api/ApiError';
-import type { Role } from '@/api/generated/schema';
+import type { Project, Role } from '@/api/generated/schema';
+import { createEmptyRecord } from '@/sync/rules/applyMutation';
 
 import { InMemoryServer } from '../inMemory/InMemoryServer';
 import { PROJECT_FIELDS } from './sampleFields';
@@ -17,7 +20,12 @@ export async function createSyncTestContext() {
 }
 
 export function insertProjects(server: InMemoryServer, count: number): void {
-  for (let i = 0; i < count; i++) server.insertRecord('project', PROJECT_FIELDS);
+  server.writeRecords((context) => {
+    for (let i = 0; i < count; i++) {
+      const project = { ...createEmptyRecord('project', randomUUID(), context), ...PROJECT_FIELDS };
+      context.records.put('project', project as Project);
+    }
+  });
 }
 
 /** Marks the batch as closed without the checks of the close request. */

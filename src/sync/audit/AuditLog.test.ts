@@ -25,14 +25,22 @@ function createAuditLog() {
   /** Reads until the end of the log, or until a page cannot be read. */
   async function readSequences(filter: AuditFilter = {}): Promise<number[]> {
     const sequences: number[] = [];
-    for (let hasMore = true; hasMore; ) {
+    for (let hasMore = true; hasMore;) {
       const page = await auditLog.readPage(filter, sequences.at(-1)).catch(() => null);
       sequences.push(...(page?.entries ?? []).map(({ sequence }) => sequence));
       hasMore = page?.hasMore ?? false;
     }
     return sequences;
   }
-  return { server, keyValueStorage, network, auditLog, download, listServerSequences, readSequences };
+  return {
+    server,
+    keyValueStorage,
+    network,
+    auditLog,
+    download,
+    listServerSequences,
+    readSequences,
+  };
 }
 
 describe('AuditLog', () => {

@@ -1,8 +1,8 @@
 import { Emitter } from '@/api/Emitter';
 import type { EntityName, PullPage, Tombstone } from '@/api/generated/schema';
 import { ENTITY_NAMES, hasDetailFields } from '@/api/records';
+import { isDeepEqual } from '@/domain/isDeepEqual';
 
-import { isDeepEqual } from '../isDeepEqual';
 import type { AccountStorage } from '../storage/AccountStorage';
 import { addToSetMap } from '../store/collections';
 import { RecordStore } from '../store/RecordStore';

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/api/ApiClient';
 import { ApiError, createOfflineError } from '@/api/ApiError';
 import { Emitter } from '@/api/Emitter';
-import type { EntityName } from '@/api/generated/schema';
+import type { EntityName, ReferenceData } from '@/api/generated/schema';
 import type { FullRecord } from '@/api/records';
 import type { Connectivity, KeyValueStorage } from '@/platform/types';
 
@@ -172,6 +172,10 @@ export class SyncEngine {
 
   getReferenceData(): ResolvedReferenceData {
     return this.replica.getReferenceData();
+  }
+
+  getBundledReferenceData(): ReferenceData {
+    return this.replica.referenceData.getData();
   }
 
   readFullRecord<E extends EntityName>(entity: E, id: string): Promise<FullRecord<E> | undefined> {

@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
 
 import type { ApiClient } from '@/api/ApiClient';
-import type { EntityName, Role } from '@/api/generated/schema';
+import type { EntityName, ReferenceData, Role } from '@/api/generated/schema';
 
 import type { SyncStatus } from '../engine/syncStatus';
 import type { FailedMutation, QueuedMutation } from '../queue/types';
@@ -74,7 +74,12 @@ export function useReferenceData(): ResolvedReferenceData {
   return useEngineValue(() => engine.getReferenceData());
 }
 
-export interface Permissions {
+export function useBundledReferenceData(): ReferenceData {
+  const engine = useSyncEngine();
+  return useEngineValue(() => engine.getBundledReferenceData());
+}
+
+interface Permissions {
   role: Role;
   canEdit: boolean;
   isAdmin: boolean;

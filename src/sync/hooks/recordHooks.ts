@@ -45,6 +45,7 @@ interface FullRecordResult<E extends EntityName> {
   record: FullRecord<E> | undefined;
   isLoading: boolean;
   error: Error | null;
+  refetch(): void;
 }
 
 /** `useRecord` with the detail fields, which it reads from disk. */
@@ -55,7 +56,7 @@ export function useFullRecord<E extends EntityName>(
   const engine = useSyncEngine();
   const recordId = id ?? '';
   const isPresent = useRecord(entity, id) !== undefined;
-  const { data, error } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: queryKeys.fullRecord(entity, recordId),
     queryFn: async () => (await engine.readFullRecord(entity, recordId)) ?? null,
     enabled: isPresent,
@@ -63,7 +64,12 @@ export function useFullRecord<E extends EntityName>(
     gcTime: 0,
   });
   const record = isPresent ? (data ?? undefined) : undefined;
-  return { record, isLoading: isPresent && !record && !error, error };
+  return {
+    record,
+    isLoading: isPresent && !record && !error,
+    error,
+    refetch: () => void refetch(),
+  };
 }
 
 export function useOrganisation(): Organisation {

@@ -1,7 +1,7 @@
 import type { EntityName } from '@/api/generated/schema';
 import { getRecordSchema } from '@/api/records';
+import { isDeepEqual, isPlainObject, listKeysOfBoth } from '@/domain/isDeepEqual';
 
-import { isDeepEqual, isPlainObject, listKeysOfBoth } from '../isDeepEqual';
 import type { Fields } from '../types';
 
 /** Fields that are only meaningful together, so a change to one sends them all. */

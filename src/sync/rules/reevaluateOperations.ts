@@ -4,8 +4,8 @@ import { evaluateOperation } from '@/domain/cee/evaluateOperation';
 import { createInputResolver, getAddressKey } from '@/domain/cee/evaluationInputs';
 import type { OperationResult } from '@/domain/cee/types';
 import { getMirroredGrantAmount } from '@/domain/grant/applications';
+import { isDeepEqual } from '@/domain/isDeepEqual';
 
-import { isDeepEqual } from '../isDeepEqual';
 import type { RecordDraft } from '../store/RecordDraft';
 import type { RuleContext } from './types';
 

@@ -1,7 +1,7 @@
 import type { EntityName } from '@/api/generated/schema';
 import type { FullRecord, RecordSummary } from '@/api/records';
+import { isDeepEqual } from '@/domain/isDeepEqual';
 
-import { isDeepEqual } from '../isDeepEqual';
 import { addToSetMap } from './collections';
 import { RecordStore } from './RecordStore';
 import type { AnyRecord, RecordFilter, RecordIdsByEntity, RecordReader } from './types';

@@ -1,8 +1,8 @@
 import { Emitter } from '@/api/Emitter';
 import type { EntityName, Mutation } from '@/api/generated/schema';
 import type { RecordSummary } from '@/api/records';
+import { isDeepEqual } from '@/domain/isDeepEqual';
 
-import { isDeepEqual } from '../isDeepEqual';
 import { addToSetMap } from './collections';
 import { RecordDraft } from './RecordDraft';
 import type { RecordFilter, RecordIdsByEntity, RecordReader } from './types';

@@ -1,4 +1,8 @@
-import { createRoofFaceFields, createHeatPumpFields, PROJECT_FIELDS } from '../../../dev/testing/sampleFields';
+import {
+  createRoofFaceFields,
+  createHeatPumpFields,
+  PROJECT_FIELDS,
+} from '../../../dev/testing/sampleFields';
 import { createSyncTestContext, startEditorDevice } from '../../../dev/testing/syncTestContext';
 import { listChangedFields } from '../listChangedFields';
 
@@ -8,7 +12,10 @@ describe('a pending edit', () => {
     await device.setOnline(false);
     const projectId = await device.createRecord('project', PROJECT_FIELDS);
     const id = await device.createRecord('operation', createHeatPumpFields(projectId));
-    const { status, finalCumac, eligibility } = (await device.engine.readFullRecord('operation', id))!;
+    const { status, finalCumac, eligibility } = (await device.engine.readFullRecord(
+      'operation',
+      id,
+    ))!;
 
     await device.setOnline(true);
 
@@ -29,7 +36,10 @@ describe('a pending edit', () => {
     const { device, projectId } = await createSyncTestContext();
     await device.setOnline(false);
     const params = { heatedAreaM2: 100, etasPct: 130, usage: 'heating' };
-    const id = await device.createRecord('operation', { ...createHeatPumpFields(projectId), params });
+    const id = await device.createRecord('operation', {
+      ...createHeatPumpFields(projectId),
+      params,
+    });
 
     await device.updateRecord('operation', id, { params: { etasPct: 140, usage: null } });
 

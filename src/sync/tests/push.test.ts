@@ -183,7 +183,9 @@ describe('a refused edit', () => {
     const { device } = await createSyncTestContext();
     await device.createRecord('project', INVALID_PROJECT_FIELDS);
 
-    await device.engine.discardFailedMutations([device.engine.getFailedMutations()[0]!.mutation.id]);
+    await device.engine.discardFailedMutations([
+      device.engine.getFailedMutations()[0]!.mutation.id,
+    ]);
     await device.restart();
 
     expect(device.engine.getStatus()).toMatchObject({ state: 'up_to_date', failedCount: 0 });
