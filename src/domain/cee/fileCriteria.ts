@@ -6,7 +6,7 @@ import type {
   SheetDetails,
   WarningCode,
 } from '@/api/generated/schema';
-import { countDaysBetween } from '@/domain/dates';
+import { addDays, countDaysBetween } from '@/domain/dates';
 
 import { areConditionsMet, type FieldValues } from './conditions';
 import { isInPeriod } from './periods';
@@ -28,8 +28,8 @@ export const FILE_CRITERION_IDS = [
 
 export type FileCriterionId = (typeof FILE_CRITERION_IDS)[number];
 
-export const MIN_BUILDING_AGE_YEARS = 2;
-export const MAX_OFFER_DELAY_DAYS = 14;
+const MIN_BUILDING_AGE_YEARS = 2;
+const MAX_OFFER_DELAY_DAYS = 14;
 
 /** Pass or fail, a warning when a value is missing, or undefined when the rule does not apply. */
 type Outcome = boolean | WarningCode | undefined;
@@ -37,6 +37,10 @@ type Outcome = boolean | WarningCode | undefined;
 export interface FileChecks {
   results: CriterionResult[];
   warnings: OperationWarning[];
+}
+
+export function isFileCriterion(id: string): id is FileCriterionId {
+  return FILE_CRITERION_IDS.some((fileCriterionId) => fileCriterionId === id);
 }
 
 export function createResult(criterion: FileCriterionId, pass: boolean): CriterionResult {
@@ -100,15 +104,18 @@ function checkVisit(details: SheetDetails, { visitedAt, signedAt }: OperationInp
   return signedAt === null ? undefined : visitedAt <= signedAt;
 }
 
+/** The offer may follow the signature by 14 days, but not the start of works. */
+export function getLatestOfferDate(operation: OperationInput, signedAt: string): string {
+  const deadline = addDays(signedAt, MAX_OFFER_DELAY_DAYS);
+  const latestWorksStart = operation.worksStartedAt ?? operation.completedAt;
+  return latestWorksStart !== null && latestWorksStart < deadline ? latestWorksStart : deadline;
+}
+
 function checkOffer(operation: OperationInput): Outcome {
-  const { incentiveOfferedAt, signedAt, worksStartedAt, completedAt } = operation;
+  const { incentiveOfferedAt, signedAt } = operation;
   if (incentiveOfferedAt === null) return 'offer_date_missing';
   if (signedAt === null) return undefined;
-  const latestWorksStart = worksStartedAt ?? completedAt;
-  return (
-    countDaysBetween(signedAt, incentiveOfferedAt) <= MAX_OFFER_DELAY_DAYS &&
-    (latestWorksStart === null || incentiveOfferedAt <= latestWorksStart)
-  );
+  return incentiveOfferedAt <= getLatestOfferDate(operation, signedAt);
 }
 
 function checkWorksStart(details: SheetDetails, operation: OperationInput): Outcome {

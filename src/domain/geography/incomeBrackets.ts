@@ -30,19 +30,34 @@ function findLatestRow(rows: IncomeRow[], year: number): IncomeRow | undefined {
   return rows.filter((row) => row.year <= year).sort((a, b) => b.year - a.year)[0];
 }
 
-/** Proposes a bracket from the latest table published by `date`. Ceilings are inclusive. */
-export function proposeIncomeBracket(
+/** Returns the household's ceilings in the latest table published by `date`. */
+export function listIncomeCeilings(
   referenceData: Pick<ReferenceData, 'income'>,
-  { departement, householdSize, referenceIncome }: Household,
+  departement: Departement,
+  householdSize: number,
   date: string,
-): BracketProposal | undefined {
+) {
   const row = findLatestRow(
     referenceData.income.filter(({ region }) => region === departement.incomeRegion),
     Number(date.slice(0, 4)),
   );
   if (!row) return undefined;
-  const bracket = CAPPED_BRACKETS.find(
-    (candidate) => Number(referenceIncome) <= getCeiling(row[candidate], householdSize),
-  );
-  return { bracket: bracket ?? 'high', tableYear: row.year };
+  const ceilings = {
+    very_modest: getCeiling(row.very_modest, householdSize),
+    modest: getCeiling(row.modest, householdSize),
+    intermediate: getCeiling(row.intermediate, householdSize),
+  };
+  return { tableYear: row.year, ceilings };
+}
+
+/** Ceilings are inclusive. */
+export function proposeIncomeBracket(
+  referenceData: Pick<ReferenceData, 'income'>,
+  { departement, householdSize, referenceIncome }: Household,
+  date: string,
+): BracketProposal | undefined {
+  const table = listIncomeCeilings(referenceData, departement, householdSize, date);
+  if (!table) return undefined;
+  const bracket = CAPPED_BRACKETS.find((name) => Number(referenceIncome) <= table.ceilings[name]);
+  return { bracket: bracket ?? 'high', tableYear: table.tableYear };
 }

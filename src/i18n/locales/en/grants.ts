@@ -1,1 +1,53 @@
-export const grants = {};
+export const grants = {
+  title: 'MaPrimeRénov’',
+  estimate: {
+    title: 'Estimated grant',
+    upTo: 'Estimated grant, at most',
+    none: 'No grant',
+    pending: 'No estimate yet',
+    flatAmount: 'Flat amount',
+    eligibleExpense: 'Eligible expense, limited to {{ceiling}}',
+    cap: 'Cap: {{rate}} × {{expense}} − {{premium}} of CEE premium',
+    isCapped:
+      'The grant and the CEE premium together may not exceed {{rate}} of the eligible expense, so the flat amount is reduced.',
+    isIncomplete: 'Enter the cost of works and the CEE premium: they can reduce the grant.',
+    rulesDate:
+      'Rules for a submission on {{date}}, checked up to {{checkedUntil}}. For owners only.',
+  },
+  refusals: {
+    not_funded: 'MaPrimeRénov’ does not fund this measure on its own.',
+    no_rules: 'The amounts for this submission date are not known.',
+    measure_ended: 'This measure is funded only for applications submitted by {{date}}.',
+    conditions_unmet: 'These works do not meet the conditions of the measure.',
+    income: 'Households in this income bracket receive no grant for this measure.',
+    not_main_residence: 'The dwelling must be a main residence.',
+    building_age:
+      'The dwelling must be at least {{minYears}} years old. ANAH may waive this when an oil boiler and its tank are removed.',
+    missing_field: 'Enter “{{field}}” to estimate the grant.',
+    other_sheet_required: 'This measure is funded only together with {{codes}}.',
+  },
+  application: {
+    title: 'MaPrimeRénov’ application',
+    add: 'Track an application',
+    edit: 'Edit the application',
+    saveFirst: 'Save the operation to track its application.',
+    number: 'Application number',
+    numbered: 'Application {{number}}',
+    unnumbered: 'Application',
+    status: 'Status',
+    submittedAt: 'Submission date',
+    submittedAtHint: 'Works may start only after this date.',
+    amount: 'Grant amount',
+    amountHint: 'Estimate: {{amount}}',
+    paidAt: 'Payment date',
+    submittedOn: 'Submitted {{date}}',
+    paidOn: 'Paid {{date}}',
+    paidBeforeSubmission: 'The payment cannot precede the submission',
+    saved: 'Application saved',
+    delete: 'Delete the application',
+    deleteTitle: 'Delete this application?',
+    deleteMessage:
+      'Its number, status and amount will be removed from the operation. ANAH’s own file is not affected.',
+    deleted: 'Application deleted',
+  },
+};
