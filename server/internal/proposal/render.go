@@ -35,13 +35,13 @@ type Party struct {
 	Address  string
 	Postcode string
 	City     string
-	Phone    string
-	Email    string
 }
 
 // Installer is the organisation that issues the proposal.
 type Installer struct {
 	Party
+	Phone string
+	Email string
 	SIREN     string
 	RGENumber string
 	// Logo is a PNG or JPEG data URI.

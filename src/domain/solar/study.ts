@@ -18,6 +18,7 @@ import {
 } from './finance';
 import { computeProduction, type Production } from './production';
 import { computeSelfConsumption, type SelfConsumption } from './selfConsumption';
+import { sumValues } from './series';
 import { findSolarSite } from './site';
 
 export interface SimulationInputs extends SystemSettings, Tariffs {
@@ -111,4 +112,9 @@ export function computeStudy(
     savings,
     investmentReturn,
   };
+}
+
+/** Counts the panels that are part of the production but have no room on their face. */
+export function countUnplacedPanels({ production }: ReadyStudy): number {
+  return sumValues(production.faces.map((face) => face.panelCount - face.model.panels.length));
 }

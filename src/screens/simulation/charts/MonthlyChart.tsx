@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StackedBarChart } from 'react-native-svg-charts';
+
+import { Stack, Text, Touchable } from '@/components';
+import type { ReadyStudy } from '@/domain/solar';
+import { useFormat } from '@/i18n';
+import { colors, radii, spacing } from '@/theme';
+
+import { ChartCard, ENERGY_COLORS, Legend } from './ChartCard';
+import { Axes, CHART_INSET, ChartLayer, TICK_COUNT } from './chartLayers';
+
+const BAR_SPACING = 0.3;
+const MIN_WIDTH_FOR_MONTH_NAMES = 520;
+
+type MonthlyChartProps = Pick<ReadyStudy, 'production' | 'selfConsumption'>;
+
+export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps) {
+  const { t } = useTranslation('simulation');
+  const format = useFormat();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [width, setWidth] = useState(0);
+
+  // Without a consumption the split is unknown, and the whole bar takes the first colour.
+  const splitEnergy = (total: number, selfConsumed = total) => ({
+    total,
+    selfConsumed,
+    surplus: Math.max(0, total - selfConsumed),
+  });
+  const months = production.monthlyKWh.map((kWh, index) =>
+    splitEnergy(kWh, selfConsumption?.monthlySelfConsumedKWh[index]),
+  );
+  const year = splitEnergy(production.annualKWh, selfConsumption?.selfConsumedKWh);
+  const shown = (selectedIndex !== null && months[selectedIndex]) || year;
+
+  const formatEnergy = (kWh: number) => format.quantity(kWh, 'kWh');
+  const describePeriod = (index: number | null, kWh: number) =>
+    t('monthly.period', {
+      period: index === null ? t('monthly.year') : format.monthName(index),
+      energy: formatEnergy(kWh),
+    });
+  const getAxisLabel = (index: number) =>
+    width < MIN_WIDTH_FOR_MONTH_NAMES
+      ? format.monthName(index).charAt(0)
+      : format.shortMonth(index);
+
+  return (
+    <ChartCard title={t('monthly.title')} description={t('monthly.description')}>
+      <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <StackedBarChart
+          style={styles.chart}
+          data={months}
+          keys={['selfConsumed', 'surplus']}
+          colors={[ENERGY_COLORS.selfConsumed, ENERGY_COLORS.surplus]}
+          contentInset={CHART_INSET}
+          spacingInner={BAR_SPACING}
+          spacingOuter={BAR_SPACING / 2}
+          numberOfTicks={TICK_COUNT}
+          gridMax={1}
+        >
+          <ChartLayer belowChart render={(scales) => <Axes scales={scales} />} />
+        </StackedBarChart>
+        <View style={styles.columns}>
+          {months.map((month, index) => (
+            <Touchable
+              key={index}
+              accessibilityLabel={describePeriod(index, month.total)}
+              aria-selected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index === selectedIndex ? null : index)}
+              style={[styles.column, index === selectedIndex && styles.selectedColumn]}
+            >
+              <Text
+                variant="caption"
+                tone={index === selectedIndex ? 'primary' : 'muted'}
+                numberOfLines={1}
+              >
+                {getAxisLabel(index)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+      <Stack gap="xs" aria-live="polite" testID="monthly-values">
+        <Text variant="strong">{describePeriod(selectedIndex, shown.total)}</Text>
+        {selfConsumption && (
+          <Legend
+            items={(['selfConsumed', 'surplus'] as const).map((part) => ({
+              color: ENERGY_COLORS[part],
+              label: t(`energy.${part}`),
+              value: formatEnergy(shown[part]),
+            }))}
+          />
+        )}
+      </Stack>
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: 210 },
+  columns: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: CHART_INSET.left,
+    right: CHART_INSET.right,
+    flexDirection: 'row',
+  },
+  column: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xs / 2,
+    borderRadius: radii.input,
+  },
+  selectedColumn: { backgroundColor: colors.border },
+});

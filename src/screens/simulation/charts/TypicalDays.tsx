@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Polygon } from 'react-native-svg';
+import { LineChart } from 'react-native-svg-charts';
+
+import type { TypicalDay } from '@/api/generated/schema';
+import { Grid, Stack, Text } from '@/components';
+import { sumValues, type SelfConsumption } from '@/domain/solar';
+import { useFormat } from '@/i18n';
+
+import { ChartCard, ENERGY_COLORS, Legend } from './ChartCard';
+import {
+  Axes,
+  CHART_INSET,
+  ChartLayer,
+  formatAreaPoints,
+  TICK_COUNT,
+  type ChartScales,
+} from './chartLayers';
+
+const LABELLED_HOURS = [0, 6, 12, 18];
+const MIN_SCALE_KW = 0.1;
+
+export function TypicalDays({ selfConsumption }: { selfConsumption: SelfConsumption }) {
+  const { t } = useTranslation('simulation');
+  const { summerDay, winterDay } = selfConsumption;
+  const highestKW = Math.max(
+    MIN_SCALE_KW,
+    ...[summerDay, winterDay].flatMap((day) => [...day.productionKW, ...day.consumptionKW]),
+  );
+
+  return (
+    <ChartCard title={t('days.title')} description={t('days.description')}>
+      <Grid minColumnWidth={260}>
+        <DayChart title={t('days.summer')} day={summerDay} highestKW={highestKW} />
+        <DayChart title={t('days.winter')} day={winterDay} highestKW={highestKW} />
+      </Grid>
+      <Legend
+        items={[
+          { color: ENERGY_COLORS.selfConsumed, label: t('energy.selfConsumed') },
+          { color: ENERGY_COLORS.surplus, label: t('energy.surplus') },
+          { color: ENERGY_COLORS.consumption, label: t('energy.consumption'), isLine: true },
+        ]}
+      />
+    </ChartCard>
+  );
+}
+
+interface DayChartProps {
+  title: string;
+  day: TypicalDay;
+  highestKW: number;
+}
+
+function DayChart({ title, day: { productionKW, consumptionKW }, highestKW }: DayChartProps) {
+  const { t } = useTranslation('simulation');
+  const format = useFormat();
+  const labels = LABELLED_HOURS.map((hour) => ({ position: hour, text: t('days.hour', { hour }) }));
+  const produced = productionKW.map((kW, hour) => [hour, kW] as const);
+  const used = produced.map(([hour, kW]) => [hour, Math.min(kW, consumptionKW[hour] ?? 0)] as const);
+
+  const renderAreas = (scales: ChartScales) => (
+    <>
+      <Axes scales={scales} labels={labels} />
+      <Polygon points={formatAreaPoints(scales, produced)} fill={ENERGY_COLORS.surplus} />
+      <Polygon points={formatAreaPoints(scales, used)} fill={ENERGY_COLORS.selfConsumed} />
+    </>
+  );
+
+  return (
+    <Stack gap="xs" accessible>
+      <Text variant="label">{title}</Text>
+      <Text variant="caption" tone="muted">
+        {t('days.totals', {
+          produced: format.number(sumValues(productionKW), 1),
+          consumed: format.number(sumValues(consumptionKW), 1),
+        })}
+      </Text>
+      <LineChart
+        style={styles.chart}
+        data={consumptionKW}
+        contentInset={CHART_INSET}
+        numberOfTicks={TICK_COUNT}
+        gridMin={0}
+        gridMax={highestKW}
+        svg={{ stroke: ENERGY_COLORS.consumption, strokeWidth: 2, strokeLinejoin: 'round' }}
+      >
+        <ChartLayer belowChart render={renderAreas} />
+      </LineChart>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: 160 },
+});

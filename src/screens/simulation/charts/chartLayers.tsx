@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { G, Line, Text as SvgText } from 'react-native-svg';
+
+import { useFormat } from '@/i18n';
+import { colors, fonts, spacing, textColors } from '@/theme';
+
+const LABEL_FONT_SIZE = 12;
+
+/** Leaves room for the labels of both axes. */
+export const CHART_INSET = { top: 12, right: 8, bottom: 24, left: 48 };
+
+export const TICK_COUNT = 4;
+
+/** What react-native-svg-charts hands to each child of a chart. */
+export interface ChartScales {
+  x(value: number): number;
+  y(value: number): number;
+  ticks: number[];
+  width: number;
+  height: number;
+}
+
+interface ChartLayerProps extends Partial<ChartScales> {
+  /** Read by the chart, which then draws the layer before its own path. */
+  belowChart?: boolean;
+  render(scales: ChartScales): ReactNode;
+}
+
+export function ChartLayer({ render, ...scales }: ChartLayerProps) {
+  return <G>{render(scales as ChartScales)}</G>;
+}
+
+interface AxisLabelProps {
+  x: number;
+  y: number;
+  anchor?: 'middle' | 'end';
+  children: string;
+}
+
+function AxisLabel({ x, y, anchor = 'middle', children }: AxisLabelProps) {
+  return (
+    <SvgText
+      x={x}
+      y={y}
+      textAnchor={anchor}
+      fill={textColors.muted}
+      fontFamily={fonts.regular}
+      fontSize={LABEL_FONT_SIZE}
+    >
+      {children}
+    </SvgText>
+  );
+}
+
+interface AxesProps {
+  scales: ChartScales;
+  /** `position` is in the units of the horizontal scale. */
+  labels?: readonly { position: number; text: string }[];
+}
+
+export function Axes({ scales, labels = [] }: AxesProps) {
+  const format = useFormat();
+  const { x, y, ticks, width, height } = scales;
+  const isInThousands = ticks.some((tick) => Math.abs(tick) >= 10_000);
+  const formatTick = (tick: number) =>
+    isInThousands && tick !== 0 ? format.quantity(tick / 1000, 'k', 1) : format.number(tick, 2);
+
+  return (
+    <G>
+      {ticks.map((tick) => (
+        <G key={tick}>
+          <Line
+            x1={CHART_INSET.left}
+            x2={width - CHART_INSET.right}
+            y1={y(tick)}
+            y2={y(tick)}
+            stroke={tick === 0 ? colors.controlBorder : colors.borderSubtle}
+          />
+          <AxisLabel x={CHART_INSET.left - spacing.sm} y={y(tick) + spacing.xs} anchor="end">
+            {formatTick(tick)}
+          </AxisLabel>
+        </G>
+      ))}
+      {labels.map(({ position, text }) => (
+        <AxisLabel key={position} x={x(position)} y={height - spacing.xs}>
+          {text}
+        </AxisLabel>
+      ))}
+    </G>
+  );
+}
+
+/** Returns the `points` of an SVG polygon that fills the space between a series and zero. */
+export function formatAreaPoints(
+  { x, y }: ChartScales,
+  points: readonly (readonly [position: number, value: number])[],
+): string {
+  const positions = points.map(([position]) => position);
+  return [[Math.min(...positions), 0] as const, ...points, [Math.max(...positions), 0] as const]
+    .map(([position, value]) => `${x(position)},${y(value)}`)
+    .join(' ');
+}
