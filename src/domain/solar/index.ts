@@ -17,3 +17,4 @@ export type { BlockedReason, ReadyStudy, SimulationInputs, Study, StudyRecords }
 export { ROI_YEAR_COUNT, type InvestmentReturn } from './finance';
 export { getDaytimeShareSource, type SelfConsumption } from './selfConsumption';
 export { sumValues } from './series';
+export { getProposalFileName, sortProposals } from './proposalVersions';

@@ -1,0 +1,62 @@
+package httpapi
+
+import (
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"adret/server/api"
+	"adret/server/internal/loadcurve"
+	"adret/server/internal/proposal"
+	"adret/server/internal/referencedata"
+	"adret/server/internal/store"
+)
+
+func (s *server) UploadProposalFile(c fiber.Ctx, id uuid.UUID) error {
+	err := s.store.WithTenantTransaction(c.Context(), getTenant(c), func(tx *store.Tx) error {
+		return proposal.SavePDF(tx, id, c.Request().Body())
+	})
+	if err != nil {
+		return err
+	}
+	return c.SendStatus(fiber.StatusNoContent)
+}
+
+func (s *server) DownloadProposalFile(c fiber.Ctx, id uuid.UUID) error {
+	var content []byte
+	err := s.store.WithTenantSnapshot(c.Context(), getTenant(c), func(tx *store.Tx) (err error) {
+		content, err = proposal.ReadPDF(tx, id)
+		return err
+	})
+	if err != nil {
+		return err
+	}
+	c.Set(fiber.HeaderContentType, proposal.PDFContentType)
+	c.Set(fiber.HeaderContentDisposition, "attachment")
+	return c.Send(content)
+}
+
+func (s *server) SummariseLoadCurve(c fiber.Ctx) error {
+	err := s.store.WithTenantSnapshot(c.Context(), getTenant(c), func(tx *store.Tx) error {
+		return tx.RequireRole(api.RoleEditor)
+	})
+	if err != nil {
+		return err
+	}
+	files, err := readFormFiles(c, "files")
+	if err != nil {
+		return err
+	}
+	contents := make([][]byte, len(files))
+	for index, file := range files {
+		contents[index] = file.Content
+	}
+	readings, err := loadcurve.ReadFiles(contents)
+	if err != nil {
+		return err
+	}
+	summary, err := loadcurve.Summarise(readings, referencedata.GetBundle().Data.Solar.ConsumptionProfile)
+	if err != nil {
+		return err
+	}
+	return c.JSON(summary)
+}
