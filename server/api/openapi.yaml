@@ -418,6 +418,76 @@ paths:
           description: If-None-Match is the current ETag.
         default:
           $ref: "#/components/responses/Error"
+  /proposals/{id}/file:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: downloadProposalFile
+      tags:
+        - simulations
+      summary: The PDF that a device printed for a version.
+      responses:
+        "200":
+          description: The file.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: uploadProposalFile
+      tags:
+        - simulations
+      summary: Stores the PDF of a version and sets its fileUri. The first upload is kept.
+      requestBody:
+        required: true
+        content:
+          application/pdf:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "204":
+          description: The version has a file.
+        default:
+          $ref: "#/components/responses/Error"
+  /load-curve-summaries:
+    post:
+      operationId: summariseLoadCurve
+      tags:
+        - simulations
+      summary: Reads Enedis load curves (CSV or XLSX; at most 60 files and 10 MB) and stores nothing.
+      description: The field of a refusal is files[index], or files[index].lines[number].
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - files
+              properties:
+                files:
+                  type: array
+                  items:
+                    type: string
+                    format: binary
+      responses:
+        "200":
+          description: The summary to store in a simulation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LoadCurveSummary"
+        default:
+          $ref: "#/components/responses/Error"
   /sync:
     get:
       operationId: pullChanges
