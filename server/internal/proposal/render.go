@@ -40,8 +40,8 @@ type Party struct {
 // Installer is the organisation that issues the proposal.
 type Installer struct {
 	Party
-	Phone string
-	Email string
+	Phone     string
+	Email     string
 	SIREN     string
 	RGENumber string
 	// Logo is a PNG or JPEG data URI.

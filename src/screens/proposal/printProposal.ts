@@ -1,9 +1,10 @@
 import type { PlatformServices } from '@/platform/types';
+import { fonts } from '@/theme';
 import { fontAssets } from '@/theme/fontAssets';
 
 const FONT_FACES = [
-  { weight: 400, asset: fontAssets.Lato_400Regular },
-  { weight: 700, asset: fontAssets.Lato_700Bold },
+  { weight: 400, asset: fontAssets[fonts.regular] },
+  { weight: 700, asset: fontAssets[fonts.bold] },
 ];
 
 /** Prints a version's HTML, adding the fonts that it names but, to stay small, does not hold. */
@@ -17,5 +18,7 @@ export async function printProposal(
       return `@font-face { font-family: Lato; font-weight: ${weight}; src: ${source}; }`;
     }),
   );
-  return pdfPrinter.printHtml(html.replace('</head>', `<style>${fontRules.join('')}</style></head>`));
+  return pdfPrinter.printHtml(
+    html.replace('</head>', `<style>${fontRules.join('')}</style></head>`),
+  );
 }

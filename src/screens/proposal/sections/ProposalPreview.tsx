@@ -29,7 +29,11 @@ export function ProposalPreview({ proposal, clientName }: ProposalPreviewProps) 
     return (
       <ScrollContent>
         {hasFailed ? (
-          <ErrorState title={t('printFailed.title')} message={t('printFailed.message')} onRetry={retry} />
+          <ErrorState
+            title={t('printFailed.title')}
+            message={t('printFailed.message')}
+            onRetry={retry}
+          />
         ) : (
           <GenerationProgress proposal={proposal} />
         )}

@@ -46,7 +46,12 @@ export function VersionPicker({
         <Icon name="chevron-down" tone="accent" size={24} />
       </Touchable>
       {onGenerate && (
-        <Button label={t('generate')} variant="text" onPress={onGenerate} isLoading={isGenerating} />
+        <Button
+          label={t('generate')}
+          variant="text"
+          onPress={onGenerate}
+          isLoading={isGenerating}
+        />
       )}
       {isOpen && (
         <BottomSheet title={t('versions')} onClose={() => setIsOpen(false)}>

@@ -57,7 +57,9 @@ function DayChart({ title, day: { productionKW, consumptionKW }, highestKW }: Da
   const format = useFormat();
   const labels = LABELLED_HOURS.map((hour) => ({ position: hour, text: t('days.hour', { hour }) }));
   const produced = productionKW.map((kW, hour) => [hour, kW] as const);
-  const used = produced.map(([hour, kW]) => [hour, Math.min(kW, consumptionKW[hour] ?? 0)] as const);
+  const used = produced.map(
+    ([hour, kW]) => [hour, Math.min(kW, consumptionKW[hour] ?? 0)] as const,
+  );
 
   const renderAreas = (scales: ChartScales) => (
     <>
