@@ -1,6 +1,9 @@
 import Big from 'big.js';
 
-import type { Batch, Operation, PartyPrices } from './types';
+import type { Batch, ObligatedParty, Operation } from '@/api/generated/schema';
+
+/** In euros per MWh cumac. */
+export type PartyPrices = Pick<ObligatedParty, 'pricePerMWhc' | 'precarityPricePerMWhc'>;
 
 const MWH_PER_KWH = '0.001';
 

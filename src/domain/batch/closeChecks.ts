@@ -1,5 +1,10 @@
+import type { Batch, CloseBatchRequest, Operation } from '@/api/generated/schema';
+
+import { countWarnings } from './filing';
 import { getFilingDeadline } from './filingDeadline';
-import type { Operation } from './types';
+
+/** The smallest application that the PNCEE accepts, apart from one a year. */
+export const MIN_APPLICATION_CUMAC = 50_000_000;
 
 export type CloseObstacle = 'ineligible' | 'completion_in_future' | 'filing_deadline_passed';
 
@@ -11,4 +16,17 @@ export function getCloseObstacle(
   if (!isEligible || completedAt === null) return 'ineligible';
   if (completedAt > today) return 'completion_in_future';
   return getFilingDeadline(completedAt) < today ? 'filing_deadline_passed' : null;
+}
+
+/** What the user confirms. The server refuses to close a batch that differs from it. */
+export function createCloseRequest(
+  { obligatedPartyId, totalCumac }: Pick<Batch, 'obligatedPartyId' | 'totalCumac'>,
+  operations: readonly Pick<Operation, 'id' | 'warnings'>[],
+): CloseBatchRequest {
+  return {
+    obligatedPartyId,
+    totalCumac,
+    operationIds: operations.map(({ id }) => id),
+    acknowledgedWarnings: countWarnings(operations).map(({ code }) => code),
+  };
 }

@@ -1,4 +1,4 @@
-import type { Contractor, Operation, Project } from './types';
+import type { Contractor, Operation, Project } from '@/api/generated/schema';
 
 interface ExportSource {
   operation: Pick<Operation, 'costAmount' | 'incentiveAmount'>;

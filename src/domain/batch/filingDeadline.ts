@@ -1,22 +1,18 @@
-import dayjs from 'dayjs';
+import type { BatchStatus, Operation } from '@/api/generated/schema';
+import { addDays, addMonths } from '@/domain/dates';
 
-import type { BatchStatus, Operation } from './types';
 
 const FILING_PERIOD_MONTHS = 12;
 const DEADLINE_NOTICE_DAYS = 60;
-const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the last day on which an operation can be filed: less than 12 months after completion. */
 export function getFilingDeadline(completedAt: string): string {
-  return dayjs(completedAt)
-    .add(FILING_PERIOD_MONTHS, 'month')
-    .subtract(1, 'day')
-    .format(DATE_FORMAT);
+  return addDays(addMonths(completedAt, FILING_PERIOD_MONTHS), -1);
 }
 
 /** Returns the last date that is within the notice period. */
 export function getNoticeLimit(today: string): string {
-  return dayjs(today).add(DEADLINE_NOTICE_DAYS, 'day').format(DATE_FORMAT);
+  return addDays(today, DEADLINE_NOTICE_DAYS);
 }
 
 /**
@@ -38,8 +34,9 @@ export function getNearFilingDeadline(
  * that a large list is narrowed by string comparison before any date arithmetic.
  */
 export function getNoticeCompletionRange(today: string): { from: string; to: string } {
-  const toCompletionDate = (date: string, marginDays: number) =>
-    dayjs(date).subtract(FILING_PERIOD_MONTHS, 'month').add(marginDays, 'day').format(DATE_FORMAT);
-  // Two days: one for the deadline's own offset, one for February 29.
-  return { from: toCompletionDate(today, 0), to: toCompletionDate(getNoticeLimit(today), 2) };
+  return {
+    from: addMonths(today, -FILING_PERIOD_MONTHS),
+    // Two days: one for the deadline's own offset, one for February 29.
+    to: addDays(addMonths(getNoticeLimit(today), -FILING_PERIOD_MONTHS), 2),
+  };
 }

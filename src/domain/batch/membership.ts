@@ -1,4 +1,4 @@
-import type { Operation } from './types';
+import type { Operation } from '@/api/generated/schema';
 
 export const MAX_BATCH_OPERATION_COUNT = 5000;
 

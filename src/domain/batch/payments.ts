@@ -1,7 +1,8 @@
 import Big from 'big.js';
 
-import { getClassPrice, getOperationValue, getVolumeValue, roundAmount } from './amounts';
-import type { Batch, GrantApplication, Operation, PartyPrices } from './types';
+import type { Batch, GrantApplication, Operation } from '@/api/generated/schema';
+
+import { getClassPrice, getOperationValue, getVolumeValue, roundAmount, type PartyPrices } from './amounts';
 
 interface PaymentSources {
   operation: Pick<

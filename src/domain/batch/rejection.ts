@@ -1,4 +1,5 @@
-import type { Operation } from './types';
+import type { Operation } from '@/api/generated/schema';
+import type { CreateFields, OperationSummary } from '@/api/records';
 
 export interface ReferenceMatches<Match> {
   operations: Match[];
@@ -34,7 +35,7 @@ export function matchPastedReferences<Match extends Pick<Operation, 'reference'>
 }
 
 /** Returns the fields of the linked copy that "Correct and resubmit" creates. It is not filed. */
-export function createResubmissionFields(operation: Operation) {
+export function createResubmissionFields(operation: OperationSummary): CreateFields<'operation'> {
   return {
     resubmittedFromId: operation.id,
     projectId: operation.projectId,

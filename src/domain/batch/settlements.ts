@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { Settlement } from './types';
+import type { Settlement } from '@/api/generated/schema';
 
 type Payment = Pick<Settlement, 'amount' | 'paidAt' | 'reference'>;
 

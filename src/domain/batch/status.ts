@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { Batch, BatchStatus, Operation, OperationStatus } from './types';
+import type { Batch, BatchStatus, Operation, OperationStatus } from '@/api/generated/schema';
 
 /** `batchStatus` is null for an operation that is in no batch. */
 export function getOperationStatus(

@@ -1,8 +1,9 @@
 import Big from 'big.js';
 
-import { getClassPrice, getVolumeValue, roundAmount } from './amounts';
+import type { Batch, Operation, Settlement } from '@/api/generated/schema';
+
+import { getClassPrice, getVolumeValue, roundAmount, type PartyPrices } from './amounts';
 import { getBatchStatus } from './status';
-import type { Batch, Operation, PartyPrices, Settlement } from './types';
 
 type Member = Pick<Operation, 'finalCumac' | 'certificateClass' | 'isRejected'>;
 

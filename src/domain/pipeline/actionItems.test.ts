@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
 import fc from 'fast-check';
 
 import { getNearFilingDeadline } from '@/domain/batch/filingDeadline';
+import { addDays } from '@/domain/dates';
 
 import {
   listBatchesWithBalanceDue,
@@ -14,10 +14,6 @@ const today = '2027-01-11';
 
 function createOperation(completedAt: string, batchId: string | null = null) {
   return { completedAt, batchId, isRejected: false };
-}
-
-function addDays(date: string, dayCount: number): string {
-  return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 
 describe('listOperationsNearDeadline', () => {

@@ -1,10 +1,11 @@
+import type { Batch, Contractor, GrantApplication, Operation } from '@/api/generated/schema';
 import { getBalance } from '@/domain/batch/amounts';
 import {
   getNearFilingDeadline,
   getNoticeCompletionRange,
   getNoticeLimit,
 } from '@/domain/batch/filingDeadline';
-import type { Batch, Contractor, GrantApplication, Operation } from '@/domain/batch/types';
+import { compareDates } from '@/domain/batch/ordering';
 
 type Qualification = Contractor['qualifications'][number];
 
@@ -73,10 +74,4 @@ export function listPendingGrants<Member extends Pick<GrantApplication, 'status'
   return grants
     .filter(({ status }) => status === 'submitted' || status === 'granted')
     .sort((left, right) => compareDates(left.submittedAt, right.submittedAt));
-}
-
-/** Orders ISO dates and instants, with null first. */
-export function compareDates(left: string | null, right: string | null): number {
-  if (left === right) return 0;
-  return (left ?? '') < (right ?? '') ? -1 : 1;
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
-import { getClassPrice, getVolumeValue, roundAmount } from '@/domain/batch/amounts';
-import type { Batch, Operation, PartyPrices } from '@/domain/batch/types';
+import type { Batch, Operation } from '@/api/generated/schema';
+import { getClassPrice, getVolumeValue, roundAmount, type PartyPrices } from '@/domain/batch/amounts';
 
 export const PIPELINE_COLUMNS = [
   'draft',
