@@ -11,11 +11,18 @@ import (
 
 	"adret/server/api"
 	"adret/server/internal/apperror"
+	"adret/server/internal/clock"
 	"adret/server/internal/store"
 )
 
 // MaxOperationCount is the largest number of operations in one batch.
 const MaxOperationCount = 5000
+
+// Service runs the batch actions that need a connection. Each method owns its transactions.
+type Service struct {
+	Store *store.Store
+	Clock clock.Clock
+}
 
 // Get returns a batch, or a not_found error.
 func Get(tx *store.Tx, batchID uuid.UUID) (*store.Batch, error) {

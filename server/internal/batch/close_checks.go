@@ -31,9 +31,9 @@ SELECT id,
   NOT (acknowledged_warnings || CAST(@confirmedWarnings AS jsonb)) @> jsonb_path_query_array(warnings, '$[*].code') AS has_unconfirmed_warning
 FROM operations WHERE batch_id = @batchID ORDER BY reference`
 
-// CheckClose returns the reason to refuse request, or nil. A batch that is already closed passes
+// findCloseRefusal returns the reason to refuse request, or nil. A batch that is already closed passes
 // if it is the one that request describes, which makes closing idempotent.
-func CheckClose(tx *store.Tx, batch *store.Batch, request api.CloseBatchRequest, today clock.Date) (*apperror.Error, error) {
+func findCloseRefusal(tx *store.Tx, batch *store.Batch, request api.CloseBatchRequest, today clock.Date) (*apperror.Error, error) {
 	confirmedWarnings, err := toJSONText(append([]string{}, request.AcknowledgedWarnings...))
 	if err != nil {
 		return nil, err

@@ -7,7 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
-	"adret/server/api"
+	"adret/server/internal/evaluation"
 	"adret/server/internal/store"
 )
 
@@ -54,17 +54,20 @@ UPDATE batches batch SET status = 'closed', closed_at = $3, closed_by = $4,
     'name', party.name,
     'siren', party.siren,
     'registryAccountId', party.registry_account_id,
-    'pricePerMWhc', party.price_per_mwhc::text,
-    'precarityPricePerMWhc', party.precarity_price_per_mwhc::text
+    'pricePerMWhc', trim_scale(party.price_per_mwhc)::text,
+    'precarityPricePerMWhc', trim_scale(party.precarity_price_per_mwhc)::text
   )
 FROM obligated_parties party
 WHERE batch.org_id = $1 AND batch.id = $2 AND (party.org_id, party.id) = (batch.org_id, batch.obligated_party_id)`
 
-// Freeze snapshots an open batch that passed CheckClose, and closes it. From then on the database
-// refuses changes to it.
-func Freeze(tx *store.Tx, batchID uuid.UUID, sheets []api.SheetDefinition, now time.Time) error {
-	titlesByID := make(map[string]string, len(sheets))
-	for _, sheet := range sheets {
+// freeze snapshots an open batch and closes it. From then on the database refuses changes to it.
+func freeze(tx *store.Tx, batchID uuid.UUID, now time.Time) error {
+	referenceData, err := evaluation.LoadReferenceData(tx)
+	if err != nil {
+		return err
+	}
+	titlesByID := map[string]string{}
+	for _, sheet := range referenceData.Sheets {
 		titlesByID[sheet.ID] = sheet.Details.Title.Fr
 	}
 	sheetTitles, err := toJSONText(titlesByID)

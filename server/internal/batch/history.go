@@ -37,8 +37,8 @@ UNION ALL SELECT id, name FROM contractors WHERE org_id = $1`
 
 // RenderHistory returns the audit entries of a batch as a workbook. The file is not stored, since
 // the history keeps growing.
-func (e Exporter) RenderHistory(ctx context.Context, tenant store.Tenant, batchID uuid.UUID) (file *store.StoredFile, err error) {
-	err = e.Store.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) error {
+func (s Service) RenderHistory(ctx context.Context, tenant store.Tenant, batchID uuid.UUID) (file *store.StoredFile, err error) {
+	err = s.Store.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) error {
 		batch, err := Get(tx, batchID)
 		if err != nil {
 			return err

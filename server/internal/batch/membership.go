@@ -31,20 +31,22 @@ func AddOperations(tx *store.Tx, batchID, partyID uuid.UUID, operationIDs []uuid
 		return newUnbatchableError(batchID, refusedIDs)
 	}
 
+	var operationCount int
+	err = tx.QueryRow("SELECT count(*) FROM operations WHERE org_id = $3 AND (batch_id = $1 OR id = ANY ($2))", batchID, operationIDs, tx.OrgID).
+		Scan(&operationCount)
+	if err != nil {
+		return fmt.Errorf("count the operations of batch %s: %w", batchID, err)
+	}
+	if operationCount > MaxOperationCount {
+		return apperror.LimitExceeded("batch %s would hold %d operations, above the maximum of %d", batchID, operationCount, MaxOperationCount)
+	}
+
 	// Setting the status here spares each row a second update.
 	err = execute(tx, `
 		UPDATE operations SET batch_id = $1, status = 'batched' WHERE org_id = $3 AND id = ANY ($2) AND batch_id IS NULL`,
 		batchID, operationIDs, tx.OrgID)
 	if err != nil {
 		return fmt.Errorf("add operations to batch %s: %w", batchID, err)
-	}
-
-	var operationCount int64
-	if err := tx.Model(&store.Operation{}).Where("batch_id = ?", batchID).Count(&operationCount).Error; err != nil {
-		return fmt.Errorf("count the operations of batch %s: %w", batchID, err)
-	}
-	if operationCount > MaxOperationCount {
-		return apperror.LimitExceeded("batch %s would hold %d operations, above the maximum of %d", batchID, operationCount, MaxOperationCount)
 	}
 	return nil
 }

@@ -20,9 +20,9 @@ export function getVolumeValue(cumac: Big.BigSource, pricePerMWhc: string): Big 
   return Big(cumac).times(MWH_PER_KWH).times(pricePerMWhc);
 }
 
-/** Rounds half up to the cent. */
+/** Rounds half up to the cent. Like the API, it writes no trailing zero. */
 export function roundAmount(amount: Big): string {
-  return amount.toFixed(2, Big.roundHalfUp);
+  return amount.round(2, Big.roundHalfUp).toFixed();
 }
 
 /** Returns the CEE value in euros, or null while the operation has no volume. */

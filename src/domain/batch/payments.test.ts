@@ -20,25 +20,25 @@ const sources = {
 
 it('shares the settlements in proportion to value', () => {
   expect(computeOperationPayments(sources)).toMatchObject({
-    ceeValue: '1400.00',
-    settledShare: '700.00',
+    ceeValue: '1400',
+    settledShare: '700',
   });
 });
 
 it('gives a rejected operation no share', () => {
   const operation = { ...sources.operation, isRejected: true };
 
-  expect(computeOperationPayments({ ...sources, operation }).settledShare).toBe('0.00');
+  expect(computeOperationPayments({ ...sources, operation }).settledShare).toBe('0');
 });
 
 it('deducts the premium and the grant from the cost', () => {
-  expect(computeOperationPayments(sources).householdRemainder).toBe('6000.00');
+  expect(computeOperationPayments(sources).householdRemainder).toBe('6000');
 });
 
 it('does not deduct a refused grant', () => {
   const grant = { status: 'refused', amount: '5000' } as const;
 
-  expect(computeOperationPayments({ ...sources, grant }).householdRemainder).toBe('11000.00');
+  expect(computeOperationPayments({ ...sources, grant }).householdRemainder).toBe('11000');
 });
 
 it('leaves the remainder unknown without a cost', () => {
@@ -56,7 +56,7 @@ it('sums each figure over the operations for which it is known', () => {
   });
 
   expect(sumOperationPayments([known, unpriced])).toMatchObject({
-    ceeValue: '1400.00',
-    householdRemainder: '12000.00',
+    ceeValue: '1400',
+    householdRemainder: '12000',
   });
 });

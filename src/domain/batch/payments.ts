@@ -28,14 +28,14 @@ export interface OperationPayments {
 
 function getSettledShare({ operation, batch }: PaymentSources): string | null {
   if (!batch?.partySnapshot) return null;
-  if (operation.isRejected || Big(batch.expectedAmount).eq(0)) return '0.00';
+  if (operation.isRejected || Big(batch.expectedAmount).eq(0)) return '0';
   const price = getClassPrice(operation.certificateClass, batch.partySnapshot);
   const value = getVolumeValue(operation.finalCumac ?? 0, price);
   return roundAmount(value.times(batch.settledAmount).div(batch.expectedAmount));
 }
 
 function getGrantAmount({ grant }: PaymentSources): string | null {
-  if (grant?.status === 'refused' || grant?.status === 'withdrawn') return '0.00';
+  if (grant?.status === 'refused' || grant?.status === 'withdrawn') return '0';
   return grant?.amount ?? null;
 }
 

@@ -57,14 +57,14 @@ describe('summarizePipeline', () => {
 
     expect(summarizePipeline(operations, lookups).eligible).toMatchObject({
       totalCumac: 200_000,
-      amount: '2200.00',
+      amount: '2200',
     });
   });
 
   it('values an operation of a closed batch at the frozen price', () => {
     const operation = createOperation({ status: 'batched', batchId: 'closed' });
 
-    expect(summarizePipeline([operation], lookups).batched.amount).toBe('500.00');
+    expect(summarizePipeline([operation], lookups).batched.amount).toBe('500');
   });
 
   it('counts the volume of an operation without a party, but no euros', () => {
@@ -72,7 +72,7 @@ describe('summarizePipeline', () => {
 
     expect(summarizePipeline([operation], lookups).eligible).toMatchObject({
       totalCumac: 100_000,
-      amount: '0.00',
+      amount: '0',
       unpricedCount: 1,
     });
   });

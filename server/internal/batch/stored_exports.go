@@ -13,7 +13,6 @@ import (
 	"adret/server/api"
 	"adret/server/internal/apperror"
 	"adret/server/internal/batch/export"
-	"adret/server/internal/clock"
 	"adret/server/internal/store"
 )
 
@@ -27,18 +26,12 @@ var exportFormats = map[api.ExportFormat]struct {
 	api.ExportFormatXlsx: {xlsxContentType, export.WriteAnnexTable},
 }
 
-// Exporter renders, stores and serves the files of batches.
-type Exporter struct {
-	Store *store.Store
-	Clock clock.Clock
-}
-
 // Export returns the file of a closed batch. The first call for a format stores the file, and the
 // first call of all marks the batch exported.
-func (e Exporter) Export(ctx context.Context, tenant store.Tenant, batchID uuid.UUID, format api.ExportFormat) (*store.StoredFile, error) {
+func (s Service) Export(ctx context.Context, tenant store.Tenant, batchID uuid.UUID, format api.ExportFormat) (*store.StoredFile, error) {
 	// A closed batch cannot change, so its file is rendered without the organisation's write lock.
 	var file *store.StoredFile
-	err := e.Store.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) (err error) {
+	err := s.Store.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) (err error) {
 		if err := tx.RequireRole(api.RoleEditor); err != nil {
 			return err
 		}
@@ -48,20 +41,20 @@ func (e Exporter) Export(ctx context.Context, tenant store.Tenant, batchID uuid.
 	if err != nil || file.ID != uuid.Nil {
 		return file, err
 	}
-	err = e.Store.WithTenantTransaction(ctx, tenant, func(tx *store.Tx) error {
+	err = s.Store.WithTenantTransaction(ctx, tenant, func(tx *store.Tx) error {
 		concurrentFile, err := findStoredFile(tx, batchID, file.Name)
 		if err != nil || concurrentFile != nil {
 			file = concurrentFile
 			return err
 		}
-		return e.storeExport(tx, file, format)
+		return s.storeExport(tx, file, format)
 	})
 	return file, err
 }
 
 // GetStoredExport returns a file that Export has stored. It writes nothing, so viewers may call it.
-func (e Exporter) GetStoredExport(ctx context.Context, tenant store.Tenant, batchID uuid.UUID, format api.ExportFormat) (file *store.StoredFile, err error) {
-	err = e.Store.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) error {
+func (s Service) GetStoredExport(ctx context.Context, tenant store.Tenant, batchID uuid.UUID, format api.ExportFormat) (file *store.StoredFile, err error) {
+	err = s.Store.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) error {
 		batch, err := Get(tx, batchID)
 		if err != nil {
 			return err
@@ -95,12 +88,12 @@ func findOrRenderExport(tx *store.Tx, batchID uuid.UUID, format api.ExportFormat
 	return &store.StoredFile{BatchID: &batchID, Name: name, ContentType: exportFormats[format].contentType, Content: content.Bytes()}, nil
 }
 
-func (e Exporter) storeExport(tx *store.Tx, file *store.StoredFile, format api.ExportFormat) error {
+func (s Service) storeExport(tx *store.Tx, file *store.StoredFile, format api.ExportFormat) error {
 	batchID := *file.BatchID
 	if err := tx.Create(file).Error; err != nil {
 		return fmt.Errorf("store %s: %w", file.Name, err)
 	}
-	columns := map[string]any{"exported_at": gorm.Expr("coalesce(exported_at, ?)", e.Clock.Now())}
+	columns := map[string]any{"exported_at": gorm.Expr("coalesce(exported_at, ?)", s.Clock.Now())}
 	if format == api.ExportFormatXML {
 		columns["xml_file_uri"] = fmt.Sprintf("/batches/%s/export", batchID)
 	}
