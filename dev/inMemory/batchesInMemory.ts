@@ -65,7 +65,9 @@ export const batchesServerRules: AreaRules = {
   afterWrite: {
     batch({ id, action }, { records }) {
       if (action !== 'create') return;
-      const numbers = records.list('batch').map(({ reference }) => Number(reference?.slice(4) ?? 0));
+      const numbers = records
+        .list('batch')
+        .map(({ reference }) => Number(reference?.slice(4) ?? 0));
       const reference = `LOT-${String(Math.max(...numbers) + 1).padStart(4, '0')}`;
       records.patch('batch', id, { reference });
     },

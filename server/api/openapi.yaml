@@ -376,6 +376,99 @@ paths:
           description: The logo is removed.
         default:
           $ref: "#/components/responses/Error"
+  /batches/{id}/close:
+    parameters:
+      - $ref: "#/components/parameters/BatchId"
+    post:
+      operationId: closeBatch
+      tags:
+        - batches
+      summary: Re-evaluates the operations, then freezes the batch. Repeating the request returns the closed batch.
+      description: A 422 batch_not_closable has one field error per obstacle. Its field is operationIds (empty_batch) or operations.<id> (ineligible, completion_in_future, filing_deadline_passed).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CloseBatchRequest"
+      responses:
+        "200":
+          description: The closed batch.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Batch"
+        default:
+          $ref: "#/components/responses/Error"
+  /batches/{id}/export:
+    parameters:
+      - $ref: "#/components/parameters/BatchId"
+      - name: format
+        in: query
+        description: Defaults to xml.
+        schema:
+          $ref: "#/components/schemas/ExportFormat"
+    post:
+      operationId: exportBatch
+      tags:
+        - batches
+      summary: Stores the export of a closed batch on the first request, and returns the same bytes on every request.
+      responses:
+        "200":
+          $ref: "#/components/responses/BatchExport"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: downloadBatchExport
+      tags:
+        - batches
+      summary: Returns an export that is already stored. Viewers may call it.
+      responses:
+        "200":
+          $ref: "#/components/responses/BatchExport"
+        default:
+          $ref: "#/components/responses/Error"
+  /batches/{id}/settlements:
+    parameters:
+      - $ref: "#/components/parameters/BatchId"
+    post:
+      operationId: recordSettlement
+      tags:
+        - batches
+      summary: Records a payment on a batch that is not open.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordSettlementRequest"
+      responses:
+        "201":
+          description: The settlement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Settlement"
+        default:
+          $ref: "#/components/responses/Error"
+  /batches/{id}/history:
+    parameters:
+      - $ref: "#/components/parameters/BatchId"
+    get:
+      operationId: downloadBatchHistory
+      tags:
+        - batches
+      summary: The audit entries of a batch, its operations and its settlements, oldest first.
+      responses:
+        "200":
+          description: An XLSX workbook.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
   /backup-status:
     get:
       operationId: getBackupStatus
@@ -5842,17 +5935,36 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Proposal"
-  securitySchemes:
-    bearerAuth:
-      type: http
-      scheme: bearer
-      bearerFormat: JWT
+  parameters:
+    BatchId:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
   responses:
+    BatchExport:
+      description: The registry XML, or the annex 6 table.
+      content:
+        application/xml:
+          schema:
+            type: string
+            format: binary
+        application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+          schema:
+            type: string
+            format: binary
     Error:
       description: The request was refused or failed.
       content:
         application/json:
           schema:
             $ref: "#/components/schemas/Error"
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
 security:
   - bearerAuth: []

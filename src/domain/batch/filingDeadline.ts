@@ -1,7 +1,6 @@
 import type { BatchStatus, Operation } from '@/api/generated/schema';
 import { addDays, addMonths } from '@/domain/dates';
 
-
 const FILING_PERIOD_MONTHS = 12;
 const DEADLINE_NOTICE_DAYS = 60;
 

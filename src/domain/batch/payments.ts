@@ -2,7 +2,13 @@ import Big from 'big.js';
 
 import type { Batch, GrantApplication, Operation } from '@/api/generated/schema';
 
-import { getClassPrice, getOperationValue, getVolumeValue, roundAmount, type PartyPrices } from './amounts';
+import {
+  getClassPrice,
+  getOperationValue,
+  getVolumeValue,
+  roundAmount,
+  type PartyPrices,
+} from './amounts';
 
 interface PaymentSources {
   operation: Pick<

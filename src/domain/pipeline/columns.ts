@@ -1,7 +1,12 @@
 import Big from 'big.js';
 
 import type { Batch, Operation } from '@/api/generated/schema';
-import { getClassPrice, getVolumeValue, roundAmount, type PartyPrices } from '@/domain/batch/amounts';
+import {
+  getClassPrice,
+  getVolumeValue,
+  roundAmount,
+  type PartyPrices,
+} from '@/domain/batch/amounts';
 
 export const PIPELINE_COLUMNS = [
   'draft',
