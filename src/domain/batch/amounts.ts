@@ -1,9 +1,8 @@
 import Big from 'big.js';
 
-import type { Batch, ObligatedParty, Operation } from '@/api/generated/schema';
+import type { Batch, Operation } from '@/api/generated/schema';
 
-/** In euros per MWh cumac. */
-export type PartyPrices = Pick<ObligatedParty, 'pricePerMWhc' | 'precarityPricePerMWhc'>;
+import type { PartyPrices } from './types';
 
 const MWH_PER_KWH = '0.001';
 

@@ -2,13 +2,8 @@ import Big from 'big.js';
 
 import type { Batch, GrantApplication, Operation } from '@/api/generated/schema';
 
-import {
-  getClassPrice,
-  getOperationValue,
-  getVolumeValue,
-  roundAmount,
-  type PartyPrices,
-} from './amounts';
+import { getClassPrice, getOperationValue, getVolumeValue, roundAmount } from './amounts';
+import type { PartyPrices } from './types';
 
 interface PaymentSources {
   operation: Pick<

@@ -2,7 +2,8 @@ import Big from 'big.js';
 
 import type { Batch, Operation, Settlement } from '@/api/generated/schema';
 
-import { getClassPrice, getVolumeValue, roundAmount, type PartyPrices } from './amounts';
+import { getClassPrice, getVolumeValue, roundAmount } from './amounts';
+import type { PartyPrices } from './types';
 import { getBatchStatus } from './status';
 
 type Member = Pick<Operation, 'finalCumac' | 'certificateClass' | 'isRejected'>;

@@ -1,12 +1,8 @@
 import Big from 'big.js';
 
 import type { Batch, Operation } from '@/api/generated/schema';
-import {
-  getClassPrice,
-  getVolumeValue,
-  roundAmount,
-  type PartyPrices,
-} from '@/domain/batch/amounts';
+import { getClassPrice, getVolumeValue, roundAmount } from '@/domain/batch/amounts';
+import type { PartyPrices } from '@/domain/batch/types';
 
 export const PIPELINE_COLUMNS = [
   'draft',

@@ -2,8 +2,8 @@ import { ApiError, type ApiErrorCode } from '@/api/ApiError';
 import type { OperationSummary } from '@/api/records';
 import { canFileOperation, listUnacknowledgedWarnings } from '@/domain/batch/filing';
 import { canJoinBatch, MAX_BATCH_OPERATION_COUNT } from '@/domain/batch/membership';
+import { isDeepEqual } from '@/domain/isDeepEqual';
 
-import { isDeepEqual } from '../isDeepEqual';
 import { refreshBatches } from './refreshBatches';
 import type { AreaRules, RecordWrite, RuleContext } from './types';
 
