@@ -28,8 +28,9 @@ func (e *Engine) ListKnownMutations(ctx context.Context, tenant store.Tenant, mu
 
 func loadResults(tx *store.Tx, mutationIDs []uuid.UUID) (map[uuid.UUID]api.MutationResult, error) {
 	var text []byte
-	err := tx.QueryRow(`SELECT coalesce(json_object_agg(id, result), '{}') FROM mutation_results
-		WHERE user_id = $1 AND id = ANY($2)`, tx.UserID, mutationIDs).Scan(&text)
+	err := tx.QueryRow(`
+		SELECT coalesce(json_object_agg(id, result), '{}') FROM mutation_results
+		WHERE user_id = $1 AND id IN (SELECT unnest($2::uuid[]))`, tx.UserID, mutationIDs).Scan(&text)
 	if err != nil {
 		return nil, err
 	}

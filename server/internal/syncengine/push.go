@@ -98,6 +98,9 @@ func (p *push) applyOnce(mutations []*mutation) (err error) {
 	if len(newMutations) == 0 {
 		return nil
 	}
+	if err := p.tx.Exec("SELECT set_config('adret.device_id', ?, true)", p.deviceID).Error; err != nil {
+		return err
+	}
 	if err := p.applyGroup(newMutations); err != nil {
 		return err
 	}

@@ -12,6 +12,8 @@ import (
 	"adret/server/internal/store"
 )
 
+const fieldEditsColumn = "field_edits"
+
 // storedRow is a row before a mutation. Its record is nil if the row does not exist.
 type storedRow struct {
 	record    Fields
@@ -21,21 +23,20 @@ type storedRow struct {
 // beginMutation tells the audit triggers which mutation follows and reads its row, in one round trip.
 func (entity *entitySchema) beginMutation(w *writeContext, id uuid.UUID) (storedRow, error) {
 	query := fmt.Sprintf(`
-		SELECT stored.* FROM set_config('adret.mutation_id', $1, true) AS mutation_id
-		CROSS JOIN set_config('adret.device_id', $2, true) AS device_id
-		LEFT JOIN (
-			SELECT (SELECT row_to_json(record) FROM (SELECT %s) record), field_edits FROM %s WHERE id = $3
-		) stored ON true`, entity.projection, entity.table)
-	var record, lastEdits []byte
-	err := w.tx.QueryRow(query, w.mutationID.String(), w.deviceID.String(), id).Scan(&record, &lastEdits)
+		SELECT set_config('adret.mutation_id', $1, true),
+			(SELECT row_to_json(record) FROM (SELECT %s, field_edits FROM %s WHERE id = $2) record)`,
+		entity.projection, entity.table)
+	var text []byte
 	stored := storedRow{lastEdits: map[string]fieldEdit{}}
-	if err != nil || record == nil {
+	if err := w.tx.QueryRow(query, w.mutationID.String(), id).Scan(new(string), &text); err != nil || text == nil {
 		return stored, err
 	}
-	if err := json.Unmarshal(record, &stored.record); err != nil {
+	if err := json.Unmarshal(text, &stored.record); err != nil {
 		return stored, err
 	}
-	return stored, json.Unmarshal(lastEdits, &stored.lastEdits)
+	err := convertJSON(stored.record[fieldEditsColumn], &stored.lastEdits)
+	delete(stored.record, fieldEditsColumn)
+	return stored, err
 }
 
 func (entity *entitySchema) writeRow(w *writeContext, change *Change, lastEdits map[string]fieldEdit) error {
@@ -46,7 +47,7 @@ func (entity *entitySchema) writeRow(w *writeContext, change *Change, lastEdits 
 	if err != nil {
 		return err
 	}
-	if values["field_edits"], err = toJSONText(lastEdits); err != nil {
+	if values[fieldEditsColumn], err = toJSONText(lastEdits); err != nil {
 		return err
 	}
 	if change.Action == api.MutationActionCreate {
