@@ -167,10 +167,11 @@ components:
     TypicalDay:
       type: object
       additionalProperties: false
-      required: [ productionKW, consumptionKW ]
+      required: [ productionKW, consumptionKW, selfConsumedKW ]
       properties:
         productionKW: { $ref: "#/components/schemas/HourlyPower" }
         consumptionKW: { $ref: "#/components/schemas/HourlyPower" }
+        selfConsumedKW: { $ref: "#/components/schemas/HourlyPower" }
     ProposalContent:
       description: The figures and roof views that the app computed. The server adds the client and the organisation.
       type: object

@@ -69,15 +69,11 @@ func newMonthlyChart(content api.ProposalContent) *chart {
 func newDayChart(day api.TypicalDay, highestKW float64) *chart {
 	frame := newChart(dayChartWidthMM, dayChartHeightMM, 0, highestKW)
 	hourCount := len(day.ProductionKW)
-	directUseKW := make([]float64, hourCount)
-	for hour := range hourCount {
-		directUseKW[hour] = min(day.ProductionKW[hour], day.ConsumptionKW[hour])
-		if hour%hourLabelInterval == 0 {
-			frame.addAxisLabel(hour, hourCount, fmt.Sprintf("%d%sh", hour, noBreakSpace))
-		}
+	for hour := 0; hour < hourCount; hour += hourLabelInterval {
+		frame.addAxisLabel(hour, hourCount, fmt.Sprintf("%d%sh", hour, noBreakSpace))
 	}
 	frame.addLine(day.ProductionKW, "surplus")
-	frame.addLine(directUseKW, "self")
+	frame.addLine(day.SelfConsumedKW, "self")
 	frame.addLine(day.ConsumptionKW, "consumption")
 	return frame
 }

@@ -67,7 +67,7 @@ function createMeasuredLevels(loadCurve: LoadCurveSummary, consumptionKWh: numbe
 }
 
 /** The mean of min(consumption, production) over every pair of a level and a day type. */
-function computeDirectUseKW(
+function computeSelfConsumedKW(
   levelsKW: readonly number[],
   productionKW: number,
   dayTypeFactors: readonly number[],
@@ -94,13 +94,13 @@ export function runHourlyModel(
   return computeProductionKW(site, faces).map((productionKW, monthIndex) => {
     const dayTypeFactors = getItem(site.dayTypeFactors, monthIndex);
     const levelsByHour = HOURS.map((hour) => getLevels(monthIndex, hour));
-    const directUseKW = levelsByHour.map((levelsKW, hour) =>
-      computeDirectUseKW(levelsKW, getItem(productionKW, hour), dayTypeFactors),
+    const selfConsumedKW = levelsByHour.map((levelsKW, hour) =>
+      computeSelfConsumedKW(levelsKW, getItem(productionKW, hour), dayTypeFactors),
     );
     const consumptionKW = levelsByHour.map((levelsKW) => sumValues(levelsKW) / levelsKW.length);
     return {
-      day: { productionKW, consumptionKW },
-      selfConsumedKWh: sumValues(directUseKW) * getItem(DAYS_PER_MONTH, monthIndex),
+      day: { productionKW, consumptionKW, selfConsumedKW },
+      selfConsumedKWh: sumValues(selfConsumedKW) * getItem(DAYS_PER_MONTH, monthIndex),
     };
   });
 }

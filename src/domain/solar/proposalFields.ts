@@ -6,11 +6,12 @@ import { getDaytimeShareSource } from './selfConsumption';
 import { roundTo } from './series';
 import type { ReadyStudy } from './study';
 
-function roundDay({ productionKW, consumptionKW }: TypicalDay): TypicalDay {
+function roundDay({ productionKW, consumptionKW, selfConsumedKW }: TypicalDay): TypicalDay {
   const roundPower = (kW: number) => roundTo(kW, 3);
   return {
     productionKW: productionKW.map(roundPower),
     consumptionKW: consumptionKW.map(roundPower),
+selfConsumedKW: selfConsumedKW.map(roundPower),
   };
 }
 

@@ -13,7 +13,7 @@ import {
   CHART_INSET,
   ChartLayer,
   formatAreaPoints,
-  TICK_COUNT,
+  getAxisProps,
   type ChartScales,
 } from './chartLayers';
 
@@ -72,9 +72,7 @@ export function CashFlowChart({ investmentReturn }: { investmentReturn: Investme
           style={styles.chart}
           data={cashFlow}
           contentInset={CHART_INSET}
-          numberOfTicks={TICK_COUNT}
-          gridMin={0}
-          gridMax={1}
+          {...getAxisProps(start[1], end[1])}
           svg={{ stroke: textColors.primary, strokeWidth: 2 }}
         >
           <ChartLayer belowChart render={renderAreas} />

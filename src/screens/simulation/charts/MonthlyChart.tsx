@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n';
 import { colors, radii, spacing } from '@/theme';
 
 import { ChartCard, ENERGY_COLORS, Legend } from './ChartCard';
-import { Axes, CHART_INSET, ChartLayer, TICK_COUNT } from './chartLayers';
+import { Axes, CHART_INSET, ChartLayer, getAxisProps } from './chartLayers';
 
 const BAR_SPACING = 0.3;
 const MIN_WIDTH_FOR_MONTH_NAMES = 520;
@@ -56,8 +56,7 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
           contentInset={CHART_INSET}
           spacingInner={BAR_SPACING}
           spacingOuter={BAR_SPACING / 2}
-          numberOfTicks={TICK_COUNT}
-          gridMax={1}
+          {...getAxisProps(0, Math.max(...production.monthlyKWh))}
         >
           <ChartLayer belowChart render={(scales) => <Axes scales={scales} />} />
         </StackedBarChart>

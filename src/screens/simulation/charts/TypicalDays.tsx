@@ -14,18 +14,16 @@ import {
   CHART_INSET,
   ChartLayer,
   formatAreaPoints,
-  TICK_COUNT,
+  getAxisProps,
   type ChartScales,
 } from './chartLayers';
 
 const LABELLED_HOURS = [0, 6, 12, 18];
-const MIN_SCALE_KW = 0.1;
 
 export function TypicalDays({ selfConsumption }: { selfConsumption: SelfConsumption }) {
   const { t } = useTranslation('simulation');
   const { summerDay, winterDay } = selfConsumption;
   const highestKW = Math.max(
-    MIN_SCALE_KW,
     ...[summerDay, winterDay].flatMap((day) => [...day.productionKW, ...day.consumptionKW]),
   );
 
@@ -52,20 +50,17 @@ interface DayChartProps {
   highestKW: number;
 }
 
-function DayChart({ title, day: { productionKW, consumptionKW }, highestKW }: DayChartProps) {
+function DayChart({ title, day, highestKW }: DayChartProps) {
   const { t } = useTranslation('simulation');
   const format = useFormat();
   const labels = LABELLED_HOURS.map((hour) => ({ position: hour, text: t('days.hour', { hour }) }));
-  const produced = productionKW.map((kW, hour) => [hour, kW] as const);
-  const used = produced.map(
-    ([hour, kW]) => [hour, Math.min(kW, consumptionKW[hour] ?? 0)] as const,
-  );
+  const { productionKW, consumptionKW, selfConsumedKW } = day;
 
   const renderAreas = (scales: ChartScales) => (
     <>
       <Axes scales={scales} labels={labels} />
-      <Polygon points={formatAreaPoints(scales, produced)} fill={ENERGY_COLORS.surplus} />
-      <Polygon points={formatAreaPoints(scales, used)} fill={ENERGY_COLORS.selfConsumed} />
+      <Polygon points={formatAreaPoints(scales, [...productionKW.entries()])} fill={ENERGY_COLORS.surplus} />
+      <Polygon points={formatAreaPoints(scales, [...selfConsumedKW.entries()])} fill={ENERGY_COLORS.selfConsumed} />
     </>
   );
 
@@ -82,9 +77,7 @@ function DayChart({ title, day: { productionKW, consumptionKW }, highestKW }: Da
         style={styles.chart}
         data={consumptionKW}
         contentInset={CHART_INSET}
-        numberOfTicks={TICK_COUNT}
-        gridMin={0}
-        gridMax={highestKW}
+{...getAxisProps(0, highestKW)}
         svg={{ stroke: ENERGY_COLORS.consumption, strokeWidth: 2, strokeLinejoin: 'round' }}
       >
         <ChartLayer belowChart render={renderAreas} />

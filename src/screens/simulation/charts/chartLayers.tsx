@@ -9,7 +9,19 @@ const LABEL_FONT_SIZE = 12;
 /** Leaves room for the labels of both axes. */
 export const CHART_INSET = { top: 12, right: 8, bottom: 24, left: 48 };
 
-export const TICK_COUNT = 4;
+const MAX_STEP_COUNT = 5;
+const MIN_AXIS_SPAN = 0.1;
+
+/** Returns the props of a chart whose vertical axis covers zero and both values, on round steps. */
+export function getAxisProps(lowest: number, highest: number) {
+  const bottom = Math.min(lowest, 0);
+  const top = Math.max(highest, 0, bottom + MIN_AXIS_SPAN);
+  const minStep = (top - bottom) / MAX_STEP_COUNT;
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
+  const [firstStep, lastStep] = [Math.floor(bottom / step), Math.ceil(top / step)];
+  return { gridMin: firstStep * step, gridMax: lastStep * step, numberOfTicks: lastStep - firstStep };
+}
 
 /** What react-native-svg-charts hands to each child of a chart. */
 export interface ChartScales {
