@@ -47,7 +47,10 @@ function isInsideMargins({ xMin, yMin, xMax, yMax }: PdfWord): boolean {
   return Math.min(xMin, yMin, A4_WIDTH_PT - xMax, A4_HEIGHT_PT - yMax) >= MIN_MARGIN_PT;
 }
 
-test('the PDF holds the figures of the screen, in French and in Lato', async ({ page, account }) => {
+test('the PDF holds the figures of the screen, in French and in Lato', async ({
+  page,
+  account,
+}) => {
   const { path } = await createSimulatedProject(account);
   await openApp(page, account, path);
   const simulation = new SimulationPage(page);
@@ -95,7 +98,12 @@ test('markup, a long address and 12 faces print whole and apart', async ({ page,
   );
   for (const [sortIndex, face] of faces.entries()) {
     const panelCount = Math.abs(face.azimuth) < 120 ? 4 : 0;
-    await account.createRecord('roofFace', { ...face, projectId: project.id, sortIndex, panelCount });
+    await account.createRecord('roofFace', {
+      ...face,
+      projectId: project.id,
+      sortIndex,
+      panelCount,
+    });
   }
   await createSimulation(account, project.id);
   await openApp(page, account, getSimulationPath(project.id));

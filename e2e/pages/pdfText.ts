@@ -36,5 +36,7 @@ export function readPdfWords(bytes: Buffer): PdfWord[][] {
 
 export function listPdfFonts(bytes: Buffer): string[] {
   const table = execFileSync('pdffonts', ['-'], { input: bytes, encoding: 'utf8' });
-  return [...new Set([...table.matchAll(/^[A-Z]{6}\+(\S+)/gm)].map(([, name = '']) => name))].sort();
+  return [
+    ...new Set([...table.matchAll(/^[A-Z]{6}\+(\S+)/gm)].map(([, name = '']) => name)),
+  ].sort();
 }

@@ -5286,10 +5286,13 @@ components:
       required:
         - productionKW
         - consumptionKW
+        - selfConsumedKW
       properties:
         productionKW:
           $ref: "#/components/schemas/HourlyPower"
         consumptionKW:
+          $ref: "#/components/schemas/HourlyPower"
+        selfConsumedKW:
           $ref: "#/components/schemas/HourlyPower"
     ProposalContent:
       description: The figures and roof views that the app computed. The server adds the client and the organisation.

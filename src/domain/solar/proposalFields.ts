@@ -11,7 +11,7 @@ function roundDay({ productionKW, consumptionKW, selfConsumedKW }: TypicalDay): 
   return {
     productionKW: productionKW.map(roundPower),
     consumptionKW: consumptionKW.map(roundPower),
-selfConsumedKW: selfConsumedKW.map(roundPower),
+    selfConsumedKW: selfConsumedKW.map(roundPower),
   };
 }
 

@@ -59,8 +59,14 @@ function DayChart({ title, day, highestKW }: DayChartProps) {
   const renderAreas = (scales: ChartScales) => (
     <>
       <Axes scales={scales} labels={labels} />
-      <Polygon points={formatAreaPoints(scales, [...productionKW.entries()])} fill={ENERGY_COLORS.surplus} />
-      <Polygon points={formatAreaPoints(scales, [...selfConsumedKW.entries()])} fill={ENERGY_COLORS.selfConsumed} />
+      <Polygon
+        points={formatAreaPoints(scales, [...productionKW.entries()])}
+        fill={ENERGY_COLORS.surplus}
+      />
+      <Polygon
+        points={formatAreaPoints(scales, [...selfConsumedKW.entries()])}
+        fill={ENERGY_COLORS.selfConsumed}
+      />
     </>
   );
 
@@ -77,7 +83,7 @@ function DayChart({ title, day, highestKW }: DayChartProps) {
         style={styles.chart}
         data={consumptionKW}
         contentInset={CHART_INSET}
-{...getAxisProps(0, highestKW)}
+        {...getAxisProps(0, highestKW)}
         svg={{ stroke: ENERGY_COLORS.consumption, strokeWidth: 2, strokeLinejoin: 'round' }}
       >
         <ChartLayer belowChart render={renderAreas} />

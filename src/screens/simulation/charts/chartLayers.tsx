@@ -20,7 +20,11 @@ export function getAxisProps(lowest: number, highest: number) {
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
   const [firstStep, lastStep] = [Math.floor(bottom / step), Math.ceil(top / step)];
-  return { gridMin: firstStep * step, gridMax: lastStep * step, numberOfTicks: lastStep - firstStep };
+  return {
+    gridMin: firstStep * step,
+    gridMax: lastStep * step,
+    numberOfTicks: lastStep - firstStep,
+  };
 }
 
 /** What react-native-svg-charts hands to each child of a chart. */
