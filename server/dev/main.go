@@ -18,6 +18,7 @@ import (
 	"adret/server/internal/clock"
 	"adret/server/internal/config"
 	"adret/server/internal/httpapi"
+	"adret/server/internal/jobs"
 	"adret/server/internal/store"
 )
 
@@ -27,6 +28,7 @@ const fixedSecret = "adret-development-secret"
 type settings struct {
 	config.Database
 	AccessTokenLifetime time.Duration `env:"ACCESS_TOKEN_LIFETIME" envDefault:"15m"`
+	RedisURL string `env:"REDIS_URL"`
 }
 
 func main() {
@@ -79,6 +81,10 @@ func runServer(listenAddress string, hasDemo bool) error {
 		}
 	}
 
+	if environment.RedisURL != "" {
+		go runWorker(ctx, environment.RedisURL, dependencies)
+	}
+
 	app := httpapi.NewApp(dependencies.Logger, nil)
 	registerDevRoutes(app, accounts, mailer)
 	if err := httpapi.RegisterRoutes(ctx, app, dependencies); err != nil {
@@ -89,4 +95,17 @@ func runServer(listenAddress string, hasDemo bool) error {
 		return err
 	}
 	return httpapi.Serve(ctx, app, listener)
+}
+
+// runWorker runs the background jobs in this process, so that their mail reaches the console.
+func runWorker(ctx context.Context, redisURL string, dependencies httpapi.Dependencies) {
+	worker := jobs.Worker{
+		RedisURL: redisURL,
+		Queue:    jobs.DefaultQueue,
+		Jobs:     jobs.NewJobs(dependencies.Store, dependencies.Clock, dependencies.Mailer),
+		Logger:   dependencies.Logger,
+	}
+	if err := worker.Run(ctx); err != nil {
+		dependencies.Logger.Error("worker stopped", "error", err)
+	}
 }

@@ -33,42 +33,39 @@ type InvitationSender struct {
 	Mailer mail.Mailer
 }
 
-// SendAllUnsent sends the unsent invitations of every organisation.
+// SendAllUnsent sends the unsent invitations of every organisation. One failure does not stop the rest.
 func (s InvitationSender) SendAllUnsent(ctx context.Context) error {
-	return s.sendSelected(ctx, s.selectUnsent(ctx))
+	var invitations []validInvitation
+	if err := s.selectUnsent(ctx).Find(&invitations).Error; err != nil {
+		return fmt.Errorf("list the unsent invitations: %w", err)
+	}
+	var failures []error
+	for _, invitation := range invitations {
+		failures = append(failures, s.SendIfUnsent(ctx, invitation.OrgID, invitation.ID))
+	}
+	return errors.Join(failures...)
 }
 
-// SendUnsent sends the unsent invitations of one organisation.
-func (s InvitationSender) SendUnsent(ctx context.Context, orgID uuid.UUID) error {
-	return s.sendSelected(ctx, s.selectUnsent(ctx).Where("invitations.org_id = ?", orgID))
+// SendIfUnsent sends one invitation. If a limit postpones it, it stays unsent and there is no error.
+func (s InvitationSender) SendIfUnsent(ctx context.Context, orgID, invitationID uuid.UUID) error {
+	err := s.sendUnderLease(ctx, orgID, invitationID)
+	if _, isPostponed := errors.AsType[*ratelimit.ExceededError](err); err != nil && !isPostponed {
+		return fmt.Errorf("send invitation %s: %w", invitationID, err)
+	}
+	return nil
 }
 
 func (s InvitationSender) selectUnsent(ctx context.Context) *gorm.DB {
 	return selectValidInvitations(s.Store.AsOwner(ctx), s.Clock.Now()).Where("invitations.sent_at IS NULL")
 }
 
-func (s InvitationSender) sendSelected(ctx context.Context, query *gorm.DB) error {
-	var invitations []validInvitation
-	if err := query.Find(&invitations).Error; err != nil {
-		return fmt.Errorf("list the unsent invitations: %w", err)
-	}
-	var failures []error
-	for _, invitation := range invitations {
-		err := s.sendInvitation(ctx, invitation.OrgID, invitation.ID)
-		if _, isPostponed := errors.AsType[*ratelimit.ExceededError](err); err != nil && !isPostponed {
-			failures = append(failures, fmt.Errorf("send invitation %s: %w", invitation.ID, err))
-		}
-	}
-	return errors.Join(failures...)
-}
-
-func (s InvitationSender) sendInvitation(ctx context.Context, orgID, invitationID uuid.UUID) error {
+func (s InvitationSender) sendUnderLease(ctx context.Context, orgID, invitationID uuid.UUID) error {
 	limiter := ratelimit.Limiter{Store: s.Store, Clock: s.Clock}
 	leaseSubject := orgID.String() + invitationID.String()
 	if err := limiter.CountRequest(ctx, deliveryLease, leaseSubject); err != nil {
 		return err
 	}
-	// Another process may have sent it between the listing and the lease.
+	// Another process may have sent it just before the lease was taken.
 	var invitation validInvitation
 	result := s.selectUnsent(ctx).Where("invitations.org_id = ? AND invitations.id = ?", orgID, invitationID).Find(&invitation)
 	if result.Error != nil {

@@ -14,6 +14,12 @@ import (
 	"adret/server/internal/store"
 )
 
+const (
+	// InvitationLifetime runs from the creation of an invitation or its last resend.
+	InvitationLifetime = 14 * 24 * time.Hour
+	maxInvitationCount = 100
+)
+
 // validInvitation is an unexpired invitation whose author is still an admin.
 type validInvitation struct {
 	ID               uuid.UUID
@@ -61,6 +67,30 @@ func AcceptInvitation(ctx context.Context, database *store.Store, user store.Use
 		return tx.Delete(&store.Invitation{}, "org_id = ? AND id = ?", tx.OrgID, invitationID).Error
 	})
 	return api.Membership{OrgID: invitation.OrgID, Role: invitation.Role}, err
+}
+
+// RequireInvitable checks that the organisation can invite email. Whether that person has an
+// account or another organisation is never revealed.
+func RequireInvitable(tx *store.Tx, email string) error {
+	var state struct {
+		IsMember, IsInvited bool
+		InvitationCount     int
+	}
+	err := tx.Raw(`
+		SELECT EXISTS (SELECT FROM members WHERE org_id = @orgID AND email = @email) AS is_member,
+			count(*) FILTER (WHERE email = @email) > 0 AS is_invited, count(*) AS invitation_count
+		FROM invitations WHERE org_id = @orgID`, map[string]any{"orgID": tx.OrgID, "email": email}).Scan(&state).Error
+	switch {
+	case err != nil:
+		return fmt.Errorf("read the invitations: %w", err)
+	case state.IsMember:
+		return apperror.New(http.StatusConflict, api.ErrorCodeAlreadyMember, "email is that of a member")
+	case state.IsInvited:
+		return apperror.New(http.StatusConflict, api.ErrorCodeAlreadyInvited, "email already has an invitation")
+	case state.InvitationCount >= maxInvitationCount:
+		return apperror.LimitExceeded("an organisation has at most %d invitations", maxInvitationCount)
+	}
+	return nil
 }
 
 // DeleteInvitationsOfAuthor cancels the invitations of a user who is about to stop being an admin.

@@ -21,6 +21,8 @@ const refreshTokenLifetime = 90 * 24 * time.Hour
 type session struct {
 	ID                uuid.UUID
 	UserID            uuid.UUID
+	// OrgID is nil until the user has an organisation, and never changes afterwards.
+	OrgID *uuid.UUID
 	LastUsedTokenHash []byte
 }
 
@@ -64,10 +66,8 @@ func (s *Service) RefreshTokens(ctx context.Context, token string) (api.AuthToke
 			return tx.Delete(&family).Error
 		}
 		family.LastUsedTokenHash = presented.TokenHash
-		err := tx.Updates(&family).Error
-		if err == nil {
-			tokens, err = s.issueTokens(tx, family)
-		}
+		var err error
+		tokens, err = s.issueTokens(tx, family)
 		return err
 	})
 	if err != nil {
@@ -91,6 +91,7 @@ func (family session) acceptsToken(token refreshToken) bool {
 	return bytes.Equal(family.LastUsedTokenHash, token.TokenHash) || bytes.Equal(family.LastUsedTokenHash, token.ParentTokenHash)
 }
 
+// issueTokens stores family, and adds a successor of its last used token.
 func (s *Service) issueTokens(tx *gorm.DB, family session) (api.AuthTokens, error) {
 	var identity Identity
 	err := tx.Raw(`
@@ -98,6 +99,15 @@ func (s *Service) issueTokens(tx *gorm.DB, family session) (api.AuthTokens, erro
 		FROM users LEFT JOIN members ON members.user_id = users.id WHERE users.id = ?`, family.UserID).Take(&identity).Error
 	if err != nil {
 		return api.AuthTokens{}, fmt.Errorf("read the user's membership: %w", err)
+	}
+	if family.OrgID != nil && *family.OrgID != identity.OrgID {
+		return api.AuthTokens{}, newUnauthorizedError(api.ErrorCodeMembershipRevoked, "the user has left the session's organisation")
+	}
+	if identity.OrgID != uuid.Nil {
+		family.OrgID = &identity.OrgID
+	}
+	if err := tx.Updates(&family).Error; err != nil {
+		return api.AuthTokens{}, fmt.Errorf("update the session: %w", err)
 	}
 	accessToken, err := s.SignAccessToken(identity)
 	if err != nil {

@@ -2,11 +2,13 @@ package httpapi
 
 import (
 	"context"
+	"net/http"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
 
 	"adret/server/api"
+	"adret/server/internal/apperror"
 )
 
 const readinessTimeout = 2 * time.Second
@@ -19,7 +21,7 @@ func (s *server) GetReadiness(c fiber.Ctx) error {
 	ctx, cancel := context.WithTimeout(c.Context(), readinessTimeout)
 	defer cancel()
 	if err := s.store.Ping(ctx); err != nil {
-		return err
+		return apperror.New(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable, "the database is unavailable").WithCause(err)
 	}
 	return s.GetHealth(c)
 }
