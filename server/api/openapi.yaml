@@ -114,7 +114,7 @@ paths:
       operationId: refreshTokens
       tags:
         - accounts
-      summary: Rotates the refresh token. The new access token has the current organisation and role. Status 401 has refresh_token_invalid.
+      summary: Rotates the refresh token. The new access token has the current role. Status 401 has refresh_token_invalid or membership_revoked.
       security: []
       requestBody:
         required: true

@@ -28,7 +28,7 @@ const fixedSecret = "adret-development-secret"
 type settings struct {
 	config.Database
 	AccessTokenLifetime time.Duration `env:"ACCESS_TOKEN_LIFETIME" envDefault:"15m"`
-	RedisURL string `env:"REDIS_URL"`
+	RedisURL            string        `env:"REDIS_URL"`
 }
 
 func main() {

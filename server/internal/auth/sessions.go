@@ -19,10 +19,10 @@ const refreshTokenLifetime = 90 * 24 * time.Hour
 
 // session is a family of refresh tokens.
 type session struct {
-	ID                uuid.UUID
-	UserID            uuid.UUID
+	ID     uuid.UUID
+	UserID uuid.UUID
 	// OrgID is nil until the user has an organisation, and never changes afterwards.
-	OrgID *uuid.UUID
+	OrgID             *uuid.UUID
 	LastUsedTokenHash []byte
 }
 
