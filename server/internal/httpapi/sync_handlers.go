@@ -20,7 +20,11 @@ type syncServices struct {
 
 // startSyncServices sets s.syncServices and registers the resource routes.
 func (s *server) startSyncServices(ctx context.Context, router fiber.Router) error {
-	engine, err := syncengine.New(syncengine.Dependencies{Store: s.store, Clock: s.clock})
+	engine, err := syncengine.New(syncengine.Dependencies{
+		Store:    s.store,
+		Clock:    s.clock,
+		Accounts: syncengine.AccountsDependencies{OnInvitationUnsent: s.sendInvitationInBackground},
+	})
 	if err != nil {
 		return err
 	}
