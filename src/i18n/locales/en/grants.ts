@@ -5,6 +5,8 @@ export const grants = {
     upTo: 'Estimated grant, at most',
     none: 'No grant',
     pending: 'No estimate yet',
+    summary: 'MaPrimeRénov’ estimate',
+    checkedUntil: 'Rules checked up to {{date}}.',
     flatAmount: 'Flat amount',
     eligibleExpense: 'Eligible expense, limited to {{ceiling}}',
     cap: 'Cap: {{rate}} × {{expense}} − {{premium}} of CEE premium',

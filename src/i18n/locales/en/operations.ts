@@ -55,7 +55,7 @@ export const operations = {
     costAmount: 'Cost of works, incl. VAT',
     incentiveAmount: 'Household’s CEE premium',
     useProposal: 'Use {{amount}}',
-    proposalHint: 'At this party’s {{price}} per MWhc.',
+    proposalHint: '{{amount}} at the party’s {{price}}/MWhc.',
     outOfRange: 'Enter a number from {{minimum}} to {{maximum}}',
     outOfIntegerRange: 'Enter a whole number from {{minimum}} to {{maximum}}',
   },
@@ -93,7 +93,6 @@ export const operations = {
     unverified: 'To be aware of',
     chooseTitle: 'Choose a sheet',
     chooseMessage: 'The volume and each eligibility criterion appear here as you type.',
-    common: 'Often used',
   },
   volume: {
     title: 'Volume',
@@ -114,8 +113,8 @@ export const operations = {
       standard: 'Standard CEE',
       precarity: 'Precarity CEE',
     },
-    value: 'CEE value',
-    valuePrice: '{{price}} per MWhc',
+    value: 'Value at {{price}}/MWhc',
+    estimatedUnit: 'kWh cumac (estimate)',
     checkedUntil: 'Rules checked up to {{date}}.',
   },
   eligibility: {

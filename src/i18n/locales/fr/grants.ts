@@ -7,6 +7,8 @@ export const grants: typeof english = {
     upTo: 'Aide estimée, au plus',
     none: 'Pas d’aide',
     pending: 'Pas encore d’estimation',
+    summary: 'Estimation MaPrimeRénov’',
+    checkedUntil: 'Règles vérifiées jusqu’au {{date}}.',
     flatAmount: 'Forfait',
     eligibleExpense: 'Dépense éligible, plafonnée à {{ceiling}}',
     cap: 'Écrêtement : {{rate}} × {{expense}} − {{premium}} de prime CEE',

@@ -57,7 +57,7 @@ export const operations: typeof english = {
     costAmount: 'Coût des travaux TTC',
     incentiveAmount: 'Prime CEE du ménage',
     useProposal: 'Reprendre {{amount}}',
-    proposalHint: 'Au tarif de l’obligé, {{price}} par MWhc.',
+    proposalHint: '{{amount}} au tarif de l’obligé, {{price}}/MWhc.',
     outOfRange: 'Saisissez un nombre entre {{minimum}} et {{maximum}}',
     outOfIntegerRange: 'Saisissez un nombre entier entre {{minimum}} et {{maximum}}',
   },
@@ -95,7 +95,6 @@ export const operations: typeof english = {
     unverified: 'À savoir',
     chooseTitle: 'Choisissez une fiche',
     chooseMessage: 'Le volume et chaque critère d’éligibilité s’affichent ici au fil de la saisie.',
-    common: 'Les plus courantes',
   },
   volume: {
     title: 'Volume',
@@ -116,8 +115,8 @@ export const operations: typeof english = {
       standard: 'CEE classique',
       precarity: 'CEE précarité',
     },
-    value: 'Valeur CEE',
-    valuePrice: '{{price}} par MWhc',
+    value: 'Valeur à {{price}}/MWhc',
+    estimatedUnit: 'kWh cumac estimés',
     checkedUntil: 'Règles vérifiées jusqu’au {{date}}.',
   },
   eligibility: {

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { OperationSummary } from '@/api/records';
+import { Card, getStatusColor, Row, Stack, StatusChip, Tag, Text } from '@/components';
+import { PendingMark } from '@/components/sync/PendingMark';
+import { getOperationValue } from '@/domain/batch/amounts';
+import { findDisplaySheet } from '@/domain/cee/sheets';
+import { getToday } from '@/domain/dates';
+import { getPipelineColumn } from '@/domain/pipeline/columns';
+import { useFormat } from '@/i18n';
+import { useRecords, useReferenceData } from '@/sync';
+
+import { useIsLocked } from '../hooks/useDisplayedResult';
+import type { LiveEvaluation } from '../hooks/useOperationEvaluator';
+import { useOperationPrices } from '../hooks/useOperationPrices';
+import { useSheetText } from '../hooks/useSheetText';
+import { ProgressTags } from './ProgressTags';
+
+interface OperationCardProps {
+  operation: OperationSummary;
+  evaluation: LiveEvaluation | undefined;
+}
+
+export function OperationCard({ operation, evaluation }: OperationCardProps) {
+  const { id, projectId, sheetCode, sheetVersion, signedAt, reference } = operation;
+  const { t } = useTranslation(['operations', 'grants', 'common']);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const sheet = findDisplaySheet(useReferenceData().sheets, sheetCode, signedAt ?? getToday());
+  const { localize } = useSheetText(sheet);
+  const [application] = useRecords('grantApplication', { operationId: id });
+  const isSettled = useIsLocked(operation) || operation.isRejected;
+  const status = getPipelineColumn(operation);
+  const signature = signedAt
+    ? t('tab.signedOn', { date: format.date(signedAt) })
+    : t('tab.notSigned');
+
+  return (
+    <Card
+      stripColor={getStatusColor('operation', status)}
+      onPress={() => navigation.navigate('OperationEditor', { projectId, operationId: id })}
+      style={styles.card}
+      testID="operation-card"
+    >
+      <Row align="flex-start">
+        <Stack gap="xs" fill>
+          <Row gap="sm">
+            <Text variant="overline" tone="accent">
+              {sheetVersion ? `${sheetCode} · ${sheetVersion}` : sheetCode}
+            </Text>
+            <PendingMark entity="operation" id={id} />
+          </Row>
+          <Text variant="strong">{sheet ? localize(sheet.details.title) : sheetCode}</Text>
+          <Text variant="detail" tone="muted">
+            {reference ? `${reference} · ${signature}` : signature}
+          </Text>
+        </Stack>
+        <OperationFigures operation={operation} />
+      </Row>
+      <Row gap="sm" wrap>
+        <StatusChip kind="operation" status={status} />
+        {evaluation && !isSettled && (
+          <ProgressTags
+            result={evaluation.result}
+            acknowledgedWarnings={operation.acknowledgedWarnings}
+          />
+        )}
+        {application && (
+          <Tag label={`${t('grants:title')} · ${t(`common:status.grant.${application.status}`)}`} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function OperationFigures({ operation }: { operation: OperationSummary }) {
+  const { t } = useTranslation('operations');
+  const format = useFormat();
+  const { prices } = useOperationPrices(operation);
+  const { finalCumac, signedAt } = operation;
+
+  return (
+    <Stack gap="xs" align="flex-end">
+      <Text variant="title" tone={finalCumac === null ? 'muted' : 'primary'}>
+        {format.number(finalCumac)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {t(signedAt || finalCumac === null ? 'volume.unit' : 'volume.estimatedUnit')}
+      </Text>
+      {prices && finalCumac !== null && (
+        <Text variant="label" tone="secondary">
+          {format.money(getOperationValue(operation, prices))}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+});
