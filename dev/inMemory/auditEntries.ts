@@ -9,7 +9,7 @@ import type { Fields } from '@/sync/types';
 export type AuditOrigin = Pick<AuditEntry, 'orgId' | 'userId' | 'userEmail' | 'at' | 'mutationId'>;
 type NewAuditEntry = Omit<AuditEntry, 'sequence'>;
 
-const UNAUDITED_FIELDS = [
+export const UNAUDITED_FIELDS = [
   'syncVersion',
   'updatedAt',
   'eligibility',
