@@ -61,7 +61,7 @@ const createOperation: CreateEdit = ({ random, pickRecord }) => {
 
 const updateOperation: CreateEdit = ({ random, marker, pickRecord }) => {
   const operation = pickRecord('operation', random.nextBoolean(0.4) ? { status: 'batched' } : {});
-  const params = random.pickItem([
+  const params = random.pickItem<Record<string, number>>([
     { heatedAreaM2: random.nextInteger(50, 200) },
     { etasPct: random.nextInteger(120, 190) },
   ]);
