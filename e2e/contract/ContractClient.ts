@@ -12,7 +12,15 @@ export function createMutation(
   overrides: Partial<Mutation> = {},
 ): Mutation {
   const editedAt = new Date().toISOString();
-  return { id: randomUUID(), action, entity, entityId, fields: { ...fields }, editedAt, ...overrides };
+  return {
+    id: randomUUID(),
+    action,
+    entity,
+    entityId,
+    fields: { ...fields },
+    editedAt,
+    ...overrides,
+  };
 }
 
 /** One member's device, which knows its server only through `ApiClient`. */

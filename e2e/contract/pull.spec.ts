@@ -34,7 +34,9 @@ describeContract(() => {
     const projectId = await client.createRecord('project', PROJECT_FIELDS);
     const faceId = await client.createRecord('roofFace', createRoofFaceFields(projectId));
     const { version: since, epoch } = await client.apiClient.sync.pullChanges({});
-    await client.pushOne(createMutation('delete', 'project', projectId, {}, { baseVersion: since }));
+    await client.pushOne(
+      createMutation('delete', 'project', projectId, {}, { baseVersion: since }),
+    );
 
     const { tombstones } = await client.apiClient.sync.pullChanges({ since, epoch });
 

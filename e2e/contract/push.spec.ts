@@ -17,7 +17,13 @@ function getTimeInHours(hourCount: number): Date {
 }
 
 function createRename(id: string, clientName: string, editedAt = new Date()) {
-  return createMutation('update', 'project', id, { clientName }, { editedAt: editedAt.toISOString() });
+  return createMutation(
+    'update',
+    'project',
+    id,
+    { clientName },
+    { editedAt: editedAt.toISOString() },
+  );
 }
 
 describeContract(() => {
@@ -47,7 +53,10 @@ describeContract(() => {
     const invalid = createMutation('update', 'project', id, { householdSize: 99 });
 
     expect(await client.pushAll([invalid, createRename(id, 'Durand')])).toMatchObject([
-      { status: 422, error: { code: 'validation_failed', fieldErrors: [{ field: 'householdSize' }] } },
+      {
+        status: 422,
+        error: { code: 'validation_failed', fieldErrors: [{ field: 'householdSize' }] },
+      },
       { status: 200 },
     ]);
   });
@@ -64,7 +73,10 @@ describeContract(() => {
     const viewer = await addMember('viewer');
     const mutation = createMutation('create', 'project', randomUUID(), PROJECT_FIELDS);
 
-    expect(await viewer.pushOne(mutation)).toMatchObject({ status: 403, error: { code: 'forbidden' } });
+    expect(await viewer.pushOne(mutation)).toMatchObject({
+      status: 403,
+      error: { code: 'forbidden' },
+    });
   });
 
   test('a push for another organisation is refused whole', async ({ client }) => {
@@ -112,7 +124,9 @@ describeContract(() => {
   test('each key of params is a field of its own', async ({ client, colleague }) => {
     const projectId = await client.createRecord('project', PROJECT_FIELDS);
     const id = await client.createRecord('operation', createHeatPumpFields(projectId));
-    await colleague.pushOne(createMutation('update', 'operation', id, { params: { etasPct: 150 } }));
+    await colleague.pushOne(
+      createMutation('update', 'operation', id, { params: { etasPct: 150 } }),
+    );
     const params = { etasPct: 120, heatedAreaM2: 80 };
     const editedAt = getTimeInHours(-1).toISOString();
 
@@ -133,7 +147,9 @@ describeContract(() => {
     const id = await client.createRecord('project', PROJECT_FIELDS);
     await colleague.pushOne(createMutation('delete', 'project', id));
 
-    expect(await client.pushOne(createMutation('delete', 'project', id))).toMatchObject({ status: 200 });
+    expect(await client.pushOne(createMutation('delete', 'project', id))).toMatchObject({
+      status: 200,
+    });
   });
 
   test('a delete is refused after a colleague added a child', async ({ client, colleague }) => {
@@ -141,7 +157,9 @@ describeContract(() => {
     const baseVersion = await client.getVersion();
     await colleague.createRecord('roofFace', createRoofFaceFields(id));
 
-    const result = await client.pushOne(createMutation('delete', 'project', id, {}, { baseVersion }));
+    const result = await client.pushOne(
+      createMutation('delete', 'project', id, {}, { baseVersion }),
+    );
 
     expect(result).toMatchObject({ status: 409, error: { code: 'children_changed' } });
   });
@@ -151,7 +169,9 @@ describeContract(() => {
     const baseVersion = await client.getVersion();
     await client.createRecord('operation', createHeatPumpFields(id));
 
-    const result = await client.pushOne(createMutation('delete', 'project', id, {}, { baseVersion }));
+    const result = await client.pushOne(
+      createMutation('delete', 'project', id, {}, { baseVersion }),
+    );
 
     expect(result).toMatchObject({ status: 200 });
   });

@@ -50,7 +50,10 @@ describeContract(() => {
   test('a batch totals its operations', async ({ client }) => {
     const { batchId, operationId } = await createOpenBatch(client);
 
-    expect(await client.getRecord('operation', operationId)).toMatchObject({ batchId, status: 'batched' });
+    expect(await client.getRecord('operation', operationId)).toMatchObject({
+      batchId,
+      status: 'batched',
+    });
     expect(await client.getRecord('batch', batchId)).toMatchObject({
       operationCount: 1,
       totalCumac: '545400',

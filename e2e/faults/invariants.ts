@@ -19,7 +19,7 @@ function indexById(records: (AnyRecord | undefined)[]): Record<string, unknown> 
 
 async function readAuditLog({ auditLog }: SyncEngine): Promise<AuditEntry[]> {
   const entries: AuditEntry[] = [];
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const page = await auditLog.readPage({}, entries.at(-1)?.sequence);
     entries.push(...page.entries);
     hasMore = page.hasMore;
@@ -54,7 +54,11 @@ function getAcceptedOutcome(mutation: Mutation, entries: AuditEntry[], server: S
     (entry) =>
       entry.action === 'create' || (entry.field === markerField && entry.newValue === markerValue),
   );
-  assert.equal(evidence.length, 1, `expected 1 audit entry, not ${evidence.length}: ${description}`);
+  assert.equal(
+    evidence.length,
+    1,
+    `expected 1 audit entry, not ${evidence.length}: ${description}`,
+  );
   return evidence[0]?.isSuperseded ? 'superseded' : 'applied';
 }
 

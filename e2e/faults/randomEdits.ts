@@ -27,7 +27,10 @@ interface EditContext {
   /** A number that no other edit uses. */
   marker: string;
   /** Returns undefined if the device has no such record. */
-  pickRecord<E extends EntityName>(entity: E, filter?: RecordFilter<E>): RecordSummary<E> | undefined;
+  pickRecord<E extends EntityName>(
+    entity: E,
+    filter?: RecordFilter<E>,
+  ): RecordSummary<E> | undefined;
 }
 
 type CreateEdit = (context: EditContext) => MutationInput | undefined;

@@ -63,7 +63,9 @@ export async function runSimulation(cluster: Cluster, seed: number) {
     await admin.createRecord('obligatedParty', OBLIGATED_PARTY_FIELDS);
     for (let i = 0; i < DEVICE_COUNT; i++) {
       const clockOffsetMs = random.nextInteger(-MAX_CLOCK_OFFSET_MS, MAX_CLOCK_OFFSET_MS);
-      devices.push(new SimulatedDevice(await admin.createColleague('editor'), proxyUrl, clockOffsetMs));
+      devices.push(
+        new SimulatedDevice(await admin.createColleague('editor'), proxyUrl, clockOffsetMs),
+      );
     }
     await Promise.all(devices.map((device) => device.start()));
     await synchroniseAll(devices);

@@ -29,7 +29,7 @@ export async function readServerState(account: DevAccount): Promise<ServerState>
     if (data.length === PAGE_SIZE) throw new Error(`${path} needs more than one page`);
     state.records.set(entity, data);
   }
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const after = state.auditEntries.at(-1)?.sequence ?? 0;
     const page = await createSyncService(http).listAuditEntries({ after, limit: PAGE_SIZE });
     state.auditEntries.push(...page.entries);
