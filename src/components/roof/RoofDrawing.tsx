@@ -1,9 +1,9 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import type { ViewMode } from '@/domain/roof/camera';
 import type { FaceModel } from '@/domain/roof/roofModel';
-import { projectRoof, type RoofPolygon } from '@/domain/roof/roofView';
+import { projectRoof, type RoofPolygon, type RoofView } from '@/domain/roof/roofView';
 import type { Point2, Size } from '@/domain/roof/types';
 import { roofColors, sampleGradient } from '@/theme/roofColors';
 
@@ -57,23 +57,22 @@ function listPaths(polygons: readonly RoofPolygon[]) {
   return paths;
 }
 
-/** A roof in SVG at a fixed size, on a transparent background. */
-export const RoofDrawing = memo(function RoofDrawing({
-  models,
-  mode = 'perspective',
-  width,
-  height,
-}: RoofDrawingProps) {
-  const paths = useMemo(
-    () => listPaths(projectRoof(models, mode, { width, height }).polygons),
-    [models, mode, width, height],
-  );
+export function ProjectedRoof({ width, height, polygons }: RoofView) {
   const lineWidth = Math.min(0.9, Math.min(width, height) / 280);
   return (
     <Svg width={width} height={height}>
-      {paths.map(({ polygon, data }, index) => (
+      {listPaths(polygons).map(({ polygon, data }, index) => (
         <Path key={index} d={data} strokeLinejoin="round" {...getPaint(polygon, lineWidth)} />
       ))}
     </Svg>
   );
+}
+
+/** A roof fitted to a fixed size, on a transparent background. */
+export const RoofDrawing = memo(function RoofDrawing({
+  models,
+  mode = 'perspective',
+  ...size
+}: RoofDrawingProps) {
+  return <ProjectedRoof {...projectRoof(models, mode, size)} />;
 });

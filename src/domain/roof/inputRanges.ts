@@ -30,5 +30,5 @@ export const INPUT_RANGES = {
   buildingSizeM: { minimum: 1, maximum: MAX_EDGE_LENGTH_M, maxDecimals: 2 },
   eaveHeightM: { minimum: 0, maximum: 100, maxDecimals: 2 },
   edgeLengthM: { minimum: MIN_EDGE_LENGTH_M, maximum: MAX_EDGE_LENGTH_M, maxDecimals: 2 },
-  targetKWp: { minimum: 0, maximum: 50_000, maxDecimals: 2 },
+  targetKWp: { minimum: 0, maximum: 50_000, maxDecimals: 3 },
 } satisfies Record<string, InputRange>;

@@ -44,7 +44,7 @@ function placePolygon(kind: RoofPolygonKind, plane: Plane, outline: Point2[]): W
   return { kind, points, intensity: getBrightness(plane.normal) };
 }
 
-function isFacingEye(plane: Plane, projection: Projection): boolean {
+export function isFacingEye(plane: Plane, projection: Projection): boolean {
   return dot3(subtract3(projection.eye, plane.origin), plane.normal) > 0;
 }
 
@@ -103,14 +103,8 @@ function listShadows(building: FaceModel[]): WorldPolygon[] {
     .map((points) => ({ kind: 'shadow', points, intensity: 1 }));
 }
 
-/** Projects a roof to flat polygons that fill a view of the given size. North is up in a plan. */
-export function projectRoof(models: readonly FaceModel[], mode: ViewMode, size: Size): RoofView {
-  if (models.length === 0) return { ...size, polygons: [] };
-  const angles = getDefaultAngles(mode, models);
-  const camera = fitCamera(listExtentPoints(models), angles, size, FILL_RATIO);
-  const projection = createProjection(camera, size);
+export function projectModels(models: readonly FaceModel[], projection: Projection): RoofView {
   const buildings = sortFarToNear(listBuildings(models), listExtentPoints, projection);
-
   const polygons = [
     ...buildings.flatMap(listShadows),
     ...buildings.flatMap((building) => listBuildingPolygons(building, projection)),
@@ -121,5 +115,13 @@ export function projectRoof(models: readonly FaceModel[], mode: ViewMode, size: 
       .map((point) => projectPoint(projection, point))
       .map(({ x, y }) => ({ x: roundHundredth(x), y: roundHundredth(y) })),
   }));
-  return { ...size, polygons };
+  return { ...projection.viewport, polygons };
+}
+
+/** Projects a roof to flat polygons that fill a view of the given size. North is up in a plan. */
+export function projectRoof(models: readonly FaceModel[], mode: ViewMode, size: Size): RoofView {
+  if (models.length === 0) return { ...size, polygons: [] };
+  const angles = getDefaultAngles(mode, models);
+  const camera = fitCamera(listExtentPoints(models), angles, size, FILL_RATIO);
+  return projectModels(models, createProjection(camera, size));
 }

@@ -16,6 +16,8 @@ export interface YieldSettings extends SystemSettings {
 export interface RoofTotals {
   panelCount: number;
   capacity: number;
+  /** The panels that are counted but do not fit on their face. */
+  excessCount: number;
   kWp: number;
   annualKWh: number | null;
 }
@@ -28,6 +30,18 @@ export function getSpecificYield({ face, shadeLossPct }: FaceModel, settings: Yi
   return annualKWh / kWp;
 }
 
+/** The range of the yield colours, in kWh per kWp: from half of the site's reference to all of it. */
+export function getYieldScale({ site, systemLossPct }: YieldSettings) {
+  const maximum = (site?.referenceYield ?? 0) * (1 - systemLossPct / 100);
+  return { minimum: maximum / 2, maximum };
+}
+
+/** Returns the position of a face on the yield scale: 0 at its minimum and 1 at its maximum. */
+export function getRelativeYield(model: FaceModel, settings: YieldSettings): number {
+  const { minimum, maximum } = getYieldScale(settings);
+  return ((getSpecificYield(model, settings) ?? 0) - minimum) / (maximum - minimum || 1);
+}
+
 export function computeTotals(models: readonly FaceModel[], settings: YieldSettings): RoofTotals {
   const { site } = settings;
   const sumFaces = (getValue: (model: FaceModel) => number) =>
@@ -36,6 +50,7 @@ export function computeTotals(models: readonly FaceModel[], settings: YieldSetti
   return {
     panelCount,
     capacity: sumFaces((model) => model.capacity),
+    excessCount: sumFaces(({ face, capacity }) => Math.max(0, face.panelCount - capacity)),
     kWp: (panelCount * settings.panelWp) / 1000,
     annualKWh:
       site &&

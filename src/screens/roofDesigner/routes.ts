@@ -1,7 +1,16 @@
 import type { RouteTable } from '@/navigation/types';
 
+import { RoofDesignerScreen } from './RoofDesignerScreen';
+
 export type RoofDesignerParamList = {
   RoofDesigner: { projectId: string };
 };
 
-export const roofDesignerRoutes: RouteTable<RoofDesignerParamList> = {};
+export const roofDesignerRoutes: RouteTable<RoofDesignerParamList> = {
+  RoofDesigner: {
+    component: RoofDesignerScreen,
+    path: 'projects/:projectId/roof',
+    section: 'Projects',
+    isFullWindow: true,
+  },
+};

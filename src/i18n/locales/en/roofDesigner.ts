@@ -88,8 +88,9 @@ export const roofDesigner = {
     power: 'Power',
     production: 'Production',
     noYield: 'No yield table for this département',
-    overCapacity_one: '{{count}} panel does not fit',
-    overCapacity_other: '{{count}} panels do not fit',
+    unavailable: 'Unavailable',
+    excess_one: '{{count}} panel too many',
+    excess_other: '{{count}} panels too many',
     panelModel: '{{power}} Wp panels, {{length}} × {{width}} m',
   },
   preset: {
@@ -149,7 +150,7 @@ export const roofDesigner = {
     title: 'Target power',
     message: 'The faces with the best yield fill first. This replaces the current panel counts.',
     maximum: 'Maximum',
-    result: '{{panels}} · {{power}} · {{production}}',
+    usual: 'Usual sizes',
     limited: 'The roof has room for {{power}} at most.',
   },
 };

@@ -94,8 +94,9 @@ export const roofDesigner: typeof english = {
     power: 'Puissance',
     production: 'Production',
     noYield: 'Pas de table de productible pour ce département',
-    overCapacity_one: '{{count}} panneau ne tient pas',
-    overCapacity_other: '{{count}} panneaux ne tiennent pas',
+    unavailable: 'Indisponible',
+    excess_one: '{{count}} panneau en trop',
+    excess_other: '{{count}} panneaux en trop',
     panelModel: 'Panneaux de {{power}} Wc, {{length}} × {{width}} m',
   },
   preset: {
@@ -156,7 +157,7 @@ export const roofDesigner: typeof english = {
     message:
       'Les pans au meilleur productible se remplissent d’abord. Les panneaux déjà posés sont remplacés.',
     maximum: 'Maximum',
-    result: '{{panels}} · {{power}} · {{production}}',
+    usual: 'Tailles courantes',
     limited: 'La toiture peut recevoir {{power}} au plus.',
   },
 };
