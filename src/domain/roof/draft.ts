@@ -1,3 +1,5 @@
+import { isDeepEqual } from '@/domain/isDeepEqual';
+
 import type { Face, Roof } from './types';
 
 /** An edited roof, and the stored roof that it started from. */
@@ -8,17 +10,6 @@ export interface RoofDraft {
 
 interface Identified {
   id: string;
-}
-
-/** Ignores the order of keys, which differs between the app's objects and the server's. */
-export function isDeepEqual(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
-  const entries = Object.entries(a);
-  return (
-    entries.length === Object.keys(b).length &&
-    entries.every(([key, value]) => isDeepEqual(value, Reflect.get(b, key)))
-  );
 }
 
 export function findById<Item extends Identified>(items: readonly Item[], id: string) {

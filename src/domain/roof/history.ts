@@ -1,4 +1,6 @@
-import { isDeepEqual, rebaseDraft, type RoofDraft } from './draft';
+import { isDeepEqual } from '@/domain/isDeepEqual';
+
+import { rebaseDraft, type RoofDraft } from './draft';
 import type { Roof } from './types';
 import { findEditError, type RoofError } from './validation';
 

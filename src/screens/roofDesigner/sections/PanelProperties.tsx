@@ -4,7 +4,7 @@ import { Button, IconButton, PillGroup, Row, Stack, Text } from '@/components';
 import { patchFace } from '@/domain/roof/faceEdits';
 import { INPUT_RANGES } from '@/domain/roof/inputRanges';
 import type { FaceModel } from '@/domain/roof/roofModel';
-import type { Face } from '@/domain/roof/types';
+import type { Face, PanelOrientation } from '@/domain/roof/types';
 
 import { LiveNumberField } from '../controls/LiveNumberField';
 import type { DesignerProps } from '../hooks/useDesigner';
@@ -71,7 +71,7 @@ export function PanelProperties({ designer, model }: DesignerProps & { model: Fa
           />
         )}
       </Row>
-      <PillGroup
+      <PillGroup<PanelOrientation>
         label={t('panels.orientation')}
         isLabelHidden
         disabled={!canEdit}
