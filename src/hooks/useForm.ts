@@ -17,6 +17,8 @@ import {
 } from '@/domain/input';
 import { useErrorMessage, useFormat } from '@/i18n';
 
+import { useRuleMessage } from './useRuleMessage';
+
 type FormErrors = Record<string, string | undefined>;
 
 interface FormOptions<Rules extends FieldRules, Values = RuleValues<Rules>> {
@@ -33,21 +35,16 @@ interface FormOptions<Rules extends FieldRules, Values = RuleValues<Rules>> {
 /** What `<Form>` and its fields read, whatever the rules are. */
 export type FormState = Omit<ReturnType<typeof useForm<FieldRules>>, 'parsed' | 'setValue'>;
 
-/** Returns the message for each input that breaks its rule. */
+/** Returns a function that gives the message of each input that breaks its rule. */
 function useRuleValidation() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const getRuleMessage = useRuleMessage();
 
   function createFieldSchema(rule: FieldRule<unknown>) {
     return mixed()
       .nullable()
       .test((input, context) => {
-        const result = rule.parse(input);
-        if ('value' in result) return true;
-        // A year is the only four-digit limit, and takes no group separator.
-        const { errorCode, limit = 0 } = result;
-        const limitText = limit < 10_000 ? format.editableNumber(limit) : format.number(limit, 4);
-        return context.createError({ message: t(`validation.${errorCode}`, { limit: limitText }) });
+        const message = getRuleMessage(rule, input);
+        return message === undefined || context.createError({ message });
       });
   }
 

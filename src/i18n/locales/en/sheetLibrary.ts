@@ -1,1 +1,173 @@
-export const sheetLibrary = {};
+export const sheetLibrary = {
+  "title": "Sheet Library",
+  "checkedUntil": "Rules checked up to {{date}}",
+  "search": "Search by code or name",
+  "noMatch": "No sheet matches",
+  "sheets": "Operation sheets",
+  "adminOnlyTitle": "For admins only",
+  "adminOnlyMessage": "Ask an admin of your organisation to change sheets and tables.",
+  "period": {
+    "validFrom": "Valid from",
+    "validTo": "Valid until",
+    "reversed": "The end is before the start"
+  },
+  "tags": {
+    "current": "In force",
+    "modified": "Modified",
+    "added": "Added"
+  },
+  "version": {
+    "validity": "Validity",
+    "validityHint": "The signature date of an operation selects its version. To end this one, give it an end date.",
+    "copy": "New version from a copy",
+    "copyTitle": "New version of {{code}}",
+    "nameLabel": "Version name",
+    "nameTaken": "This version already exists",
+    "startTaken": "Version {{version}} already starts on this date",
+    "continue": "Continue",
+    "copyNotice": "This copy of {{source}} is not saved yet.",
+    "endsPrevious": "Version {{version}} will end on {{date}}.",
+    "restore": "Return to the bundled version",
+    "restoreTitle": "Return {{name}} to the bundled version?",
+    "restoreMessage": "Your organisation’s changes to it will be lost.",
+    "restoreConfirm": "Restore",
+    "restored": "Bundled version restored",
+    "delete": "Delete this version",
+    "deleteTitle": "Delete {{name}}?",
+    "deleteMessage": "Its dates will no longer be covered by any version.",
+    "deleted": "Version deleted",
+    "open": "Open the whole sheet",
+    "caveat": "Not verified",
+    "issues": "To fix before saving",
+    "hasIssues": "Fix the reported problems before saving",
+    "saveTitle": "Save {{name}}?",
+    "saved": "Sheet saved",
+    "impact_zero": "No existing operation will change.",
+    "impact_one": "{{count}} operation will change. Closed batches stay as they are.",
+    "impact_other": "{{count}} operations will change. Closed batches stay as they are."
+  },
+  "calculator": {
+    "title": "Try it",
+    "hint": "Calculate a volume with your changes",
+    "stale": "The calculator ignores your changes until they are valid."
+  },
+  "amounts": {
+    "title": "Amounts",
+    "description": "The base volume is the product of the tables that apply.",
+    "multipliedBy": "Multiplied by: {{field}}",
+    "rowActions": "Actions for {{row}}",
+    "editBand": "Edit the band",
+    "addBand": "Add a band below",
+    "removeBand": "Remove the band",
+    "lowerBound": "Lower bound",
+    "upperBound": "Upper bound",
+    "includesLower": "Lower bound included",
+    "includesUpper": "Upper bound included",
+    "boundsReversed": "Must be above the lower bound",
+    "unit": "kWh cumac"
+  },
+  "factors": {
+    "title": "Factors by bracket",
+    "description": "The base volume is multiplied by the factor of the household’s bracket. Rules do not stack: the highest one applies.",
+    "additions": "Added volume, in kWh cumac",
+    "add": "Add a rule",
+    "edit": "Edit the rule",
+    "remove": "Remove the rule",
+    "ruleActions": "Actions for {{rule}}",
+    "label": "Rule name"
+  },
+  "criteria": {
+    "title": "Eligibility criteria",
+    "none": "This version has no technical criterion.",
+    "add": "Add a criterion",
+    "edit": "Edit the criterion",
+    "remove": "Remove the criterion",
+    "actions": "Actions for {{criterion}}",
+    "requirement": "Requirement",
+    "message": "Wording",
+    "messageHint": "Shown in the Eligibility panel. {value} stands for the required value.",
+    "alternative": "Alternative {{number}}"
+  },
+  "conditions": {
+    "title": "Applies only if",
+    "prefix": "If: {{conditions}}",
+    "add": "Add a condition",
+    "remove": "Remove the condition",
+    "field": "Field",
+    "operator": "Comparison",
+    "value": "Value",
+    "incomplete": "Choose a field and a value",
+    "operators": {
+      "eq": "is",
+      "in": "is one of",
+      "gt": "is above",
+      "gte": "is at least",
+      "lt": "is below",
+      "lte": "is at most"
+    }
+  },
+  "fileRules": {
+    "title": "Case file rules",
+    "visit": "Prior technical visit",
+    "delay": "Days from signature to works",
+    "qualifications": "RGE categories",
+    "exclusions": "Not cumulable with",
+    "source": "Source"
+  },
+  "tables": {
+    "title": "Reference tables",
+    "names": {
+      "yield": "Solar yield",
+      "orientation": "Orientation factors",
+      "monthly": "Monthly distribution",
+      "income": "Income ceilings",
+      "grant": "MaPrimeRénov’ amounts"
+    },
+    "descriptions": {
+      "yield": "kWh per kWp and year, by département",
+      "orientation": "By region, tilt and azimuth",
+      "monthly": "Each month’s share of the year",
+      "income": "By year, region and household size",
+      "grant": "By measure, period and bracket"
+    },
+    "search": "Search by name or number",
+    "regionFilter": "Filter by region",
+    "allRegions": "All",
+    "regions": {
+      "north": "North",
+      "centre": "Centre",
+      "south": "South"
+    },
+    "incomeRegions": {
+      "ile_de_france": "Île-de-France",
+      "other": "Other regions"
+    },
+    "yieldUnit": "kWh/kWp",
+    "yieldLabel": "Yield before system loss",
+    "tiltRow": "{{region}}, tilt {{tilt}}°",
+    "monthlyRow": "{{region}}, tilt {{tiltMin}}–{{tiltMax}}°, azimuth ±{{azimuthMin}}–{{azimuthMax}}°",
+    "azimuth": "Azimuth {{azimuth}}°",
+    "azimuthHint": "Azimuth 0° is south, −90° east and 90° west.",
+    "range": "{{min}} to {{max}}",
+    "total": "Total: {{total}}",
+    "totalNot100": "The twelve months must add up to 100%",
+    "personCount_one": "{{count}} person",
+    "personCount_other": "{{count}} people",
+    "perExtraPerson": "Each extra person",
+    "year": "Year",
+    "yearTaken": "This region already has ceilings for this year",
+    "copyYear": "Copy to another year",
+    "expenseCeiling": "Eligible expense ceiling",
+    "unit": "unit",
+    "newPeriod": "Add a later period",
+    "newPeriodHint": "The current period will end the day before.",
+    "startTooEarly": "Must be after {{date}}",
+    "editRow": "Edit {{row}}",
+    "rowActions": "Actions for {{row}}",
+    "restore": "Return to the bundled values",
+    "restoreTitle": "Restore “{{row}}”?",
+    "restoreMessage": "The bundled values will replace your organisation’s.",
+    "deleteTitle": "Delete “{{row}}”?",
+    "deleteMessage": "These values will no longer be used in estimates."
+  }
+};
