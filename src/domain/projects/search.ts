@@ -34,8 +34,8 @@ export function searchProjects(index: readonly ProjectSearchEntry[], query: stri
   return index.filter(({ text }) => matchesQuery(text)).map(({ project }) => project);
 }
 
-export function sortNewestFirst(projects: readonly Project[]): Project[] {
-  return [...projects].sort((first, second) => {
+export function sortNewestFirst<Item extends { id: string; createdAt: string }>(records: readonly Item[]): Item[] {
+  return [...records].sort((first, second) => {
     if (first.createdAt === second.createdAt) return first.id < second.id ? -1 : 1;
     return first.createdAt < second.createdAt ? 1 : -1;
   });

@@ -1,1 +1,53 @@
-export const audit = {};
+export const audit = {
+  "title": "Audit Log",
+  "historyTitle": "History",
+  "today": "Today",
+  "yesterday": "Yesterday",
+  "system": "Automatic update",
+  "filters": {
+    "project": "Project",
+    "allProjects": "All projects",
+    "batch": "Batch",
+    "allBatches": "All batches"
+  },
+  "emptyTitle": "No changes yet",
+  "emptyMessage": "Every creation, change and deletion appears here once it is synchronised.",
+  "loadFailed": "The history could not be loaded",
+  "olderFailed": "Older changes could not be loaded",
+  "offline": "You are offline. Your colleagues’ latest changes will appear when you reconnect.",
+  "pending_one": "{{count}} of your changes will appear here once it is sent.",
+  "pending_other": "{{count}} of your changes will appear here once they are sent.",
+  "superseded": "Superseded",
+  "supersededHint": "A more recent change from another device was kept instead.",
+  "showDetails_one": "Show {{count}} value",
+  "showDetails_other": "Show the {{count}} values",
+  "showMore_one": "Show {{count}} more change",
+  "showMore_other": "Show {{count}} more changes",
+  "showLess": "Show less",
+  "export": "Export the history (XLSX)",
+  "changeLabel": "{{label}}: from {{from}} to {{to}}",
+  "values": {
+    "empty": "empty",
+    "changed": "Changed",
+    "present": "Recorded",
+    "formerMember": "Former member",
+    "deletedRecord": "Deleted item",
+    "otherField": "Other information",
+    "outline": "{{count}} corners, perimeter {{perimeter}}",
+    "faceName": "Face {{number}}",
+    "proposalVersion": "Version {{version}}",
+    "categories": "categories {{categories}}",
+    "standard": "Standard",
+    "precarity": "Precarity",
+    "CDP": "Coup de pouce",
+    "portrait": "Portrait",
+    "landscape": "Landscape",
+    "manual": "Typed in",
+    "standard_profile": "National profile",
+    "load_curve": "Linky data"
+  },
+  "units": {
+    "kWp": "kWp",
+    "Wp": "Wp"
+  }
+};

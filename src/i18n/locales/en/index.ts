@@ -1,4 +1,5 @@
 import { audit } from './audit';
+import { auditRecords } from './auditRecords';
 import { backup } from './backup';
 import { batches } from './batches';
 import { common } from './common';
@@ -20,6 +21,7 @@ import { sync } from './sync';
 
 export const en = {
   audit,
+  auditRecords,
   backup,
   batches,
   common,

@@ -1,0 +1,213 @@
+import type { auditRecords as english } from '../en/auditRecords';
+
+export const auditRecords: typeof english = {
+  "entities": {
+    "organisation": {
+      "name": "Organisation",
+      "create": "Organisation créée",
+      "update": "Organisation modifiée",
+      "delete": "Organisation supprimée"
+    },
+    "member": {
+      "name": "Membre",
+      "create": "Membre créé",
+      "update": "Membre modifié",
+      "delete": "Membre supprimé"
+    },
+    "invitation": {
+      "name": "Invitation",
+      "create": "Invitation créée",
+      "update": "Invitation modifiée",
+      "delete": "Invitation supprimée"
+    },
+    "obligatedParty": {
+      "name": "Obligé",
+      "create": "Obligé créé",
+      "update": "Obligé modifié",
+      "delete": "Obligé supprimé"
+    },
+    "batch": {
+      "name": "Lot",
+      "create": "Lot créé",
+      "update": "Lot modifié",
+      "delete": "Lot supprimé"
+    },
+    "settlement": {
+      "name": "Règlement",
+      "create": "Règlement créé",
+      "update": "Règlement modifié",
+      "delete": "Règlement supprimé"
+    },
+    "sheet": {
+      "name": "Fiche",
+      "create": "Fiche créée",
+      "update": "Fiche modifiée",
+      "delete": "Fiche supprimée"
+    },
+    "referenceOverride": {
+      "name": "Ligne de barème",
+      "create": "Ligne de barème créée",
+      "update": "Ligne de barème modifiée",
+      "delete": "Ligne de barème supprimée"
+    },
+    "contractor": {
+      "name": "Entreprise",
+      "create": "Entreprise créée",
+      "update": "Entreprise modifiée",
+      "delete": "Entreprise supprimée"
+    },
+    "operation": {
+      "name": "Opération",
+      "create": "Opération créée",
+      "update": "Opération modifiée",
+      "delete": "Opération supprimée"
+    },
+    "grantApplication": {
+      "name": "Demande MaPrimeRénov’",
+      "create": "Demande MaPrimeRénov’ créée",
+      "update": "Demande MaPrimeRénov’ modifiée",
+      "delete": "Demande MaPrimeRénov’ supprimée"
+    },
+    "project": {
+      "name": "Chantier",
+      "create": "Chantier créé",
+      "update": "Chantier modifié",
+      "delete": "Chantier supprimé"
+    },
+    "roofFace": {
+      "name": "Pan de toiture",
+      "create": "Pan de toiture créé",
+      "update": "Pan de toiture modifié",
+      "delete": "Pan de toiture supprimé"
+    },
+    "shadeZone": {
+      "name": "Zone d’ombre",
+      "create": "Zone d’ombre créée",
+      "update": "Zone d’ombre modifiée",
+      "delete": "Zone d’ombre supprimée"
+    },
+    "simulation": {
+      "name": "Simulation",
+      "create": "Simulation créée",
+      "update": "Simulation modifiée",
+      "delete": "Simulation supprimée"
+    },
+    "proposal": {
+      "name": "Proposition",
+      "create": "Proposition créée",
+      "update": "Proposition modifiée",
+      "delete": "Proposition supprimée"
+    }
+  },
+  "fields": {
+    "name": "Nom",
+    "siren": "SIREN",
+    "siret": "SIRET",
+    "rgeNumber": "Numéro RGE",
+    "logo": "Logo",
+    "buyPrice": "Prix d’achat",
+    "buyPriceDate": "Date du prix d’achat",
+    "sellPrice": "Prix de revente",
+    "sellPriceDate": "Date du prix de revente",
+    "panelWp": "Puissance d’un panneau",
+    "panelLengthM": "Longueur d’un panneau",
+    "panelWidthM": "Largeur d’un panneau",
+    "systemLossPct": "Pertes du système",
+    "proposalValidityDays": "Validité des propositions, en jours",
+    "defaultContractorId": "Entreprise par défaut",
+    "role": "Rôle",
+    "invitedBy": "Invitation de",
+    "expiresAt": "Expiration",
+    "sentAt": "Envoi",
+    "resend": "Renvoyer",
+    "registryAccountId": "Compte au registre",
+    "pricePerMWhc": "Prix",
+    "precarityPricePerMWhc": "Prix précarité",
+    "incentivePricePerMWhc": "Taux de la prime au ménage",
+    "obligatedPartyId": "Obligé",
+    "reference": "Référence",
+    "closedAt": "Clôture",
+    "closedBy": "Clôturé par",
+    "exportedAt": "Export",
+    "validatedAt": "Validation",
+    "registryReference": "Référence du registre",
+    "operationCount": "Opérations",
+    "totalCumac": "Volume total",
+    "standardCumac": "Volume classique",
+    "precarityCumac": "Volume précarité",
+    "rejectedCumac": "Volume rejeté",
+    "expectedAmount": "Montant attendu",
+    "settledAmount": "Montant réglé",
+    "xmlFileUri": "Fichier XML",
+    "partySnapshot": "Obligé et prix figés",
+    "addOperationIds": "Opérations ajoutées",
+    "removeOperationIds": "Opérations retirées",
+    "batchId": "Lot",
+    "amount": "Montant",
+    "paidAt": "Date de paiement",
+    "voidReason": "Motif d’annulation",
+    "voidedAt": "Annulation",
+    "code": "Code",
+    "version": "Version",
+    "validFrom": "Début de validité",
+    "validTo": "Fin de validité",
+    "params": "Paramètres",
+    "forfaitTable": "Forfaits",
+    "criteria": "Critère",
+    "precarityFactors": "Facteurs par catégorie",
+    "details": "Intitulé et règles du dossier",
+    "tableName": "Barème",
+    "value": "Valeurs",
+    "qualifications": "Qualification RGE",
+    "projectId": "Chantier",
+    "sheetCode": "Fiche",
+    "sheetId": "Définition de la fiche",
+    "sheetVersion": "Version de la fiche",
+    "contractorId": "Entreprise",
+    "visitedAt": "Visite technique",
+    "incentiveOfferedAt": "Offre de prime",
+    "signedAt": "Date de signature",
+    "worksStartedAt": "Début des travaux",
+    "completedAt": "Date d’achèvement",
+    "filedAt": "Date de dépôt",
+    "costAmount": "Coût des travaux",
+    "incentiveAmount": "Prime CEE",
+    "grantAmount": "Montant MaPrimeRénov’",
+    "baseCumac": "Volume de base",
+    "precarityFactor": "Facteur de précarité",
+    "finalCumac": "Volume final",
+    "bonusCode": "Bonification",
+    "certificateClass": "Type de certificat",
+    "acknowledgedWarnings": "Avertissements acceptés",
+    "isEligible": "Éligible",
+    "isRejected": "Rejetée",
+    "rejectionReason": "Motif du rejet",
+    "resubmittedFromId": "Reprise de",
+    "operationId": "Opération",
+    "applicationNumber": "Numéro de dossier",
+    "submittedAt": "Date de dépôt",
+    "sortIndex": "Rang dans la liste",
+    "vertices": "Contour",
+    "tilt": "Inclinaison",
+    "azimuth": "Azimut",
+    "panelCount": "Panneaux",
+    "panelOrientation": "Sens de pose",
+    "setbackM": "Retrait en bordure",
+    "roofFaceId": "Pan de toiture",
+    "lossPct": "Perte par ombrage",
+    "consumptionKWh": "Consommation annuelle",
+    "daytimeSharePct": "Part diurne",
+    "daytimeShareSource": "Origine de la part diurne",
+    "loadCurve": "Données Linky",
+    "systemCost": "Coût de l’installation",
+    "kWp": "Puissance crête",
+    "annualKWh": "Production annuelle",
+    "monthlyKWh": "Production mensuelle",
+    "selfConsPct": "Autoconsommation",
+    "annualSavings": "Économies annuelles",
+    "paybackYears": "Retour sur investissement, en années",
+    "validUntil": "Valable jusqu’au",
+    "createdBy": "Créée par",
+    "fileUri": "Fichier PDF"
+  }
+};
