@@ -21,7 +21,9 @@ export class AuditLogPage {
 
   /** The rows that show the field `label` with its old and new values. */
   getChange(label: string): Locator {
-    return this.page.getByTestId('field-change').filter({ has: this.page.getByText(label, { exact: true }) });
+    return this.page
+      .getByTestId('field-change')
+      .filter({ has: this.page.getByText(label, { exact: true }) });
   }
 
   async filterByProject(clientName: string) {

@@ -9,7 +9,10 @@ export class SheetEditorPage {
   constructor(private readonly page: Page) {}
 
   async fillFactors(factors: Partial<Record<BracketLabel, string>>) {
-    await fillFields(this.page.getByTestId('factor-rule').filter({ visible: true }).last(), factors);
+    await fillFields(
+      this.page.getByTestId('factor-rule').filter({ visible: true }).last(),
+      factors,
+    );
   }
 
   /** Opens the confirmation, which counts the operations that will change. */

@@ -16,11 +16,19 @@ export interface FieldChange {
 }
 
 /** Lists the lines that were added, changed or removed. */
-export function diffLines(before: readonly ValueLine[], after: readonly ValueLine[]): FieldChange[] {
+export function diffLines(
+  before: readonly ValueLine[],
+  after: readonly ValueLine[],
+): FieldChange[] {
   const oldTexts = new Map(before.map(({ key, text }) => [key, text]));
   const newTexts = new Map(after.map(({ key, text }) => [key, text]));
   const labels = new Map([...after, ...before].map(({ key, label }) => [key, label]));
   return [...labels]
-    .map(([key, label]) => ({ key, label, oldText: oldTexts.get(key) ?? null, newText: newTexts.get(key) ?? null }))
+    .map(([key, label]) => ({
+      key,
+      label,
+      oldText: oldTexts.get(key) ?? null,
+      newText: newTexts.get(key) ?? null,
+    }))
     .filter(({ oldText, newText }) => oldText !== newText);
 }

@@ -34,7 +34,9 @@ export function searchProjects(index: readonly ProjectSearchEntry[], query: stri
   return index.filter(({ text }) => matchesQuery(text)).map(({ project }) => project);
 }
 
-export function sortNewestFirst<Item extends { id: string; createdAt: string }>(records: readonly Item[]): Item[] {
+export function sortNewestFirst<Item extends { id: string; createdAt: string }>(
+  records: readonly Item[],
+): Item[] {
   return [...records].sort((first, second) => {
     if (first.createdAt === second.createdAt) return first.id < second.id ? -1 : 1;
     return first.createdAt < second.createdAt ? 1 : -1;

@@ -16,13 +16,19 @@ export function getCeilingFieldName(bracket: CappedBracket, index: number): stri
 
 export function toIncomeFormValues(row: IncomeRow): Record<string, number> {
   const entries = CAPPED_BRACKETS.flatMap((bracket) =>
-    listCeilings(row[bracket]).map((ceiling, index) => [getCeilingFieldName(bracket, index), ceiling]),
+    listCeilings(row[bracket]).map((ceiling, index) => [
+      getCeilingFieldName(bracket, index),
+      ceiling,
+    ]),
   );
   return { year: row.year, ...Object.fromEntries(entries) };
 }
 
 /** The inverse of `toIncomeFormValues`. A missing value keeps that of `source`. */
-export function toIncomeRow(source: IncomeRow, values: Record<string, number | undefined>): IncomeRow {
+export function toIncomeRow(
+  source: IncomeRow,
+  values: Record<string, number | undefined>,
+): IncomeRow {
   const row = { ...source, year: values.year ?? source.year };
   for (const bracket of CAPPED_BRACKETS) {
     const ceilings = listCeilings(source[bracket]).map(

@@ -8,7 +8,13 @@ import { useRecords } from '@/sync';
 import { useHistoryExport } from './hooks/useHistoryExport';
 import { AuditList, type AuditFilter } from './sections/AuditList';
 
-function AuditFilters({ filter, onChange }: { filter: AuditFilter; onChange(filter: AuditFilter): void }) {
+function AuditFilters({
+  filter,
+  onChange,
+}: {
+  filter: AuditFilter;
+  onChange(filter: AuditFilter): void;
+}) {
   const { t } = useTranslation('audit');
   const projects = useRecords('project');
   const batches = useRecords('batch');
@@ -23,11 +29,13 @@ function AuditFilters({ filter, onChange }: { filter: AuditFilter; onChange(filt
       })),
     [projects],
   );
-  const batchOptions = sortNewestFirst(batches).map(({ id, reference, name, obligatedPartyId }) => ({
-    value: id,
-    label: [reference, name].filter(Boolean).join(' · ') || t('filters.batch'),
-    description: parties.find((party) => party.id === obligatedPartyId)?.name,
-  }));
+  const batchOptions = sortNewestFirst(batches).map(
+    ({ id, reference, name, obligatedPartyId }) => ({
+      value: id,
+      label: [reference, name].filter(Boolean).join(' · ') || t('filters.batch'),
+      description: parties.find((party) => party.id === obligatedPartyId)?.name,
+    }),
+  );
 
   // Choosing one filter clears the other.
   return (

@@ -14,7 +14,11 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { getName } = useRecordNames();
   const actions = useHistoryExport(batchId);
   return (
-    <Screen title={t('historyTitle')} subtitle={getName('project', projectId) || getName('batch', batchId)} actions={actions}>
+    <Screen
+      title={t('historyTitle')}
+      subtitle={getName('project', projectId) || getName('batch', batchId)}
+      actions={actions}
+    >
       <AuditList filter={{ projectId, batchId }} />
     </Screen>
   );

@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { usePermissions, useRecord } from '@/sync';
 
 import { useProjectForm } from './hooks/useProjectForm';
-import { ClimateZoneSummary } from './sections/ProjectFactsPane';
+import { ClimateZoneSummary, IncomeCeilingsCard } from './sections/ProjectFactsPane';
 import { ClientFields, DwellingFields, HouseholdFields } from './sections/ProjectFields';
 
 export function ProjectFormScreen({ navigation, route }: ScreenProps<'ProjectForm'>) {
@@ -61,7 +61,16 @@ export function ProjectFormScreen({ navigation, route }: ScreenProps<'ProjectFor
       <TwoPaneLayout
         summary={zoneSummary}
         summaryLabel={t('form.summary')}
-        aside={<>{isWide && <Card>{zoneSummary}</Card>}</>}
+        aside={
+          <>
+            {isWide && <Card>{zoneSummary}</Card>}
+            <IncomeCeilingsCard
+              departement={facts.departement}
+              householdSize={form.parsed.householdSize}
+              bracket={form.parsed.incomeBracket}
+            />
+          </>
+        }
       >
         {!canEdit && <Banner title={t('form.readOnlyTitle')} message={t('form.readOnlyMessage')} />}
         <Form form={form} disabled={!canEdit}>

@@ -24,7 +24,10 @@ export function ReferenceTableScreen({ route }: ScreenProps<'ReferenceTable'>) {
   }
   return (
     <AdminGate>
-      <Screen title={t(`tables.names.${tableName}`)} subtitle={t(`tables.descriptions.${tableName}`)}>
+      <Screen
+        title={t(`tables.names.${tableName}`)}
+        subtitle={t(`tables.descriptions.${tableName}`)}
+      >
         <ReferenceTable tableName={tableName} />
       </Screen>
     </AdminGate>

@@ -17,7 +17,9 @@ function FactorsEditor({ sheet, onOpenSheet }: { sheet: SheetDefinition; onOpenS
     <SheetDraftScreen
       sheet={sheet}
       state={state}
-      menuActions={[{ label: t('version.open'), icon: 'file-document-outline', onPress: onOpenSheet }]}
+      menuActions={[
+        { label: t('version.open'), icon: 'file-document-outline', onPress: onOpenSheet },
+      ]}
     >
       <FactorsSection {...state} />
     </SheetDraftScreen>
@@ -30,7 +32,10 @@ export function SheetFactorsScreen({ navigation, route }: ScreenProps<'SheetFact
   if (!sheet) return <MissingRecordScreen title={route.params.code} />;
   return (
     <AdminGate>
-      <FactorsEditor sheet={sheet} onOpenSheet={() => navigation.replace('SheetVersion', route.params)} />
+      <FactorsEditor
+        sheet={sheet}
+        onOpenSheet={() => navigation.replace('SheetVersion', route.params)}
+      />
     </AdminGate>
   );
 }

@@ -2,7 +2,18 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Divider, EmptyState, ListRow, Row, Screen, ScrollContent, SearchBar, Section, Stack } from '@/components';
+import {
+  Card,
+  Divider,
+  EmptyState,
+  ListRow,
+  Row,
+  Screen,
+  ScrollContent,
+  SearchBar,
+  Section,
+  Stack,
+} from '@/components';
 import { listSheetCodes, listSheetVersions } from '@/domain/cee/sheets';
 import { matchesSearch } from '@/domain/input';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -26,7 +37,9 @@ function SheetList() {
   const language = useLanguage();
   const { sheets } = useReferenceData();
   const [query, setQuery] = useState('');
-  const matchingSheets = sheets.filter(({ code, details }) => matchesSearch(query, code, details.title[language]));
+  const matchingSheets = sheets.filter(({ code, details }) =>
+    matchesSearch(query, code, details.title[language]),
+  );
   const codes = listSheetCodes(matchingSheets);
 
   return (

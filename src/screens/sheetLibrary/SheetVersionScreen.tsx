@@ -37,10 +37,18 @@ function VersionEditor({ sheet }: { sheet: SheetDefinition }) {
   const state = useSheetDraft(sheet);
   const removalAction = useSheetRemoval(sheet, () => state.leave());
   const [isCopying, setIsCopying] = useState(false);
-  const copyAction: MenuAction = { label: t('version.copy'), icon: 'content-copy', onPress: () => setIsCopying(true) };
+  const copyAction: MenuAction = {
+    label: t('version.copy'),
+    icon: 'content-copy',
+    onPress: () => setIsCopying(true),
+  };
 
   return (
-    <SheetDraftScreen sheet={sheet} state={state} menuActions={removalAction ? [copyAction, removalAction] : [copyAction]}>
+    <SheetDraftScreen
+      sheet={sheet}
+      state={state}
+      menuActions={removalAction ? [copyAction, removalAction] : [copyAction]}
+    >
       <SheetSections {...state} />
       {isCopying && <CopyVersionDialog source={sheet} onClose={() => setIsCopying(false)} />}
     </SheetDraftScreen>
@@ -67,7 +75,9 @@ function CopyEditor({ source, version, validFrom }: CopyEditorProps) {
   const { t } = useTranslation('sheetLibrary');
   const format = useFormat();
   const { sheets } = useReferenceData();
-  const [copy] = useState(() => copySheetVersion(source, sheets, { id: createId(), version, validFrom }));
+  const [copy] = useState(() =>
+    copySheetVersion(source, sheets, { id: createId(), version, validFrom }),
+  );
   const state = useSheetDraft(copy, true);
   const { endedVersion } = state;
 
@@ -75,7 +85,13 @@ function CopyEditor({ source, version, validFrom }: CopyEditorProps) {
     <SheetDraftScreen sheet={copy} state={state}>
       <Banner
         title={t('version.copyNotice', { source: source.version })}
-        message={endedVersion && t('version.endsPrevious', { version: endedVersion.version, date: format.date(endedVersion.validTo) })}
+        message={
+          endedVersion &&
+          t('version.endsPrevious', {
+            version: endedVersion.version,
+            date: format.date(endedVersion.validTo),
+          })
+        }
       />
       <SheetSections {...state} />
     </SheetDraftScreen>

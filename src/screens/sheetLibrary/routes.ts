@@ -17,8 +17,24 @@ export type SheetLibraryParamList = {
 
 export const sheetLibraryRoutes: RouteTable<SheetLibraryParamList> = {
   SheetLibrary: { component: SheetLibraryScreen, path: 'sheets', section: 'Settings' },
-  SheetVersion: { component: SheetVersionScreen, path: 'sheets/:code/:version', section: 'Settings' },
-  SheetFactors: { component: SheetFactorsScreen, path: 'sheets/:code/:version/factors', section: 'Settings' },
-  SheetCopy: { component: SheetCopyScreen, path: 'sheets/:code/:version/copy/:newVersion/:validFrom', section: 'Settings' },
-  ReferenceTable: { component: ReferenceTableScreen, path: 'tables/:tableName', section: 'Settings' },
+  SheetVersion: {
+    component: SheetVersionScreen,
+    path: 'sheets/:code/:version',
+    section: 'Settings',
+  },
+  SheetFactors: {
+    component: SheetFactorsScreen,
+    path: 'sheets/:code/:version/factors',
+    section: 'Settings',
+  },
+  SheetCopy: {
+    component: SheetCopyScreen,
+    path: 'sheets/:code/:version/copy/:newVersion/:validFrom',
+    section: 'Settings',
+  },
+  ReferenceTable: {
+    component: ReferenceTableScreen,
+    path: 'tables/:tableName',
+    section: 'Settings',
+  },
 };

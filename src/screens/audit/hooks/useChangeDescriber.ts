@@ -30,14 +30,19 @@ export function useChangeDescriber(deletedRecords?: ReadonlyMap<string, Fields>)
   const { listSheetLines, listTableLines } = useReferenceLines();
 
   function getFieldLabel(field: string): string {
-    return findLabel(`auditRecords:fields.${field}`, `projects:fields.${field}`) ?? t('values.otherField');
+    return (
+      findLabel(`auditRecords:fields.${field}`, `projects:fields.${field}`) ??
+      t('values.otherField')
+    );
   }
 
   /** The operation may have had another sheet then, so any sheet with the parameter can word it. */
   function listParameterLines(params: Fields, { sheetCode }: Fields): ValueLine[] {
     return Object.entries(params).flatMap(([name, value]) => {
       if (value === null) return [];
-      const owners = sheets.filter((sheet) => sheet.params.fields.some((field) => field.name === name));
+      const owners = sheets.filter((sheet) =>
+        sheet.params.fields.some((field) => field.name === name),
+      );
       const sheet = owners.find(({ code }) => code === sheetCode) ?? owners[0];
       const text = getSheetText(sheet);
       const label = sheet ? text.getFieldLabel(name) : t('values.otherField');
@@ -48,7 +53,9 @@ export function useChangeDescriber(deletedRecords?: ReadonlyMap<string, Fields>)
   function listQualificationLines(qualifications: Qualification[]): ValueLine[] {
     const { describePeriod } = getSheetText(undefined);
     return qualifications.map((qualification, index) => {
-      const categories = t('values.categories', { categories: qualification.categories.join(', ') });
+      const categories = t('values.categories', {
+        categories: qualification.categories.join(', '),
+      });
       return {
         key: String(index),
         label: getFieldLabel('qualifications'),
@@ -83,7 +90,12 @@ export function useChangeDescriber(deletedRecords?: ReadonlyMap<string, Fields>)
     return undefined;
   }
 
-  function listLines(entity: EntityName, field: string, value: unknown, record: Fields): ValueLine[] {
+  function listLines(
+    entity: EntityName,
+    field: string,
+    value: unknown,
+    record: Fields,
+  ): ValueLine[] {
     if (value === null || value === undefined || value === '') return [];
     return (
       listStructuredLines(entity, field, value, record) ?? [
@@ -92,19 +104,36 @@ export function useChangeDescriber(deletedRecords?: ReadonlyMap<string, Fields>)
     );
   }
 
-  function describeFields(entity: EntityName, id: string, before: Fields, after: Fields): FieldChange[] {
+  function describeFields(
+    entity: EntityName,
+    id: string,
+    before: Fields,
+    after: Fields,
+  ): FieldChange[] {
     const record = { ...names.findRecord(entity, id), ...before, ...after };
-    return listShownFields(entity, [...Object.keys(before), ...Object.keys(after)]).flatMap((field) => {
-      const oldLines = listLines(entity, field, before[field], record);
-      const changes = diffLines(oldLines, listLines(entity, field, after[field], record));
-      // Two different values can read the same, such as an outline that was only moved.
-      const isHiddenChange =
-        changes.length === 0 && oldLines.length > 0 && JSON.stringify(before[field]) !== JSON.stringify(after[field]);
-      if (isHiddenChange) {
-        return [{ key: field, label: getFieldLabel(field), oldText: null, newText: t('values.changed'), isSummary: true }];
-      }
-      return changes.map((change) => ({ ...change, key: `${field}.${change.key}` }));
-    });
+    return listShownFields(entity, [...Object.keys(before), ...Object.keys(after)]).flatMap(
+      (field) => {
+        const oldLines = listLines(entity, field, before[field], record);
+        const changes = diffLines(oldLines, listLines(entity, field, after[field], record));
+        // Two different values can read the same, such as an outline that was only moved.
+        const isHiddenChange =
+          changes.length === 0 &&
+          oldLines.length > 0 &&
+          JSON.stringify(before[field]) !== JSON.stringify(after[field]);
+        if (isHiddenChange) {
+          return [
+            {
+              key: field,
+              label: getFieldLabel(field),
+              oldText: null,
+              newText: t('values.changed'),
+              isSummary: true,
+            },
+          ];
+        }
+        return changes.map((change) => ({ ...change, key: `${field}.${change.key}` }));
+      },
+    );
   }
 
   return {

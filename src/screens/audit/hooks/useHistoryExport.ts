@@ -22,12 +22,24 @@ export function useHistoryExport(batchId: string | undefined): HeaderAction[] {
     setIsLoading(true);
     try {
       const bytes = await runOnline(({ batches }) => batches.downloadHistory(batch.id));
-      await saveFile({ name: `${batch.reference ?? 'lot'}-historique.xlsx`, mimeType: XLSX_MIME_TYPE, bytes });
+      await saveFile({
+        name: `${batch.reference ?? 'lot'}-historique.xlsx`,
+        mimeType: XLSX_MIME_TYPE,
+        bytes,
+      });
     } catch (error) {
       showToast(describeError(error), 'error');
     }
     setIsLoading(false);
   };
 
-  return [{ label: t('export'), icon: 'tray-arrow-down', isPrimary: true, isLoading, onPress: exportHistory }];
+  return [
+    {
+      label: t('export'),
+      icon: 'tray-arrow-down',
+      isPrimary: true,
+      isLoading,
+      onPress: exportHistory,
+    },
+  ];
 }

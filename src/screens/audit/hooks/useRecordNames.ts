@@ -26,8 +26,10 @@ export function useRecordNames(deletedRecords?: ReadonlyMap<string, Fields>) {
 
   function getTableRowName({ tableName, rowKey }: Partial<ReferenceOverride>) {
     if (tableName === 'grant') return grant.find(({ key }) => key === rowKey)?.label[language];
-    if (tableName === 'income') return income.filter(({ key }) => key === rowKey).map(getIncomeRowLabel)[0];
-    const row = tableName && listSolarTableRows(solar, tableName).find((other) => other.rowKey === rowKey);
+    if (tableName === 'income')
+      return income.filter(({ key }) => key === rowKey).map(getIncomeRowLabel)[0];
+    const row =
+      tableName && listSolarTableRows(solar, tableName).find((other) => other.rowKey === rowKey);
     return row && getSolarRowLabel(row);
   }
 
@@ -44,10 +46,14 @@ export function useRecordNames(deletedRecords?: ReadonlyMap<string, Fields>) {
       row.tableName && t(`sheetLibrary:tables.names.${row.tableName}`),
       getTableRowName(row),
     ],
-    project: ({ clientName = '', clientFirstName }) => [getClientFullName({ clientName, clientFirstName })],
+    project: ({ clientName = '', clientFirstName }) => [
+      getClientFullName({ clientName, clientFirstName }),
+    ],
     operation: ({ reference, sheetCode }) => [reference, sheetCode],
     grantApplication: ({ operationId }) => [getName('operation', operationId)],
-    roofFace: ({ name, sortIndex = 0 }) => [name || t('values.faceName', { number: sortIndex + 1 })],
+    roofFace: ({ name, sortIndex = 0 }) => [
+      name || t('values.faceName', { number: sortIndex + 1 }),
+    ],
     shadeZone: ({ name, roofFaceId }) => [name, getName('roofFace', roofFaceId)],
     simulation: () => [],
     proposal: ({ version }) => [version && t('values.proposalVersion', { version })],

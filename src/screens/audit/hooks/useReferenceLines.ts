@@ -34,9 +34,18 @@ export function useReferenceLines() {
   const getSheetText = useSheetTextFactory();
   const { getSolarColumnLabel, getSolarUnit, getHouseholdLabel } = useTableText();
 
-  function listBracketLines(labels: string[], values: BracketValues, formatValue: (value: string) => string, key = '') {
+  function listBracketLines(
+    labels: string[],
+    values: BracketValues,
+    formatValue: (value: string) => string,
+    key = '',
+  ) {
     return INCOME_BRACKETS.map((bracket) =>
-      createLine([...labels, t(`common:incomeBracket.${bracket}`)], formatValue(values[bracket]), key + bracket),
+      createLine(
+        [...labels, t(`common:incomeBracket.${bracket}`)],
+        formatValue(values[bracket]),
+        key + bracket,
+      ),
     );
   }
 
@@ -59,8 +68,15 @@ export function useReferenceLines() {
       const additionLabels = [label, t('factors.additions')];
       return [
         createLine([label], scope.join(' · '), `${index}`),
-        ...listBracketLines([label], rule.factors, (factor) => `× ${format.number(factor, 4)}`, `${index}`),
-        ...(rule.additions ? listBracketLines(additionLabels, rule.additions, format.number, `${index}+`) : []),
+        ...listBracketLines(
+          [label],
+          rule.factors,
+          (factor) => `× ${format.number(factor, 4)}`,
+          `${index}`,
+        ),
+        ...(rule.additions
+          ? listBracketLines(additionLabels, rule.additions, format.number, `${index}+`)
+          : []),
       ];
     });
   }
@@ -69,7 +85,11 @@ export function useReferenceLines() {
     return criteria.map((criterion) => {
       const { id, conditions } = criterion;
       const parts = [text.describeCondition(criterion), ...describeConditions(text, conditions)];
-      return createLine([t('auditRecords:fields.criteria')], `${text.describeRequirement(criterion)} (${parts.join(' · ')})`, id);
+      return createLine(
+        [t('auditRecords:fields.criteria')],
+        `${text.describeRequirement(criterion)} (${parts.join(' · ')})`,
+        id,
+      );
     });
   }
 
@@ -85,7 +105,10 @@ export function useReferenceLines() {
   function listIncomeLines(row: IncomeRow) {
     return CAPPED_BRACKETS.flatMap((bracket) =>
       listCeilings(row[bracket]).map((ceiling, index, { length }) =>
-        createLine([t(`common:incomeBracket.${bracket}`), getHouseholdLabel(index, length)], format.money(ceiling, 0)),
+        createLine(
+          [t(`common:incomeBracket.${bracket}`), getHouseholdLabel(index, length)],
+          format.money(ceiling, 0),
+        ),
       ),
     );
   }
@@ -102,7 +125,10 @@ export function useReferenceLines() {
     if (tableName === 'income') return listIncomeLines(value as IncomeRow);
     if (tableName === 'grant') return listGrantLines(value as GrantRow);
     return (value as { values: number[] }).values.map((cell, index) =>
-      createLine([getSolarColumnLabel(tableName, index)], format.quantity(cell, getSolarUnit(tableName), 3).trim()),
+      createLine(
+        [getSolarColumnLabel(tableName, index)],
+        format.quantity(cell, getSolarUnit(tableName), 3).trim(),
+      ),
     );
   }
 

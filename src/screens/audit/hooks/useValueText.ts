@@ -90,6 +90,8 @@ export function useValueText({ getName }: RecordNames) {
       return getName(referencedEntity, ids[0]) || t('values.deletedRecord');
     }
     if (typeof value === 'boolean') return t(value ? 'common:yes' : 'common:no');
-    return typeof value === 'object' ? formatStructure(field, value) : formatText(entity, field, String(value));
+    return typeof value === 'object'
+      ? formatStructure(field, value)
+      : formatText(entity, field, String(value));
   };
 }

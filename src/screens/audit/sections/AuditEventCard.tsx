@@ -32,7 +32,11 @@ export function AuditEventCard({ event, describer, isExpanded, onToggle }: Audit
   const { isWide } = useBreakpoint();
   const { entity, entityId, action, before, after } = event;
   const isSnapshot = action !== 'update';
-  const subject = describer.getSubject(entity, entityId, { projectId: event.projectId, ...before, ...after });
+  const subject = describer.getSubject(entity, entityId, {
+    projectId: event.projectId,
+    ...before,
+    ...after,
+  });
   const changes = describer.describeFields(entity, entityId, before, after);
   const collapsedChanges = isSnapshot ? [] : changes.slice(0, MAX_COLLAPSED_CHANGE_COUNT);
   const shownChanges = isExpanded ? changes : collapsedChanges;
@@ -50,7 +54,9 @@ export function AuditEventCard({ event, describer, isExpanded, onToggle }: Audit
         <Stack gap="none" fill>
           <Row gap="sm" wrap>
             <Text variant="strong">{t(`auditRecords:entities.${entity}.${action}`)}</Text>
-            {event.isSuperseded && <Tag tone="warning" icon="swap-horizontal" label={t('superseded')} />}
+            {event.isSuperseded && (
+              <Tag tone="warning" icon="swap-horizontal" label={t('superseded')} />
+            )}
           </Row>
           {subject !== '' && (
             <Text variant="detail" tone="secondary">
@@ -68,7 +74,9 @@ export function AuditEventCard({ event, describer, isExpanded, onToggle }: Audit
       </Row>
       {changes.length > 0 && (
         <Stack gap="sm" style={isWide && styles.indented}>
-          {shownChanges.length > 0 && <FieldChangeList changes={shownChanges} isSnapshot={isSnapshot} />}
+          {shownChanges.length > 0 && (
+            <FieldChangeList changes={shownChanges} isSnapshot={isSnapshot} />
+          )}
           {event.isSuperseded && (
             <Text variant="caption" tone="warning">
               {t('supersededHint')}
@@ -77,7 +85,9 @@ export function AuditEventCard({ event, describer, isExpanded, onToggle }: Audit
           {hiddenCount > 0 && (
             <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.toggle}>
               <Text variant="label" tone="accent">
-                {isExpanded ? t('showLess') : t(isSnapshot ? 'showDetails' : 'showMore', { count: hiddenCount })}
+                {isExpanded
+                  ? t('showLess')
+                  : t(isSnapshot ? 'showDetails' : 'showMore', { count: hiddenCount })}
               </Text>
               <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="accent" />
             </Touchable>

@@ -2,7 +2,15 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, EmptyState, ErrorState, SkeletonList, Spinner, Text, VirtualList } from '@/components';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  SkeletonList,
+  Spinner,
+  Text,
+  VirtualList,
+} from '@/components';
 import { groupAuditEntries, indexDeletedRecords, insertDayHeadings } from '@/domain/audit/events';
 import { addDays, toLocalDate } from '@/domain/dates';
 import { useErrorMessage, useFormat } from '@/i18n';
@@ -37,34 +45,51 @@ function OfflineNotice() {
   const isOnline = useSyncStatusField('isOnline');
   const count = useSyncStatusField('pendingCount');
   if (isOnline) return null;
-  return <Banner icon="cloud-off-outline" message={count > 0 ? `${t('offline')} ${t('pending', { count })}` : t('offline')} />;
+  return (
+    <Banner
+      icon="cloud-off-outline"
+      message={count > 0 ? `${t('offline')} ${t('pending', { count })}` : t('offline')}
+    />
+  );
 }
 
 export function AuditList({ filter, header }: { filter: AuditFilter; header?: ReactNode }) {
   const { t } = useTranslation(['audit', 'common']);
   const engine = useSyncEngine();
   const describeError = useErrorMessage();
-  const { entries, isLoading, error, hasMore, isLoadingMore, loadMore, refetch } = useAuditEntries(filter);
+  const { entries, isLoading, error, hasMore, isLoadingMore, loadMore, refetch } =
+    useAuditEntries(filter);
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
   const events = useMemo(() => groupAuditEntries(entries), [entries]);
   const items = useMemo(() => insertDayHeadings(events), [events]);
   const describer = useChangeDescriber(useMemo(() => indexDeletedRecords(events), [events]));
 
   function toggleEvent(id: string) {
-    setExpandedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    setExpandedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
   }
 
   function renderEmpty() {
     if (isLoading) return <SkeletonList hasPadding={false} />;
     if (error) return <ErrorState title={t('loadFailed')} error={error} onRetry={refetch} />;
-    return <EmptyState illustration="history" title={t('emptyTitle')} message={t('emptyMessage')} />;
+    return (
+      <EmptyState illustration="history" title={t('emptyTitle')} message={t('emptyMessage')} />
+    );
   }
 
   function renderFooter() {
     if (isLoadingMore) return <Spinner />;
     if (!error || entries.length === 0) return null;
     const action = { label: t('common:actions.retry'), onPress: loadMore };
-    return <Banner tone="error" title={t('olderFailed')} message={describeError(error)} action={action} />;
+    return (
+      <Banner
+        tone="error"
+        title={t('olderFailed')}
+        message={describeError(error)}
+        action={action}
+      />
+    );
   }
 
   return (
@@ -75,7 +100,12 @@ export function AuditList({ filter, header }: { filter: AuditFilter; header?: Re
         'day' in item ? (
           <DayHeading day={item.day} />
         ) : (
-          <AuditEventCard event={item} describer={describer} isExpanded={expandedIds.includes(item.id)} onToggle={() => toggleEvent(item.id)} />
+          <AuditEventCard
+            event={item}
+            describer={describer}
+            isExpanded={expandedIds.includes(item.id)}
+            onToggle={() => toggleEvent(item.id)}
+          />
         )
       }
       gap="sm"

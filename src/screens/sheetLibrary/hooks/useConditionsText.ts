@@ -10,6 +10,8 @@ export function useConditionsText(sheet: SheetDefinition) {
   const { describeCondition } = useSheetText(sheet);
   return (conditions: readonly Condition[] = []) =>
     conditions.length > 0
-      ? t('conditions.prefix', { conditions: conditions.map((condition) => describeCondition(condition)).join(' · ') })
+      ? t('conditions.prefix', {
+          conditions: conditions.map((condition) => describeCondition(condition)).join(' · '),
+        })
       : undefined;
 }

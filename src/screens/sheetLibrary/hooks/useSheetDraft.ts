@@ -5,7 +5,11 @@ import type { SheetDefinition } from '@/api/generated/schema';
 import { showToast, useConfirm } from '@/components';
 import { isSameSheetVersion, overlaySheets } from '@/domain/cee/overlay';
 import { validateSheet } from '@/domain/cee/sheetValidation';
-import { endInterruptedVersion, hasValidDates, type SheetEdits } from '@/domain/sheetLibrary/editing';
+import {
+  endInterruptedVersion,
+  hasValidDates,
+  type SheetEdits,
+} from '@/domain/sheetLibrary/editing';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useErrorMessage } from '@/i18n';
 import {
@@ -20,8 +24,28 @@ import {
 import { useChangedOperationCounter } from '../../operations/hooks/useChangedOperationCounter';
 
 function getSheetFields(sheet: SheetDefinition) {
-  const { code, version, validFrom, validTo, params, forfaitTable, criteria, precarityFactors, details } = sheet;
-  return { code, version, validFrom, validTo, params, forfaitTable, criteria, precarityFactors, details };
+  const {
+    code,
+    version,
+    validFrom,
+    validTo,
+    params,
+    forfaitTable,
+    criteria,
+    precarityFactors,
+    details,
+  } = sheet;
+  return {
+    code,
+    version,
+    validFrom,
+    validTo,
+    params,
+    forfaitTable,
+    criteria,
+    precarityFactors,
+    details,
+  };
 }
 
 /** The first edit of a bundled version creates the organisation's own record of it. */
@@ -61,7 +85,10 @@ export function useSheetDraft(sheet: SheetDefinition, isNew = false) {
   async function save() {
     if (!isDirty) return leave();
     if (!isValid) {
-      return showToast(issues.length > 0 ? t('version.hasIssues') : t('common:form.hasErrors'), 'error');
+      return showToast(
+        issues.length > 0 ? t('version.hasIssues') : t('common:form.hasErrors'),
+        'error',
+      );
     }
     const isConfirmed = await confirm({
       title: t('version.saveTitle', { name: `${draft.code} ${draft.version}` }),

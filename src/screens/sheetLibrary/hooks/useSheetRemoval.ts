@@ -17,7 +17,10 @@ import { useChangedOperationCounter } from '../../operations/hooks/useChangedOpe
 import { useDataIssueMessage } from '../../operations/hooks/useDataIssueMessage';
 
 /** The action that removes the organisation's own record of `sheet`, if it has one. */
-export function useSheetRemoval(sheet: SheetDefinition, onRemoved: () => void): MenuAction | undefined {
+export function useSheetRemoval(
+  sheet: SheetDefinition,
+  onRemoved: () => void,
+): MenuAction | undefined {
   const { t } = useTranslation(['sheetLibrary', 'common']);
   const { sheets } = useReferenceData();
   const bundledSheets = useBundledReferenceData().sheets;
@@ -35,7 +38,9 @@ export function useSheetRemoval(sheet: SheetDefinition, onRemoved: () => void): 
     const [issue] = validateSheetRemoval(own, sheets, bundledSheets, records.list('operation'));
     if (issue) return showToast(describeIssue(issue), 'error');
     const otherSheets = sheets.filter((other) => !isSameSheetVersion(other, own));
-    const count = countChangedOperations(bundledSheet ? [...otherSheets, bundledSheet] : otherSheets);
+    const count = countChangedOperations(
+      bundledSheet ? [...otherSheets, bundledSheet] : otherSheets,
+    );
     const isConfirmed = await confirm({
       title: t(`version.${kind}Title`, { name: `${own.code} ${own.version}` }),
       message: `${t(`version.${kind}Message`)} ${t('version.impact', { count })}`,

@@ -31,9 +31,12 @@ export function useTableText() {
     },
     getSolarUnit: (tableName: SolarTableName) =>
       ({ yield: t('tables.yieldUnit'), orientation: '', monthly: '%' })[tableName],
-    getIncomeRowLabel: ({ year, region }: IncomeRow) => `${year} · ${t(`tables.incomeRegions.${region}`)}`,
+    getIncomeRowLabel: ({ year, region }: IncomeRow) =>
+      `${year} · ${t(`tables.incomeRegions.${region}`)}`,
     /** `index` follows `listCeilings`. */
     getHouseholdLabel: (index: number, columnCount: number) =>
-      index < columnCount - 1 ? t('tables.personCount', { count: index + 1 }) : t('tables.perExtraPerson'),
+      index < columnCount - 1
+        ? t('tables.personCount', { count: index + 1 })
+        : t('tables.perExtraPerson'),
   };
 }

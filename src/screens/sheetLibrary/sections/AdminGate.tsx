@@ -10,7 +10,11 @@ export function AdminGate({ children }: { children: ReactNode }) {
   return (
     <Screen title={t('title')}>
       <ScrollContent>
-        <EmptyState illustration="people" title={t('adminOnlyTitle')} message={t('adminOnlyMessage')} />
+        <EmptyState
+          illustration="people"
+          title={t('adminOnlyTitle')}
+          message={t('adminOnlyMessage')}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -38,7 +38,9 @@ export function AmountRow({ label, kind, row, actions, onChange }: AmountRowProp
                   accessibilityLabel={`${label}, ${zone}`}
                   rule={rule}
                   value={valueByZone[zone]}
-                  onChange={(next) => onChange({ ...row, valueByZone: { ...valueByZone, [zone]: next } })}
+                  onChange={(next) =>
+                    onChange({ ...row, valueByZone: { ...valueByZone, [zone]: next } })
+                  }
                 />
               </View>
             ))}
@@ -56,7 +58,13 @@ export function AmountRow({ label, kind, row, actions, onChange }: AmountRowProp
           </View>
         )}
       </Row>
-      {actions.length > 0 && <ActionMenu label={t('amounts.rowActions', { row: label })} title={label} actions={actions} />}
+      {actions.length > 0 && (
+        <ActionMenu
+          label={t('amounts.rowActions', { row: label })}
+          title={label}
+          actions={actions}
+        />
+      )}
     </Row>
   );
 }

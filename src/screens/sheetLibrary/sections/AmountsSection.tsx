@@ -43,11 +43,20 @@ function AmountTable({ sheet, table, onChange, children }: AmountTableProps) {
   function listBandActions(row: LookupRow, index: number): MenuAction[] {
     if (!bandField) return [];
     return [
-      { label: t('amounts.editBand'), icon: 'pencil-outline', onPress: () => setEdited({ row, index, isNew: false }) },
+      {
+        label: t('amounts.editBand'),
+        icon: 'pencil-outline',
+        onPress: () => setEdited({ row, index, isNew: false }),
+      },
       {
         label: t('amounts.addBand'),
         icon: 'plus',
-        onPress: () => setEdited({ row: { ...row, band: getFollowingBand(row) }, index: index + 1, isNew: true }),
+        onPress: () =>
+          setEdited({
+            row: { ...row, band: getFollowingBand(row) },
+            index: index + 1,
+            isNew: true,
+          }),
       },
       {
         label: t('amounts.removeBand'),
@@ -80,7 +89,14 @@ function AmountTable({ sheet, table, onChange, children }: AmountTableProps) {
           title={getFieldLabel(bandField)}
           unit={sheet.params.fields.find(({ name }) => name === bandField)?.unit}
           band={edited.row.band}
-          onApply={(band) => onChange((edited.isNew ? insertItem : replaceItem)(rows, edited.index, { ...edited.row, band }))}
+          onApply={(band) =>
+            onChange(
+              (edited.isNew ? insertItem : replaceItem)(rows, edited.index, {
+                ...edited.row,
+                band,
+              }),
+            )
+          }
           onClose={() => setEdited(null)}
         />
       )}
@@ -101,14 +117,21 @@ export function AmountsSection({ draft, edit, issues }: SheetSectionProps) {
           key={index}
           sheet={draft}
           table={table}
-          onChange={(rows) => edit({ forfaitTable: { quantities, tables: replaceItem(tables, index, { ...table, rows }) } })}
+          onChange={(rows) =>
+            edit({
+              forfaitTable: { quantities, tables: replaceItem(tables, index, { ...table, rows }) },
+            })
+          }
         >
           <IssueBanner issues={issues} path={`forfaitTable.tables.${index}`} />
         </AmountTable>
       ))}
       {quantities.map(({ field, conditions }, index) => (
         <Card key={index}>
-          <CardHeading title={t('amounts.multipliedBy', { field: getFieldLabel(field) })} details={[describeConditions(conditions)]} />
+          <CardHeading
+            title={t('amounts.multipliedBy', { field: getFieldLabel(field) })}
+            details={[describeConditions(conditions)]}
+          />
         </Card>
       ))}
     </Section>

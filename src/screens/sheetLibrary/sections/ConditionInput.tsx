@@ -1,8 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Condition, Operator, SheetDefinition } from '@/api/generated/schema';
-import { Button, Card, DateInput, Grid, Icon, InputFrame, Pill, Row, Select, Stack } from '@/components';
-import { isNumericField, listOperators, listSheetFields, type SheetField } from '@/domain/cee/sheetFields';
+import {
+  Button,
+  Card,
+  DateInput,
+  Grid,
+  Icon,
+  InputFrame,
+  Pill,
+  Row,
+  Select,
+  Stack,
+} from '@/components';
+import {
+  isNumericField,
+  listOperators,
+  listSheetFields,
+  type SheetField,
+} from '@/domain/cee/sheetFields';
 import { removeItem, replaceItem } from '@/domain/sheetLibrary/lists';
 import { FACTOR_RULE } from '@/domain/sheetLibrary/rules';
 
@@ -20,7 +36,12 @@ export const BLANK_CONDITION: Condition = { field: '', op: 'eq', value: '' };
 
 const MAX_CONDITION_COUNT = 10;
 
-function OperandInput({ sheet, field, value: condition, onChange }: ConditionInputProps & { field: SheetField }) {
+function OperandInput({
+  sheet,
+  field,
+  value: condition,
+  onChange,
+}: ConditionInputProps & { field: SheetField }) {
   const { t } = useTranslation('sheetLibrary');
   const { formatValue } = useSheetText(sheet);
   const label = t('conditions.value');
@@ -95,7 +116,10 @@ export function ConditionInput({ sheet, value: condition, onChange }: ConditionI
         {field && (
           <Select
             label={t('conditions.operator')}
-            options={listOperators(field.type).map((op) => ({ value: op, label: t(`conditions.operators.${op}`) }))}
+            options={listOperators(field.type).map((op) => ({
+              value: op,
+              label: t(`conditions.operators.${op}`),
+            }))}
             value={condition.op}
             onChange={changeOperator}
           />
@@ -114,21 +138,41 @@ interface ConditionListInputProps {
   onChange(conditions: Condition[]): void;
 }
 
-export function ConditionListInput({ label, sheet, value, error, onChange }: ConditionListInputProps) {
+export function ConditionListInput({
+  label,
+  sheet,
+  value,
+  error,
+  onChange,
+}: ConditionListInputProps) {
   const { t } = useTranslation('sheetLibrary');
   return (
     <InputFrame label={label} error={error}>
       {value.map((condition, index) => (
         <Card key={index}>
-          <ConditionInput sheet={sheet} value={condition} onChange={(next) => onChange(replaceItem(value, index, next))} />
+          <ConditionInput
+            sheet={sheet}
+            value={condition}
+            onChange={(next) => onChange(replaceItem(value, index, next))}
+          />
           <Row justify="flex-end">
-            <Button variant="text" icon="close" label={t('conditions.remove')} onPress={() => onChange(removeItem(value, index))} />
+            <Button
+              variant="text"
+              icon="close"
+              label={t('conditions.remove')}
+              onPress={() => onChange(removeItem(value, index))}
+            />
           </Row>
         </Card>
       ))}
       {value.length < MAX_CONDITION_COUNT && (
         <Row>
-          <Button variant="secondary" icon="plus" label={t('conditions.add')} onPress={() => onChange([...value, BLANK_CONDITION])} />
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t('conditions.add')}
+            onPress={() => onChange([...value, BLANK_CONDITION])}
+          />
         </Row>
       )}
     </InputFrame>

@@ -20,7 +20,12 @@ export function CriteriaSection({ draft, edit, issues }: SheetSectionProps) {
   const { criteria } = draft;
 
   function setCriterion(index: number, criterion: Criterion) {
-    edit({ criteria: index < criteria.length ? replaceItem(criteria, index, criterion) : [...criteria, criterion] });
+    edit({
+      criteria:
+        index < criteria.length
+          ? replaceItem(criteria, index, criterion)
+          : [...criteria, criterion],
+    });
   }
 
   return (
@@ -37,7 +42,11 @@ export function CriteriaSection({ draft, edit, issues }: SheetSectionProps) {
                   label={t('criteria.actions', { criterion: requirement })}
                   title={requirement}
                   actions={[
-                    { label: t('criteria.edit'), icon: 'pencil-outline', onPress: () => setEditedIndex(index) },
+                    {
+                      label: t('criteria.edit'),
+                      icon: 'pencil-outline',
+                      onPress: () => setEditedIndex(index),
+                    },
                     {
                       label: t('criteria.remove'),
                       icon: 'trash-can-outline',
@@ -53,7 +62,12 @@ export function CriteriaSection({ draft, edit, issues }: SheetSectionProps) {
         })}
       </Card>
       <Row>
-        <Button variant="secondary" icon="plus" label={t('criteria.add')} onPress={() => setEditedIndex(criteria.length)} />
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('criteria.add')}
+          onPress={() => setEditedIndex(criteria.length)}
+        />
       </Row>
       {editedIndex !== null && (
         <CriterionDialog

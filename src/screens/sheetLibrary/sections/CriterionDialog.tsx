@@ -33,7 +33,9 @@ export function CriterionDialog({ sheet, criterion, onApply, onClose }: Criterio
   const language = useLanguage();
   const { field, op, value } = criterion ?? BLANK_CONDITION;
   const getError = (conditions: Condition[] = []) =>
-    validateConditions(conditions, listSheetFields(sheet), '').length > 0 ? t('conditions.incomplete') : undefined;
+    validateConditions(conditions, listSheetFields(sheet), '').length > 0
+      ? t('conditions.incomplete')
+      : undefined;
 
   const form = useForm({
     rules: RULES,
@@ -75,7 +77,12 @@ export function CriterionDialog({ sheet, criterion, onApply, onClose }: Criterio
           </InputFrame>
         )}
       </Field>
-      <TextField name="message" label={t('criteria.message')} hint={t('criteria.messageHint')} autoCorrect />
+      <TextField
+        name="message"
+        label={t('criteria.message')}
+        hint={t('criteria.messageHint')}
+        autoCorrect
+      />
       {criterion?.anyOf && (
         <Field<Condition[][]> name="anyOf">
           {(input) => (

@@ -36,7 +36,9 @@ export function FactorRuleDialog({ title, sheet, rule, onApply, onClose }: Facto
     validate: ({ validFrom = '', validTo, conditions }) => ({
       validTo: validTo && validTo < validFrom ? t('period.reversed') : undefined,
       conditions:
-        validateConditions(conditions, listSheetFields(sheet), '').length > 0 ? t('conditions.incomplete') : undefined,
+        validateConditions(conditions, listSheetFields(sheet), '').length > 0
+          ? t('conditions.incomplete')
+          : undefined,
     }),
     onSubmit(values) {
       onApply({ ...rule, ...values, label: rewriteText(rule.label, language, values.label) });

@@ -56,19 +56,28 @@ export function FactorsSection({ draft, edit, issues }: SheetSectionProps) {
   const rules = savedRules.length === 0 && hasValidDates(draft) ? [defaultRule] : savedRules;
 
   function setRule(index: number, rule: FactorRule) {
-    edit({ precarityFactors: index < rules.length ? replaceItem(rules, index, rule) : [...rules, rule] });
+    edit({
+      precarityFactors: index < rules.length ? replaceItem(rules, index, rule) : [...rules, rule],
+    });
   }
 
   return (
     <Section title={t('factors.title')} description={t('factors.description')}>
       {rules.map((rule, index) => (
         <Card key={index} testID="factor-rule">
-          <CardHeading title={rule.label[language]} details={[describePeriod(rule), describeConditions(rule.conditions)]}>
+          <CardHeading
+            title={rule.label[language]}
+            details={[describePeriod(rule), describeConditions(rule.conditions)]}
+          >
             <ActionMenu
               label={t('factors.ruleActions', { rule: rule.label[language] })}
               title={rule.label[language]}
               actions={[
-                { label: t('factors.edit'), icon: 'pencil-outline', onPress: () => setEditedIndex(index) },
+                {
+                  label: t('factors.edit'),
+                  icon: 'pencil-outline',
+                  onPress: () => setEditedIndex(index),
+                },
                 {
                   label: t('factors.remove'),
                   icon: 'trash-can-outline',
@@ -79,13 +88,22 @@ export function FactorsSection({ draft, edit, issues }: SheetSectionProps) {
               ]}
             />
           </CardHeading>
-          <BracketCells values={rule.factors} rule={FACTOR_RULE} unit="×" onChange={(factors) => setRule(index, { ...rule, factors })} />
+          <BracketCells
+            values={rule.factors}
+            rule={FACTOR_RULE}
+            unit="×"
+            onChange={(factors) => setRule(index, { ...rule, factors })}
+          />
           {rule.additions && (
             <>
               <Text variant="detail" tone="muted">
                 {t('factors.additions')}
               </Text>
-              <BracketCells values={rule.additions} rule={AMOUNT_RULE} onChange={(additions) => setRule(index, { ...rule, additions })} />
+              <BracketCells
+                values={rule.additions}
+                rule={AMOUNT_RULE}
+                onChange={(additions) => setRule(index, { ...rule, additions })}
+              />
             </>
           )}
           <IssueBanner issues={issues} path={`precarityFactors.${index}`} />
@@ -93,7 +111,12 @@ export function FactorsSection({ draft, edit, issues }: SheetSectionProps) {
       ))}
       {savedRules.length > 0 && (
         <Row>
-          <Button variant="secondary" icon="plus" label={t('factors.add')} onPress={() => setEditedIndex(rules.length)} />
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t('factors.add')}
+            onPress={() => setEditedIndex(rules.length)}
+          />
         </Row>
       )}
       {editedIndex !== null && (

@@ -15,13 +15,24 @@ export function FileRulesSection({ details }: { details: SheetDetails }) {
   return (
     <Section title={t('fileRules.title')}>
       <Card>
-        <KeyValueRow label={t('fileRules.visit')} value={t(details.requiresVisit ? 'common:yes' : 'common:no')} />
+        <KeyValueRow
+          label={t('fileRules.visit')}
+          value={t(details.requiresVisit ? 'common:yes' : 'common:no')}
+        />
         <KeyValueRow label={t('fileRules.delay')} value={details.minDaysBeforeWorks} />
-        <KeyValueRow label={t('fileRules.qualifications')} value={joinUnique(details.qualifications.flatMap(({ categories }) => categories))} />
-        <KeyValueRow label={t('fileRules.exclusions')} value={joinUnique(details.exclusions.flatMap(({ sheetCodes }) => sheetCodes))} />
+        <KeyValueRow
+          label={t('fileRules.qualifications')}
+          value={joinUnique(details.qualifications.flatMap(({ categories }) => categories))}
+        />
+        <KeyValueRow
+          label={t('fileRules.exclusions')}
+          value={joinUnique(details.exclusions.flatMap(({ sheetCodes }) => sheetCodes))}
+        />
         <KeyValueRow label={t('fileRules.source')} value={details.source} />
       </Card>
-      {details.caveat && <Banner tone="warning" title={t('version.caveat')} message={details.caveat[language]} />}
+      {details.caveat && (
+        <Banner tone="warning" title={t('version.caveat')} message={details.caveat[language]} />
+      )}
     </Section>
   );
 }

@@ -75,11 +75,21 @@ export function SheetCard({ versions }: { versions: readonly SheetDefinition[] }
           </Text>
           <Text variant="strong">{newest.details.title[language]}</Text>
         </Stack>
-        <IconButton icon="plus" tone="secondary" label={t('version.copyTitle', { code: newest.code })} onPress={() => setIsCopying(true)} />
+        <IconButton
+          icon="plus"
+          tone="secondary"
+          label={t('version.copyTitle', { code: newest.code })}
+          onPress={() => setIsCopying(true)}
+        />
       </Row>
       <View>
         {versions.map((sheet, index) => (
-          <VersionRow key={sheet.version} sheet={sheet} isFirst={index === 0} isLast={index === versions.length - 1} />
+          <VersionRow
+            key={sheet.version}
+            sheet={sheet}
+            isFirst={index === 0}
+            isLast={index === versions.length - 1}
+          />
         ))}
       </View>
       {isCopying && <CopyVersionDialog source={newest} onClose={() => setIsCopying(false)} />}
@@ -94,6 +104,12 @@ const styles = StyleSheet.create({
   timeline: { alignSelf: 'stretch', alignItems: 'center' },
   line: { flex: 1, width: 2 },
   visibleLine: { backgroundColor: colors.border },
-  dot: { width: 12, height: 12, borderWidth: 2, borderColor: colors.controlBorder, borderRadius: radii.pill },
+  dot: {
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+    borderRadius: radii.pill,
+  },
   currentDot: { borderColor: textColors.success, backgroundColor: textColors.success },
 });

@@ -3,7 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetDefinition } from '@/api/generated/schema';
-import { Banner, Button, IconBadge, Row, Screen, Stack, Text, TwoPaneLayout, type MenuAction } from '@/components';
+import {
+  Banner,
+  Button,
+  IconBadge,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  TwoPaneLayout,
+  type MenuAction,
+} from '@/components';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLanguage } from '@/i18n';
 
@@ -44,8 +54,16 @@ export function SheetDraftScreen({ sheet, state, menuActions, children }: SheetD
       menuActions={menuActions}
       footer={
         <>
-          <Button variant="secondary" label={t('common:actions.cancel')} onPress={navigation.goBack} />
-          <Button label={t('common:actions.save')} isLoading={state.isSaving} onPress={state.save} />
+          <Button
+            variant="secondary"
+            label={t('common:actions.cancel')}
+            onPress={navigation.goBack}
+          />
+          <Button
+            label={t('common:actions.save')}
+            isLoading={state.isSaving}
+            onPress={state.save}
+          />
         </>
       }
     >

@@ -26,7 +26,11 @@ export function ValiditySection({ draft, edit }: SheetSectionProps) {
     <Section title={t('version.validity')} description={t('version.validityHint')}>
       <Grid minColumnWidth={160}>
         <DateInput {...getInputProps('validFrom')} onChange={(validFrom) => edit({ validFrom })} />
-        <DateInput {...getInputProps('validTo')} isOptional onChange={(validTo) => edit({ validTo: validTo.trim() || null })} />
+        <DateInput
+          {...getInputProps('validTo')}
+          isOptional
+          onChange={(validTo) => edit({ validTo: validTo.trim() || null })}
+        />
       </Grid>
     </Section>
   );

@@ -45,7 +45,9 @@ export function GrantRowDialog({ row, isCopy, unit, onClose }: GrantRowDialogPro
       const [issue] = isKeyTaken
         ? [{ code: 'overlapping_dates' as const, path: 'validFrom' }]
         : validateGrantRow(savedRow, { sheets, grant: otherRows });
-      return issue ? { [issue.path === 'validTo' ? 'validTo' : 'validFrom']: describeIssue(issue) } : {};
+      return issue
+        ? { [issue.path === 'validTo' ? 'validTo' : 'validFrom']: describeIssue(issue) }
+        : {};
     },
     async onSubmit(values, changes) {
       const rows = listRows(values).map((value) => ({ rowKey: value.key, value }));
@@ -59,7 +61,12 @@ export function GrantRowDialog({ row, isCopy, unit, onClose }: GrantRowDialogPro
       <PeriodFields startHint={isCopy ? t('tables.newPeriodHint') : undefined} />
       <Grid minColumnWidth={140} maxColumnCount={2}>
         {INCOME_BRACKETS.map((bracket) => (
-          <NumberField key={bracket} name={bracket} label={t(`common:incomeBracket.${bracket}`)} unit={unit} />
+          <NumberField
+            key={bracket}
+            name={bracket}
+            label={t(`common:incomeBracket.${bracket}`)}
+            unit={unit}
+          />
         ))}
       </Grid>
       <NumberField name="expenseCeiling" label={t('tables.expenseCeiling')} unit={unit} />

@@ -48,19 +48,36 @@ export function GrantTable() {
           <RowCard
             title={row.label[language]}
             details={[`${row.sheetCode} · ${describePeriod(row)}`]}
-            {...describeRow(row.key, row.label[language], bundledRows.some(({ key }) => key === row.key))}
+            {...describeRow(
+              row.key,
+              row.label[language],
+              bundledRows.some(({ key }) => key === row.key),
+            )}
             copyLabel={t('tables.newPeriod')}
             onEdit={(isCopy) => setEdited({ row, isCopy })}
           >
             {INCOME_BRACKETS.map((bracket) => (
-              <KeyValueRow key={bracket} label={t(`common:incomeBracket.${bracket}`)} value={formatAmount(row, row.amounts[bracket])} />
+              <KeyValueRow
+                key={bracket}
+                label={t(`common:incomeBracket.${bracket}`)}
+                value={formatAmount(row, row.amounts[bracket])}
+              />
             ))}
             <Divider />
-            <KeyValueRow label={t('tables.expenseCeiling')} value={formatAmount(row, row.expenseCeiling)} />
+            <KeyValueRow
+              label={t('tables.expenseCeiling')}
+              value={formatAmount(row, row.expenseCeiling)}
+            />
           </RowCard>
         )}
       />
-      {edited && <GrantRowDialog {...edited} unit={`€${getUnitSuffix(edited.row)}`} onClose={() => setEdited(null)} />}
+      {edited && (
+        <GrantRowDialog
+          {...edited}
+          unit={`€${getUnitSuffix(edited.row)}`}
+          onClose={() => setEdited(null)}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,12 @@ import { FormDialog, Grid, NumberField, Section } from '@/components';
 import { validateIncomeRow } from '@/domain/cee/tableValidation';
 import { CAPPED_BRACKETS } from '@/domain/geography/incomeBrackets';
 import { integerRule } from '@/domain/input';
-import { getCeilingFieldName, listCeilings, toIncomeFormValues, toIncomeRow } from '@/domain/sheetLibrary/incomeRows';
+import {
+  getCeilingFieldName,
+  listCeilings,
+  toIncomeFormValues,
+  toIncomeRow,
+} from '@/domain/sheetLibrary/incomeRows';
 import { useForm } from '@/hooks/useForm';
 import { useReferenceData } from '@/sync';
 
@@ -31,24 +36,38 @@ export function IncomeRowDialog({ row, isCopy, onClose }: IncomeRowDialogProps) 
   const initialValues = toIncomeFormValues({ ...row, year: isCopy ? row.year + 1 : row.year });
 
   const form = useForm({
-    rules: Object.fromEntries(Object.keys(initialValues).map((name) => [name, name === 'year' ? YEAR_RULE : CEILING_RULE])),
+    rules: Object.fromEntries(
+      Object.keys(initialValues).map((name) => [name, name === 'year' ? YEAR_RULE : CEILING_RULE]),
+    ),
     initialValues,
     validate(values) {
       const nextRow = toIncomeRow(row, values);
       const isYearTaken = isCopy && income.some(({ key }) => key === nextRow.key);
       // The path of an issue is its bracket, whose first field shows it.
-      const errors = validateIncomeRow(nextRow).map((issue) => [`${issue.path}_0`, describeIssue(issue)]);
-      return { year: isYearTaken ? t('tables.yearTaken') : undefined, ...Object.fromEntries(errors) };
+      const errors = validateIncomeRow(nextRow).map((issue) => [
+        `${issue.path}_0`,
+        describeIssue(issue),
+      ]);
+      return {
+        year: isYearTaken ? t('tables.yearTaken') : undefined,
+        ...Object.fromEntries(errors),
+      };
     },
     async onSubmit(values, changes) {
       const nextRow = toIncomeRow(row, values);
-      if (isCopy || Object.keys(changes).length > 0) await saveRows({ rowKey: nextRow.key, value: nextRow });
+      if (isCopy || Object.keys(changes).length > 0)
+        await saveRows({ rowKey: nextRow.key, value: nextRow });
       onClose();
     },
   });
 
   return (
-    <FormDialog form={form} title={isCopy ? t(`tables.incomeRegions.${row.region}`) : getIncomeRowLabel(row)} width="wide" onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={isCopy ? t(`tables.incomeRegions.${row.region}`) : getIncomeRowLabel(row)}
+      width="wide"
+      onClose={onClose}
+    >
       {isCopy && <NumberField name="year" label={t('tables.year')} isInteger />}
       {CAPPED_BRACKETS.map((bracket) => (
         <Section key={bracket} title={t(`common:incomeBracket.${bracket}`)}>

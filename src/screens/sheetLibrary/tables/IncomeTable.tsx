@@ -55,13 +55,19 @@ export function IncomeTable() {
   return (
     <>
       <VirtualList
-        data={[...income].sort((first, second) => second.year - first.year || (first.key < second.key ? -1 : 1))}
+        data={[...income].sort(
+          (first, second) => second.year - first.year || (first.key < second.key ? -1 : 1),
+        )}
         getKey={({ key }) => key}
         maxColumnCount={2}
         renderItem={(row) => (
           <RowCard
             title={getIncomeRowLabel(row)}
-            {...describeRow(row.key, getIncomeRowLabel(row), bundledRows.some(({ key }) => key === row.key))}
+            {...describeRow(
+              row.key,
+              getIncomeRowLabel(row),
+              bundledRows.some(({ key }) => key === row.key),
+            )}
             copyLabel={t('tables.copyYear')}
             onEdit={(isCopy) => setEdited({ row, isCopy })}
           >

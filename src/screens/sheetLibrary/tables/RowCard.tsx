@@ -18,7 +18,15 @@ interface RowCardProps {
 }
 
 /** A row of the income or grant table, which can be edited or copied. */
-export function RowCard({ title, details, origin, removalAction, copyLabel, onEdit, children }: RowCardProps) {
+export function RowCard({
+  title,
+  details,
+  origin,
+  removalAction,
+  copyLabel,
+  onEdit,
+  children,
+}: RowCardProps) {
   const { t } = useTranslation(['sheetLibrary', 'common']);
   const actions: MenuAction[] = [
     { label: t('common:actions.edit'), icon: 'pencil-outline', onPress: () => onEdit(false) },
@@ -28,7 +36,11 @@ export function RowCard({ title, details, origin, removalAction, copyLabel, onEd
     <Card style={styles.card} testID="table-row">
       <CardHeading title={title} details={details}>
         <OriginTag origin={origin} />
-        <ActionMenu label={t('tables.rowActions', { row: title })} title={title} actions={removalAction ? [...actions, removalAction] : actions} />
+        <ActionMenu
+          label={t('tables.rowActions', { row: title })}
+          title={title}
+          actions={removalAction ? [...actions, removalAction] : actions}
+        />
       </CardHeading>
       <Divider />
       {children}

@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SolarRegion } from '@/api/generated/schema';
-import { Card, EmptyState, FilterChips, IconButton, Row, SearchBar, Stack, Text, VirtualList } from '@/components';
+import {
+  Card,
+  EmptyState,
+  FilterChips,
+  IconButton,
+  Row,
+  SearchBar,
+  Stack,
+  Text,
+  VirtualList,
+} from '@/components';
 import { matchesSearch } from '@/domain/input';
 import { listSolarTableRows, type SolarTableName, type SolarTableRow } from '@/domain/solar';
 import { useFormat } from '@/i18n';
@@ -37,7 +47,8 @@ function SolarRowCard({ row, onEdit }: { row: SolarTableRow; onEdit(): void }) {
   const label = getSolarRowLabel(row);
   const { origin, removalAction } = useTableOverrides(row.tableName).describeRow(row.rowKey, label);
   const { values } = row;
-  const formatValue = (value: number) => format.quantity(value, getSolarUnit(row.tableName), 3).trim();
+  const formatValue = (value: number) =>
+    format.quantity(value, getSolarUnit(row.tableName), 3).trim();
   const [min, max] = [Math.min(...values), Math.max(...values)].map(formatValue);
 
   return (
@@ -52,8 +63,20 @@ function SolarRowCard({ row, onEdit }: { row: SolarTableRow; onEdit(): void }) {
         </Row>
       </Stack>
       {values.length > 1 && <ValueProfile values={values} />}
-      {removalAction && <IconButton icon={removalAction.icon} tone="secondary" label={removalAction.label} onPress={removalAction.onPress} />}
-      <IconButton icon="pencil-outline" tone="secondary" label={t('tables.editRow', { row: label })} onPress={onEdit} />
+      {removalAction && (
+        <IconButton
+          icon={removalAction.icon}
+          tone="secondary"
+          label={removalAction.label}
+          onPress={removalAction.onPress}
+        />
+      )}
+      <IconButton
+        icon="pencil-outline"
+        tone="secondary"
+        label={t('tables.editRow', { row: label })}
+        onPress={onEdit}
+      />
     </Card>
   );
 }
@@ -71,7 +94,10 @@ export function SolarTable({ tableName }: { tableName: SolarTableName }) {
   return (
     <>
       <VirtualList
-        data={allRows.filter((row) => (!region || row.region === region) && matchesSearch(query, getSolarRowLabel(row)))}
+        data={allRows.filter(
+          (row) =>
+            (!region || row.region === region) && matchesSearch(query, getSolarRowLabel(row)),
+        )}
         getKey={({ rowKey }) => rowKey}
         renderItem={(row) => <SolarRowCard row={row} onEdit={() => setEditedKey(row.rowKey)} />}
         maxColumnCount={2}
@@ -105,6 +131,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingRight: spacing.xs,
   },
-  profile: { width: 72, height: PROFILE_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 1 },
+  profile: {
+    width: 72,
+    height: PROFILE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 1,
+  },
   bar: { flex: 1, borderRadius: 1, backgroundColor: colors.accent },
 });
