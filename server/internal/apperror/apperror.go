@@ -17,6 +17,19 @@ const (
 	FieldTooLong    = "too_long"
 )
 
+// GetFieldReason returns the reason for a value that breaks a JSON Schema keyword.
+func GetFieldReason(schemaKeyword string) string {
+	switch schemaKeyword {
+	case "required", "minLength":
+		return FieldRequired
+	case "minimum", "maximum", "exclusiveMinimum", "exclusiveMaximum":
+		return FieldOutOfRange
+	case "maxLength", "maxItems", "maxProperties":
+		return FieldTooLong
+	}
+	return FieldInvalid
+}
+
 // Error is a failure whose code and message are safe to send to the client.
 type Error struct {
 	Status      int

@@ -98,7 +98,7 @@ func (s *server) requireMembership(ctx context.Context, identity auth.Identity) 
 	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
 	defer cancel()
 	tenant := store.Tenant{OrgID: identity.OrgID, UserID: identity.UserID}
-	return s.store.WithTenantSnapshot(ctx, tenant, func(*store.Tx) error { return nil })
+	return s.store.RequireMember(ctx, tenant, api.RoleViewer)
 }
 
 func sendSocketMessage(socket *websocket.Conn, messageType string) error {

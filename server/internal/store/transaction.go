@@ -71,20 +71,15 @@ func (s *Store) runAsMember(ctx context.Context, tenant Tenant, options *sql.TxO
 	}, options))
 }
 
-// RequireRole returns a forbidden error unless the member has minimumRole (editor or admin) or more.
+// RequireMember checks the tenant's membership and role, for a request that reads no tenant table.
+func (s *Store) RequireMember(ctx context.Context, tenant Tenant, minimumRole api.Role) error {
+	return s.WithTenantSnapshot(ctx, tenant, func(tx *Tx) error { return tx.RequireRole(minimumRole) })
+}
+
+// RequireRole returns a forbidden error unless the member has minimumRole or a higher one.
 func (tx *Tx) RequireRole(minimumRole api.Role) error {
-	if tx.Role == api.RoleAdmin || tx.Role == minimumRole {
+	if tx.Role == api.RoleAdmin || tx.Role == minimumRole || minimumRole == api.RoleViewer {
 		return nil
 	}
 	return apperror.Forbidden("role %s is required, but the member has role %q", minimumRole, tx.Role)
-}
-
-// Query runs SQL with $n placeholders. Unlike Raw, it passes a slice as one PostgreSQL array.
-func (tx *Tx) Query(query string, arguments ...any) (*sql.Rows, error) {
-	return tx.Statement.ConnPool.QueryContext(tx.Statement.Context, query, arguments...)
-}
-
-// QueryRow is Query for a statement that returns one row.
-func (tx *Tx) QueryRow(query string, arguments ...any) *sql.Row {
-	return tx.Statement.ConnPool.QueryRowContext(tx.Statement.Context, query, arguments...)
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"adret/server/api"
+	"adret/server/internal/apperror"
 )
 
 // Fields holds values by their names in the API, as encoding/json decodes them. A rule can also
@@ -33,9 +34,13 @@ func (f Fields) GetUUID(name string) uuid.UUID {
 	return id
 }
 
-// Decode copies the fields into the struct that target points to, by their JSON names.
+// Decode copies the fields into the struct that target points to, by their JSON names. A value
+// that does not fit its Go type is a refusal, since retrying the mutation could never succeed.
 func (f Fields) Decode(target any) error {
-	return convertJSON(f, target)
+	if err := convertJSON(f, target); err != nil {
+		return apperror.Invalid("fields", apperror.FieldInvalid, "%.200v", err)
+	}
+	return nil
 }
 
 // Change is a valid mutation as the rules see it.

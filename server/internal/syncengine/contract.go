@@ -16,7 +16,7 @@ import (
 
 // contract is the part of the OpenAPI document that drives the engine.
 type contract struct {
-	mutation *openapi3.Schema
+	schemas  openapi3.Schemas
 	entities []*entitySchema
 }
 
@@ -47,7 +47,7 @@ var loadContract = sync.OnceValues(func() (*contract, error) {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
 	}
 	schemas := document.Components.Schemas
-	loaded := &contract{mutation: schemas["Mutation"].Value}
+	loaded := &contract{schemas: schemas}
 	for _, schemaName := range slices.Sorted(maps.Keys(schemas)) {
 		if _, isRecord := schemas[schemaName].Value.Extensions["x-record"]; !isRecord {
 			continue

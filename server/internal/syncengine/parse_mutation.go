@@ -12,7 +12,7 @@ func (e *Engine) parseMutation(text json.RawMessage) (*mutation, *apperror.Error
 	if err := json.Unmarshal(text, &envelope); err != nil {
 		return nil, apperror.Invalid("mutation", apperror.FieldInvalid, "%.200v", err)
 	}
-	if err := e.contract.mutation.VisitJSON(envelope, schemaValidationOptions...); err != nil {
+	if err := e.contract.schemas["Mutation"].Value.VisitJSON(envelope, schemaValidationOptions...); err != nil {
 		return nil, newValidationError(*describeSchemaError("mutation", err))
 	}
 	var parsed mutation

@@ -93,7 +93,7 @@ func describeSchemaError(name string, err error) *api.FieldError {
 		path = append(path, cause.JSONPointer()...)
 		if cause.Reason != "" {
 			fieldError.Message = cause.Reason
-			fieldError.Code = getReasonCode(cause.SchemaField)
+			fieldError.Code = apperror.GetFieldReason(cause.SchemaField)
 		}
 	}
 	if errors.Is(err, errYearOutOfRange) {
@@ -103,14 +103,4 @@ func describeSchemaError(name string, err error) *api.FieldError {
 		fieldError.Message = fmt.Sprintf("at %q: %s", strings.Join(path, "."), fieldError.Message)
 	}
 	return fieldError
-}
-
-func getReasonCode(schemaKeyword string) string {
-	switch schemaKeyword {
-	case "minimum", "maximum", "exclusiveMinimum", "exclusiveMaximum":
-		return apperror.FieldOutOfRange
-	case "maxLength", "maxItems", "maxProperties":
-		return apperror.FieldTooLong
-	}
-	return apperror.FieldInvalid
 }
