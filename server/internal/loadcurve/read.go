@@ -86,6 +86,9 @@ func ReadFiles(files [][]byte) ([]Reading, error) {
 		}
 		readings = append(readings, curve.readings...)
 	}
+	if len(readings) == 0 {
+		return nil, apperror.New(http.StatusUnprocessableEntity, api.ErrorCodeLoadCurveTooShort, "the files hold no reading")
+	}
 	return removeOverlaps(readings), nil
 }
 

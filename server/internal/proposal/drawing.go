@@ -9,7 +9,7 @@ import (
 )
 
 const (
-	figureMarginMM  = 8
+	figureMarginMM  = 7
 	outlineWidthMM  = 0.18
 	maxScaleBarPart = 0.25
 )
@@ -41,6 +41,7 @@ type drawingPath struct {
 	Fill    string
 	Stroke  string
 	Opacity float64
+	IsZone bool
 }
 
 // figure places a drawing in the middle of a frame. Lengths are millimetres.
@@ -76,7 +77,7 @@ func formatPathData(polygons [][]int) string {
 }
 
 func newDrawingPath(shape api.ProposalShape) drawingPath {
-	path := drawingPath{Data: formatPathData(shape.Polygons), Opacity: 1}
+	path := drawingPath{Data: formatPathData(shape.Polygons), Opacity: 1, IsZone: shape.Kind == api.ProposalShapeKindZone}
 	if shape.Kind == api.ProposalShapeKindShadow {
 		// Each page sets the colour, to suit its background.
 		path.Fill, path.Stroke = "currentColor", "currentColor"
@@ -84,7 +85,7 @@ func newDrawingPath(shape api.ProposalShape) drawingPath {
 	}
 	style := shapeStyles[shape.Kind]
 	path.Fill, path.Stroke = mixColors(style.dark, style.light, shape.Intensity), style.stroke
-	if shape.Kind == api.ProposalShapeKindZone {
+	if path.IsZone {
 		path.Opacity = roundCoordinate(0.25 + 0.35*shape.Intensity)
 	}
 	return path

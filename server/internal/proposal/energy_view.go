@@ -8,9 +8,9 @@ import (
 )
 
 const (
-	monthlyChartHeightMM = 66
+	monthlyChartHeightMM = 82
 	dayChartWidthMM      = 85
-	dayChartHeightMM     = 48
+	dayChartHeightMM     = 60
 	hourLabelInterval    = 6
 )
 

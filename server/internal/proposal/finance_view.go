@@ -10,7 +10,7 @@ import (
 const (
 	studyYearCount        = 20
 	milestoneInterval     = 5
-	cashFlowChartHeightMM = 68
+	cashFlowChartHeightMM = 104
 )
 
 type milestone struct {
@@ -26,6 +26,7 @@ type financeView struct {
 	SurplusRevenue         decimal.Decimal
 	AnnualSavings          decimal.Decimal
 	ROI                    string
+	HasGain bool
 	Milestones             []milestone
 	CashFlowChart          *chart
 }
@@ -62,6 +63,7 @@ func newFinanceView(document Document) (financeView, error) {
 			view.Milestones = append(view.Milestones, milestone{year, savings, balance})
 		}
 	}
+	view.HasGain = balances[studyYearCount] >= 0
 	view.CashFlowChart = newCashFlowChart(balances)
 	return view, nil
 }

@@ -8,6 +8,7 @@ import (
 	"regexp"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/shopspring/decimal"
 
@@ -27,6 +28,11 @@ var documentTemplate = template.Must(template.New("document.html").Funcs(templat
 	"formatDirection": formatDirection,
 }).ParseFS(templateFiles, "templates/*"))
 
+const (
+	maxRegularNameLength = 60
+	maxRegularBlockLength = 260
+)
+
 var imageDataURIPattern = regexp.MustCompile(`^data:image/(png|jpeg);base64,[A-Za-z0-9+/=]+$`)
 
 // Party is the client or the installer. Absent values are empty.
@@ -35,6 +41,18 @@ type Party struct {
 	Address  string
 	Postcode string
 	City     string
+}
+
+// GetSizeClass returns the CSS class that keeps a long name or address within its block.
+func (p Party) GetSizeClass() string {
+	switch {
+	case utf8.RuneCountInString(p.Name+p.Address+p.City) > maxRegularBlockLength:
+		return "long-text"
+	case utf8.RuneCountInString(p.Name) > maxRegularNameLength:
+		return "long-name"
+	default:
+		return ""
+	}
 }
 
 // Installer is the organisation that issues the proposal.

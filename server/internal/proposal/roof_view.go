@@ -12,12 +12,13 @@ import (
 // These lengths, in millimetres, match templates/style.css.
 const (
 	contentWidthMM    = 178
-	roofPageHeightMM  = 212
+	roofPageHeightMM  = 228
 	coverWidthMM      = 194
 	coverHeightMM     = 112
 	figureGapMM       = 4
 	minFigureHeightMM = 72
-	maxFigureHeightMM = 92
+	maxFigureHeightMM = 110
+	sidePlanWidthMM = 104
 	tableFrameMM      = 28
 	faceRowMM         = 7.5
 	nameLineMM        = 4.2
@@ -25,8 +26,8 @@ const (
 
 // Names are measured as if every character were a capital W, the widest letter.
 const (
-	maxInlineNameLength = 16
-	nameLineLength      = 56
+	maxInlineNameLength = 14
+	nameLineLength      = 52
 )
 
 type faceRow struct {
@@ -71,14 +72,19 @@ func newRoofView(content api.ProposalContent) roofView {
 		view.HasShade = view.HasShade || face.ShadeLossPct > 0
 	}
 
-	freeHeight := roofPageHeightMM - measureTable(view.FirstTable)
-	width, height := float64(contentWidthMM-figureGapMM)/2, min(freeHeight, maxFigureHeightMM)
-	if stackedHeight := (freeHeight - figureGapMM) / 2; stackedHeight >= minFigureHeightMM-2*figureGapMM {
-		width, height = contentWidthMM, stackedHeight
-	}
-	view.Plan = newFigure("plan", content.PlanView, width, height)
-	view.Perspective = newFigure("perspective", content.PerspectiveView, width, height)
+	view.Plan, view.Perspective = arrangeFigures(content, roofPageHeightMM-measureTable(view.FirstTable))
 	return view
+}
+
+// arrangeFigures stacks the two views or puts them side by side, whichever draws the plan larger.
+func arrangeFigures(content api.ProposalContent, freeHeight float64) (plan, perspective figure) {
+	stackedHeight, sideHeight := (freeHeight-figureGapMM)/2, min(freeHeight, maxFigureHeightMM)
+	stackedPlan := newFigure("plan", content.PlanView, contentWidthMM, stackedHeight)
+	sidePlan := newFigure("plan", content.PlanView, sidePlanWidthMM, sideHeight)
+	if stackedHeight >= minFigureHeightMM || stackedPlan.Scale > sidePlan.Scale {
+		return stackedPlan, newFigure("perspective", content.PerspectiveView, contentWidthMM, stackedHeight)
+	}
+	return sidePlan, newFigure("perspective", content.PerspectiveView, contentWidthMM-sidePlanWidthMM-figureGapMM, sideHeight)
 }
 
 func newFaceRow(face api.ProposalFace, number int) faceRow {

@@ -3,7 +3,7 @@
 <p class="eyebrow">Hypothèses et sources</p>
 <h2>Comment ces chiffres sont calculés</h2>
 </header>
-<table>
+<table class="assumptions">
 <tbody><tr><td>Productible de référence, département {{.Departement}} <span class="muted">(sud, 30°, avant pertes)</span></td><td><strong>{{formatNumber .Content.ReferenceYield 0}}&nbsp;kWh par kWc</strong></td></tr></tbody>
 <tbody><tr><td>Pertes du système <span class="muted">(onduleur, câbles, salissure)</span></td><td><strong>{{formatCompact .Content.SystemLossPct 1}}&nbsp;%</strong></td></tr></tbody>
 <tbody><tr><td>Consommation annuelle du foyer</td><td><strong>{{formatNumber .Content.ConsumptionKWh 0}}&nbsp;kWh</strong></td></tr></tbody>
@@ -35,10 +35,10 @@
 <h3>Étude valable jusqu’au {{formatDate .ValidUntil}}</h3>
 <p>Ce document est une étude non contractuelle. Il ne constitue pas un devis et ne vous engage à rien. Les résultats sont des estimations et ne sont pas garantis.</p>
 </div>
-<div class="contact">
+<div class="contact {{.Installer.GetSizeClass}}">
 <div>
 <p class="eyebrow">Votre installateur</p>
-<h3>{{.Installer.Name}}</h3>
+<h3 class="party">{{.Installer.Name}}</h3>
 {{template "address" .Installer.Party}}
 </div>
 <div>

@@ -1,7 +1,7 @@
 <section class="page cover">
-<div class="brand">
+<div class="brand {{.Installer.GetSizeClass}}">
 {{with .Logo}}<img src="{{.}}" alt="">{{end}}
-<strong>{{.Installer.Name}}</strong>
+<strong class="party">{{.Installer.Name}}</strong>
 </div>
 <div class="hero">
 <svg class="sun" viewBox="0 0 100 100"><circle cx="50" cy="50" r="50" opacity=".07"/><circle cx="50" cy="50" r="37" opacity=".12"/><circle cx="50" cy="50" r="24"/></svg>
@@ -16,9 +16,9 @@
 <div><dd>{{formatYears .Content.PaybackYears}}</dd><dt>Temps de retour</dt></div>
 </dl>
 <div class="recipient">
-<div class="client">
+<div class="client {{.Client.GetSizeClass}}">
 <p class="eyebrow">Préparée pour</p>
-<h2{{if gt (len .Client.Name) 60}} class="long"{{end}}>{{.Client.Name}}</h2>
+<h2 class="party">{{.Client.Name}}</h2>
 {{template "address" .Client}}
 </div>
 <div class="dates">

@@ -8,7 +8,7 @@
 <body>
 <svg class="definitions"><defs>
 {{- range .Roof.Drawings}}
-<g id="{{.ID}}" stroke-linejoin="round" fill-rule="evenodd">{{range .Paths}}<path d="{{.Data}}" fill="{{.Fill}}" stroke="{{.Stroke}}"{{if lt .Opacity 1.0}} fill-opacity="{{.Opacity}}"{{end}}/>{{end}}</g>
+<g id="{{.ID}}" stroke-linejoin="round" fill-rule="evenodd">{{range .Paths}}<path d="{{.Data}}" fill="{{.Fill}}" stroke="{{.Stroke}}"{{if .IsZone}} class="zone" fill-opacity="{{.Opacity}}"{{end}}/>{{end}}</g>
 {{- end}}
 </defs></svg>
 {{template "cover.html" .}}

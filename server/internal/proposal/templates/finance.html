@@ -17,7 +17,7 @@
 </table>
 <div class="heading">
 <h3>Bilan cumulé année après année, en euros</h3>
-<p class="legend"><span><i class="deficit"></i>Reste à amortir</span><span><i class="gain"></i>Gain net</span></p>
+<p class="legend"><span><i class="deficit"></i>Reste à amortir</span>{{if .Finance.HasGain}}<span><i class="gain"></i>Gain net</span>{{end}}</p>
 </div>
 {{template "chart" .Finance.CashFlowChart}}
 <table>

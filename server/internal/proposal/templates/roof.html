@@ -33,7 +33,7 @@
 {{with .Roof.Plan}}
 <svg width="{{.Width}}mm" height="{{.Height}}mm" viewBox="0 0 {{.Width}} {{.Height}}">
 {{template "drawing" .}}
-{{- range .Labels}}<circle class="marker" cx="{{.X}}" cy="{{.Y}}" r="2.3"/><text class="marker" x="{{.X}}" y="{{.Y}}" dy="0.9">{{.Number}}</text>{{end}}
+{{- range .Labels}}<circle class="marker" cx="{{.X}}" cy="{{.Y}}" r="2.1"/><text class="marker" x="{{.X}}" y="{{.Y}}" dy="0.9">{{.Number}}</text>{{end}}
 <text class="caption" x="4" y="5.5">Vue en plan</text>
 <g transform="translate({{.Width}} 0)"><path class="north" d="M-4.5 2.5l1.6 4.6-1.6-1-1.6 1z"/><text class="caption" x="-9.4" y="6">N</text></g>
 <g transform="translate(4 {{.Height}})"><path class="scale-bar" d="M0 -4.5v1.2h{{.ScaleBarWidth}}v-1.2"/><text x="{{.ScaleBarWidth}}" dx="1.5" y="-3">{{formatCompact .ScaleBarM 0}}&nbsp;m</text></g>

@@ -27,7 +27,8 @@ footer .issuer { flex: 1; min-width: 0; overflow: hidden; text-overflow: ellipsi
 .hero .eyebrow { font-size: 10pt; color: #FD8F5A; }
 .hero h1 { position: relative; margin-top: 2mm; font-size: 34pt; line-height: 1.1; }
 .sun { position: absolute; top: -14mm; right: -12mm; width: 88mm; height: 88mm; fill: var(--orange); }
-.house { position: absolute; left: 8mm; top: 50mm; width: 194mm; height: calc(100% - 66mm); color: #182846; }
+.house { position: absolute; left: 8mm; top: 50mm; width: 194mm; height: calc(100% - 66mm); color: #182846; --zones: hidden; }
+.zone { visibility: var(--zones, visible); }
 .figures { position: relative; display: flex; margin: -13mm 16mm 0; padding: 5.5mm 0; border: .25mm solid var(--rule); border-top: 1mm solid var(--orange); border-radius: 2mm; background: #FFF; text-align: center; }
 .figures div { flex: 1 1 auto; padding: 0 2mm; }
 .figures div + div { border-left: .25mm solid var(--rule); }
@@ -37,7 +38,6 @@ dt { font-size: 8.5pt; color: var(--muted); }
 .recipient { display: flex; gap: 10mm; min-height: 42mm; padding: 11mm 16mm 0; font-size: 10.5pt; }
 .recipient .client { flex: 1; min-width: 0; }
 .recipient .eyebrow, .recipient h2 { margin-bottom: 1.5mm; }
-.recipient h2.long { font-size: 12pt; }
 .recipient .dates { flex: none; text-align: right; font-size: 9.5pt; line-height: 1.6; }
 
 .views { display: flex; flex-wrap: wrap; justify-content: space-between; row-gap: 4mm; }
@@ -51,7 +51,7 @@ text.marker { font-weight: 700; text-anchor: middle; fill: var(--navy); }
 i { display: inline-block; width: 2.4mm; height: 2.4mm; margin-right: 1.5mm; border-radius: .6mm; }
 i.panel { background: #183062; }
 i.roof { background: #DE7C52; }
-i.shade { background: #8B7CD3; }
+i.shade { background: #A8688A; }
 i.consumption { width: 4mm; height: .6mm; vertical-align: middle; background: var(--navy); }
 .self { background: var(--orange); fill: var(--orange); }
 .surplus { background: var(--peach); fill: var(--peach); }
@@ -99,7 +99,8 @@ col.direction { width: 29mm; }
 table + .heading { margin-top: 7mm; }
 .chart + table { margin-top: 3mm; }
 
-.method { display: flex; gap: 7mm; margin: 6mm 0; font-size: 9pt; color: #374151; }
+.assumptions td { height: 10.5mm; }
+.method { display: flex; gap: 7mm; margin: 7mm 0; color: #374151; }
 .method div { flex: 1; padding-top: 2.5mm; border-top: .7mm solid var(--orange); }
 .method h3, .notice h3 { margin-bottom: 1mm; }
 .notice { padding: 5mm 6mm; border-radius: 2.5mm; background: #FFF3EB; }
@@ -109,4 +110,6 @@ table + .heading { margin-top: 7mm; }
 .contact .eyebrow { color: #FD8F5A; }
 .contact h3 { margin: 1mm 0; font-size: 13pt; line-height: 1.2; }
 .contact h3, .contact strong { color: #FFF; }
+.long-name .party { font-size: 11pt; }
+.long-text, .long-text .party { font-size: 7.5pt; line-height: 1.25; }
 .credit { font-size: 7.5pt; color: var(--muted); }

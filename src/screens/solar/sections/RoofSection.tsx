@@ -48,6 +48,6 @@ export function RoofSection({ models, onOpenDesigner }: RoofSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { height: 220 },
+  illustration: { height: 206 },
   facts: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
