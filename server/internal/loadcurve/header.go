@@ -13,6 +13,8 @@ const noColumn = -1
 var errNoHeader = refuseFile(api.ErrorCodeLoadCurveUnknownFormat,
 	"no header row with Horodate and Valeur, or with Début, Fin and Valeur")
 
+var errNoReading = refuseFile(api.ErrorCodeLoadCurveTooShort, "the table holds no reading")
+
 // A dot stands for an accented letter, which Enedis writes with or without its accent.
 var (
 	startHeaderPattern = regexp.MustCompile(`(?i)^d.{1,2}but$`)

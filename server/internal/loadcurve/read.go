@@ -16,8 +16,8 @@ import (
 
 // Limits of one import.
 const (
-	MaxFileCount          = 60
-	MaxTotalBytes         = 10 << 20
+	maxFileCount          = 60
+	maxTotalBytes         = 10 << 20
 	maxTotalUnzippedBytes = 64 << 20
 )
 
@@ -98,10 +98,10 @@ func checkLimits(files [][]byte) error {
 		byteCount += len(content)
 		unzippedByteCount += measureUnzippedBytes(content)
 	}
-	if len(files) > MaxFileCount || byteCount > MaxTotalBytes || unzippedByteCount > maxTotalUnzippedBytes {
+	if len(files) > maxFileCount || byteCount > maxTotalBytes || unzippedByteCount > maxTotalUnzippedBytes {
 		return apperror.New(http.StatusUnprocessableEntity, api.ErrorCodeLoadCurveTooLarge,
 			"got %d files of %d bytes (%d unzipped); the limits are %d files of %d bytes (%d unzipped)",
-			len(files), byteCount, unzippedByteCount, MaxFileCount, MaxTotalBytes, maxTotalUnzippedBytes)
+			len(files), byteCount, unzippedByteCount, maxFileCount, maxTotalBytes, maxTotalUnzippedBytes)
 	}
 	return nil
 }

@@ -3,6 +3,7 @@ package loadcurve
 import (
 	"archive/zip"
 	"bytes"
+	"cmp"
 	"encoding/csv"
 	"errors"
 	"io"
@@ -131,8 +132,8 @@ func measureUnzippedBytes(content []byte) uint64 {
 	return byteCount
 }
 
-// readWorkbook returns the first sheet that is a consumption load curve. A workbook can also hold
-// daily totals or production, and their refusal is returned only if no sheet is usable.
+// readWorkbook merges the sheets that are consumption load curves. A workbook can also hold daily
+// totals or production, and their refusal is returned only if no sheet is usable.
 func readWorkbook(content []byte) (curve, error) {
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
 		UnzipSizeLimit:    maxTotalUnzippedBytes,
@@ -144,7 +145,8 @@ func readWorkbook(content []byte) (curve, error) {
 	defer workbook.Close()
 
 	var collector rowCollector
-	var sheetErrors []error
+	var merged curve
+	unusableErr := errNoHeader
 	for _, sheetName := range workbook.GetSheetList() {
 		collector.rows = nil
 		if err := collectSheet(workbook, sheetName, &collector); err != nil {
@@ -155,13 +157,17 @@ func readWorkbook(content []byte) (curve, error) {
 			continue
 		}
 		header.isProduction = strings.Contains(strings.ToLower(sheetName), "production")
-		result, err := parseCurve(collector.rows, header)
-		if err == nil {
-			return result, nil
+		sheet, err := parseCurve(collector.rows, header)
+		if cause, isRefusal := errors.AsType[*refusal](err); isRefusal && cause.lineNumber > 0 {
+			return curve{}, err
 		}
-		sheetErrors = append(sheetErrors, err)
+		unusableErr = cmp.Or(err, errNoReading)
+		merged = curve{append(merged.readings, sheet.readings...), cmp.Or(merged.meterNumber, sheet.meterNumber)}
 	}
-	return curve{}, append(sheetErrors, errNoHeader)[0]
+	if len(merged.readings) == 0 {
+		return curve{}, unusableErr
+	}
+	return merged, nil
 }
 
 func collectSheet(workbook *excelize.File, sheetName string, collector *rowCollector) error {

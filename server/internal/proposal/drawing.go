@@ -41,7 +41,7 @@ type drawingPath struct {
 	Fill    string
 	Stroke  string
 	Opacity float64
-	IsZone bool
+	IsZone  bool
 }
 
 // figure places a drawing in the middle of a frame. Lengths are millimetres.

@@ -26,7 +26,7 @@ type financeView struct {
 	SurplusRevenue         decimal.Decimal
 	AnnualSavings          decimal.Decimal
 	ROI                    string
-	HasGain bool
+	HasGain                bool
 	Milestones             []milestone
 	CashFlowChart          *chart
 }

@@ -29,7 +29,7 @@ var documentTemplate = template.Must(template.New("document.html").Funcs(templat
 }).ParseFS(templateFiles, "templates/*"))
 
 const (
-	maxRegularNameLength = 60
+	maxRegularNameLength  = 60
 	maxRegularBlockLength = 260
 )
 

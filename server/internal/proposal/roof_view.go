@@ -18,7 +18,7 @@ const (
 	figureGapMM       = 4
 	minFigureHeightMM = 72
 	maxFigureHeightMM = 110
-	sidePlanWidthMM = 104
+	sidePlanWidthMM   = 104
 	tableFrameMM      = 28
 	faceRowMM         = 7.5
 	nameLineMM        = 4.2

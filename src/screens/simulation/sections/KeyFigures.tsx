@@ -11,7 +11,12 @@ export function KeyFigures({ study }: { study: ReadyStudy }) {
   return (
     <Grid minColumnWidth={isPhone ? 150 : 180} maxColumnCount={3} gap="md">
       {Object.entries(figures).map(([name, { icon, ...figure }]) => (
-        <MetricCard key={name} testID={`simulation-${name}`} icon={isPhone ? undefined : icon} {...figure} />
+        <MetricCard
+          key={name}
+          testID={`simulation-${name}`}
+          icon={isPhone ? undefined : icon}
+          {...figure}
+        />
       ))}
     </Grid>
   );
