@@ -1,6 +1,8 @@
 import type { CreateFields } from '@/api/records';
 import { addDays, getToday } from '@/domain/dates';
 
+import { HEAT_PUMP_PARAMS } from './operationFixtures';
+
 /** A house in Lyon, in climate zone H1. */
 export const PROJECT_FIELDS: CreateFields<'project'> = {
   clientName: 'Martin',
@@ -24,18 +26,7 @@ export function createHeatPumpFields(projectId: string): CreateFields<'operation
     sheetCode: 'BAR-TH-171',
     signedAt: addDays(getToday(), -20),
     completedAt: addDays(getToday(), -2),
-    params: {
-      heatedAreaM2: 100,
-      etasPct: 130,
-      usage: 'heating',
-      emitterType: 'radiators',
-      controllerClass: 'VI',
-      hasSizingNote: true,
-      hasProductSheet: true,
-      hasOtherHeatingSystem: false,
-      replacedHeating: 'oil',
-      isApprovedModel: true,
-    },
+    params: HEAT_PUMP_PARAMS,
   };
 }
 

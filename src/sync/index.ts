@@ -6,6 +6,7 @@ export * from './hooks/recordHooks';
 export { useAuditEntries } from './hooks/useAuditEntries';
 export { listChangedFields } from './listChangedFields';
 export type { FailedMutation, QueuedMutation } from './queue/types';
+export { mergeFields } from './rules/mergeFields';
 export type { ResolvedReferenceData } from './rules/resolveReferenceData';
 export { clearAccountData } from './storage/clearAccountData';
 export { useSyncEngine } from './SyncContext';

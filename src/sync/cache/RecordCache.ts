@@ -20,6 +20,7 @@ const UNCONFIRMED_VERSION = -1;
 interface StoredState {
   formatVersion: number;
   cursor: Cursor;
+  lastSyncedAt: string | null;
 }
 
 interface PulledRecord {
@@ -40,8 +41,10 @@ export class RecordCache {
   readonly details: DetailCache;
   readonly changes = new Emitter<RecordIdsByEntity>();
   cursor = INITIAL_CURSOR;
+  /** When a pull last found the cache complete, to the minute. */
+  lastSyncedAt: string | null = null;
   private readonly summaries: SummaryCache;
-  private storedCursor = INITIAL_CURSOR;
+  private storedState: StoredState | null = null;
 
   constructor(private readonly storage: AccountStorage) {
     this.details = new DetailCache(storage);
@@ -54,7 +57,9 @@ export class RecordCache {
       const state = await this.storage.readValue<StoredState>(STATE_KEY);
       if (state?.formatVersion === CACHE_FORMAT_VERSION) {
         await this.summaries.load();
-        this.cursor = this.storedCursor = state.cursor;
+        this.cursor = state.cursor;
+        this.lastSyncedAt = state.lastSyncedAt;
+        this.storedState = state;
         return;
       }
     } catch (error) {
@@ -91,10 +96,11 @@ export class RecordCache {
   /** Stores the records before the cursor, so that a crash can only cause a repeated page. */
   async writeCheckpoint(): Promise<void> {
     await this.summaries.writeDirtyBuckets();
-    if (isDeepEqual(this.cursor, this.storedCursor)) return;
-    const state: StoredState = { formatVersion: CACHE_FORMAT_VERSION, cursor: this.cursor };
+    const { cursor, lastSyncedAt } = this;
+    const state: StoredState = { formatVersion: CACHE_FORMAT_VERSION, cursor, lastSyncedAt };
+    if (isDeepEqual(state, this.storedState)) return;
     await this.storage.writeValue(STATE_KEY, state);
-    this.storedCursor = state.cursor;
+    this.storedState = state;
   }
 
   private listUnconfirmedRecords(): Tombstone[] {

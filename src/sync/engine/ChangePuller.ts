@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { toApiError } from '@/api/ApiError';
 import type { PullPage } from '@/api/generated/schema';
 import type { SyncService } from '@/api/services/syncService';
@@ -35,13 +37,15 @@ export class ChangePuller {
       return false;
     }
     await this.cache.applyPage(page);
+    const isComplete = !page.hasMore && stage === 'incremental';
+    if (isComplete) this.cache.lastSyncedAt = dayjs(this.getNow()).startOf('minute').toISOString();
 
     const elapsedMs = Math.abs(this.getNow().getTime() - this.checkpointTime);
     if (!page.hasMore || elapsedMs >= CHECKPOINT_INTERVAL_MS) {
       await this.cache.writeCheckpoint();
       this.checkpointTime = this.getNow().getTime();
     }
-    if (page.hasMore || stage !== 'incremental') return false;
+    if (!isComplete) return false;
 
     const survivorIds = await this.findRestoreSurvivors(page.epoch);
     const now = this.getNow();

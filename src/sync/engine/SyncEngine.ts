@@ -50,14 +50,12 @@ export class SyncEngine {
   private readonly syncJob: RetryingJob;
   private readonly auditJob: RetryingJob;
   private readonly liveUpdates: LiveUpdates;
-  private readonly getNow: () => Date;
   private unsubscribers: (() => void)[] = [];
   private loading: Promise<void> | null = null;
   private isLoaded = false;
   private isOnline = false;
   private isForeground = false;
   private isCatchingUp = true;
-  private lastSyncedAt: string | null = null;
 
   constructor(private readonly options: SyncEngineOptions) {
     const { account, apiClient, backoff = DEFAULT_BACKOFF, createId = createRandomId } = options;
@@ -66,7 +64,6 @@ export class SyncEngine {
     const storage = new AccountStorage(options.storage, account);
     this.account = account;
     this.storage = storage;
-    this.getNow = getNow;
     this.replica = new LocalReplica({ account, storage, service, getNow, createId, reportError });
     this.records = this.replica.view;
 
@@ -187,7 +184,7 @@ export class SyncEngine {
       isOnline: this.isOnline,
       isLoaded: this.isLoaded,
       isCatchingUp: this.isCatchingUp,
-      lastSyncedAt: this.lastSyncedAt,
+      lastSyncedAt: this.replica.cache.lastSyncedAt,
       lastError: this.syncJob.lastError,
       cursor: this.replica.cache.cursor,
       queue: this.replica.queue.state,
@@ -230,7 +227,6 @@ export class SyncEngine {
       isUpToDate = await this.puller.pullPage();
       this.stateChanges.emit();
     }
-    this.lastSyncedAt = this.getNow().toISOString();
     this.auditJob.schedule();
   }
 

@@ -27,7 +27,7 @@ function useEngineValue<Value>(read: () => Value): Value {
   return useSyncExternalStore(subscribe, read);
 }
 
-/** Renders again after every synchronisation. For one field, prefer `useSyncStatusField`. */
+/** Renders again when any field changes. For one field, prefer `useSyncStatusField`. */
 export function useSyncStatus(): SyncStatus {
   const engine = useSyncEngine();
   const previousStatus = useRef<SyncStatus>(undefined);

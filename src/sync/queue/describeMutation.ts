@@ -11,10 +11,14 @@ const IDENTITY_FIELDS = [
   'reference',
   'sheetCode',
   'code',
+  'version',
+  'sortIndex',
+  'tableName',
   'email',
   'rowKey',
   'projectId',
   'operationId',
+  'roofFaceId',
   'batchId',
 ];
 

@@ -108,6 +108,18 @@ describe('stored formats', () => {
   });
 });
 
+describe('the time of the last synchronisation', () => {
+  it('survives a restart without a network', async () => {
+    const { device } = await createSyncTestContext();
+    await device.setOnline(false);
+
+    await device.restart();
+
+    const ageMs = Date.now() - Date.parse(device.engine.getStatus().lastSyncedAt ?? '');
+    expect(ageMs).toBeLessThan(60_000);
+  });
+});
+
 describe('detail fields', () => {
   it('stay out of memory and are read on demand', async () => {
     const { server, device, projectId } = await createSyncTestContext();

@@ -1,6 +1,7 @@
 export const sync = {
   title: 'Sync',
   synchronise: 'Sync now',
+  synchronised: 'Sync complete',
   indicatorLabel: 'Sync: {{status}}',
   pendingMark: 'Not sent yet',
   pendingCount_one: '{{count}} pending edit',
@@ -54,6 +55,7 @@ export const sync = {
     batch: 'Batches',
     proposal: 'Proposals',
   },
+  invalidFields: 'Check: {{fields}}',
   pending: {
     title: 'Waiting to be sent',
     description: 'These edits already show on this device. They are sent in this order.',
@@ -64,6 +66,7 @@ export const sync = {
     open: 'Open',
     openLabel: 'Open {{name}}',
     retryLabel: 'Retry the edit of {{name}}',
+    allEdits: 'All refused edits',
     retryAll: 'Retry all',
     discard: 'Discard',
     discardLabel: 'Discard the edit of {{name}}',
@@ -76,15 +79,5 @@ export const sync = {
     bannerTitle_one: 'One of your edits was not applied',
     bannerTitle_other: '{{count}} of your edits were not applied',
     review: 'See what you typed',
-  },
-  actions: { create: 'Created', update: 'Edited', delete: 'Deleted' },
-  showAllFields_one: 'Show {{count}} more field',
-  showAllFields_other: 'Show {{count}} more fields',
-  operationCount_one: '{{count}} operation',
-  operationCount_other: '{{count}} operations',
-  commandFields: {
-    addOperationIds: 'Added to the batch',
-    removeOperationIds: 'Removed from the batch',
-    resend: 'Send the invitation again',
   },
 };

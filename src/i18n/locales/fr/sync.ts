@@ -3,6 +3,7 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   title: 'Synchronisation',
   synchronise: 'Synchroniser',
+  synchronised: 'Synchronisation terminée',
   indicatorLabel: 'Synchronisation : {{status}}',
   pendingMark: 'Pas encore envoyé',
   pendingCount_one: '{{count}} modification en attente',
@@ -58,6 +59,7 @@ export const sync: typeof english = {
     batch: 'Lots',
     proposal: 'Propositions',
   },
+  invalidFields: 'À vérifier : {{fields}}',
   pending: {
     title: 'En attente d’envoi',
     description:
@@ -70,6 +72,7 @@ export const sync: typeof english = {
     open: 'Ouvrir',
     openLabel: 'Ouvrir {{name}}',
     retryLabel: 'Réessayer la modification de {{name}}',
+    allEdits: 'Toutes les modifications refusées',
     retryAll: 'Tout réessayer',
     discard: 'Abandonner',
     discardLabel: 'Abandonner la modification de {{name}}',
@@ -83,15 +86,5 @@ export const sync: typeof english = {
     bannerTitle_one: 'Une de vos modifications n’a pas été appliquée',
     bannerTitle_other: '{{count}} de vos modifications n’ont pas été appliquées',
     review: 'Voir votre saisie',
-  },
-  actions: { create: 'Création', update: 'Modification', delete: 'Suppression' },
-  showAllFields_one: 'Afficher {{count}} autre champ',
-  showAllFields_other: 'Afficher {{count}} autres champs',
-  operationCount_one: '{{count}} opération',
-  operationCount_other: '{{count}} opérations',
-  commandFields: {
-    addOperationIds: 'Ajout au lot',
-    removeOperationIds: 'Retrait du lot',
-    resend: 'Renvoyer l’invitation',
   },
 };
