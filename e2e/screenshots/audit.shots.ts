@@ -9,8 +9,14 @@ test('audit log', async ({ page, account }) => {
   await createRoof(account, project.id);
   const operation = await createHeatPumpOperation(account, project.id);
   const colleague = await account.createColleague('editor');
-  await colleague.updateRecord('operation', operation.id, { params: { etasPct: 145 }, costAmount: '14000' });
-  await account.updateRecord('project', project.id, { clientName: 'Dupont-Martin', status: 'signed' });
+  await colleague.updateRecord('operation', operation.id, {
+    params: { etasPct: 145 },
+    costAmount: '14000',
+  });
+  await account.updateRecord('project', project.id, {
+    clientName: 'Dupont-Martin',
+    status: 'signed',
+  });
 
   await openApp(page, account, '/audit');
   await expect(page.getByTestId('audit-event').first()).toBeVisible();
@@ -19,7 +25,10 @@ test('audit log', async ({ page, account }) => {
   await page.getByRole('combobox', { name: 'Chantier' }).click();
   await captureScreen(page, 'audit-filter');
   await page.getByRole('option', { name: 'Dupont' }).click();
-  await page.getByRole('button', { name: /Afficher les/ }).first().click();
+  await page
+    .getByRole('button', { name: /Afficher les/ })
+    .first()
+    .click();
   await page.mouse.wheel(0, 500);
   await captureScreen(page, 'audit-expanded');
 });

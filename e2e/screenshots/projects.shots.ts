@@ -18,7 +18,13 @@ const CLIENTS = [
 /** Returns the newest project, which has a roof and two operations. */
 async function createPortfolio(account: DevAccount) {
   for (const [index, [clientName, clientFirstName, postcode, city, status]] of CLIENTS.entries()) {
-    const { id } = await createProject(account, { clientName, clientFirstName, postcode, city, status });
+    const { id } = await createProject(account, {
+      clientName,
+      clientFirstName,
+      postcode,
+      city,
+      status,
+    });
     if (status === 'lead') continue;
     await createRoof(account, id, { panelCount: 6 + index * 2 });
     await (index % 2 === 0 ? createHeatPumpOperation : createAtticOperation)(account, id);
@@ -73,9 +79,16 @@ test('form', async ({ page, account }) => {
   await getButton(page, 'Créer le chantier').click();
   await captureScreen(page, 'projects-form-errors');
 
-  await fillFields(page, { 'Nom du client': 'Arnaud', Adresse: '4 chemin des Adrets', 'Code postal': '05110' });
+  await fillFields(page, {
+    'Nom du client': 'Arnaud',
+    Adresse: '4 chemin des Adrets',
+    'Code postal': '05110',
+  });
   await page.getByRole('radio', { name: /\(04\)/ }).click();
-  await fillFields(page, { 'Personnes dans le foyer': '3', 'Revenu fiscal de référence': '32 500' });
+  await fillFields(page, {
+    'Personnes dans le foyer': '3',
+    'Revenu fiscal de référence': '32 500',
+  });
   await getVisibleText(page, /Proposée d’après/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'projects-form');
 

@@ -72,7 +72,8 @@ for (const tableName of ['yield', 'orientation', 'monthly', 'income', 'grant']) 
     await captureScreen(page, `tables-${tableName}`);
 
     await firstRow.getByRole('button').last().click();
-    if (['income', 'grant'].includes(tableName)) await page.getByRole('menuitem', { name: 'Modifier' }).click();
+    if (['income', 'grant'].includes(tableName))
+      await page.getByRole('menuitem', { name: 'Modifier' }).click();
     await captureScreen(page, `tables-${tableName}-edit`);
   });
 }
