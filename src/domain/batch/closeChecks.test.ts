@@ -1,5 +1,6 @@
 import { getCloseObstacle } from './closeChecks';
 import { listEmptyColumns } from './exportColumns';
+import { getFilingDeadline } from './filingDeadline';
 
 it.each([
   ['2027-01-12', 'completion_in_future'],
@@ -8,6 +9,10 @@ it.each([
   ['2026-01-11', 'filing_deadline_passed'],
 ])('on 2027-01-11, completion on %s gives obstacle %s', (completedAt, expected) => {
   expect(getCloseObstacle({ isEligible: true, completedAt }, '2027-01-11')).toBe(expected);
+});
+
+it('an operation completed on February 29 can be filed until February 27', () => {
+  expect(getFilingDeadline('2028-02-29')).toBe('2029-02-27');
 });
 
 it('a failed criterion is an obstacle', () => {

@@ -1,4 +1,4 @@
-import type { Batch, CloseBatchRequest, Operation } from '@/api/generated/schema';
+import type { Batch, CloseBatchRequest, FieldError, Operation } from '@/api/generated/schema';
 
 import { countWarnings } from './filing';
 import { getFilingDeadline } from './filingDeadline';
@@ -16,6 +16,34 @@ export function getCloseObstacle(
   if (!isEligible || completedAt === null) return 'ineligible';
   if (completedAt > today) return 'completion_in_future';
   return getFilingDeadline(completedAt) < today ? 'filing_deadline_passed' : null;
+}
+
+export interface Blocker<Member> {
+  operation: Member;
+  obstacle: CloseObstacle;
+}
+
+export function listBlockers<Member extends Pick<Operation, 'isEligible' | 'completedAt'>>(
+  operations: readonly Member[],
+  today: string,
+): Blocker<Member>[] {
+  return operations.flatMap((operation) => {
+    const obstacle = getCloseObstacle(operation, today);
+    return obstacle ? { operation, obstacle } : [];
+  });
+}
+
+/** Reads the blockers among `operations` from the server's refusal to close. */
+export function parseBlockers<Member extends Pick<Operation, 'id'>>(
+  fieldErrors: readonly FieldError[],
+  operations: readonly Member[],
+): Blocker<Member>[] {
+  if (fieldErrors.length === 0) return [];
+  const codesByField = new Map(fieldErrors.map(({ field, code }) => [field, code]));
+  return operations.flatMap((operation) => {
+    const code = codesByField.get(`operations.${operation.id}`);
+    return code ? { operation, obstacle: code as CloseObstacle } : [];
+  });
 }
 
 /** What the user confirms. The server refuses to close a batch that differs from it. */

@@ -19,7 +19,7 @@ export type BatchTotals = Pick<
 >;
 
 /** Final volumes are whole kWh, so their sum is exact as a number. */
-function sumCumac(operations: readonly Member[]): number {
+export function sumCumac(operations: readonly Member[]): number {
   return operations.reduce((sum, { finalCumac }) => sum + Number(finalCumac ?? 0), 0);
 }
 

@@ -1,8 +1,7 @@
 import type { Batch, Contractor, GrantApplication, Operation } from '@/api/generated/schema';
 import { getBalance } from '@/domain/batch/amounts';
 import {
-  getNearFilingDeadline,
-  getNoticeCompletionRange,
+  getActiveFilingDeadline,
   getNoticeLimit,
 } from '@/domain/batch/filingDeadline';
 import { compareDates } from '@/domain/batch/ordering';
@@ -17,14 +16,13 @@ export function listOperationsNearDeadline<
   batchesById: ReadonlyMap<string, Pick<Batch, 'status'>>,
   today: string,
 ): Member[] {
-  const { from, to } = getNoticeCompletionRange(today);
+  const limit = getNoticeLimit(today);
   return operations
     .filter((operation) => {
-      const { completedAt, batchId } = operation;
-      if (completedAt === null || completedAt < from || completedAt > to) return false;
+      const { batchId } = operation;
       const batch = batchId === null ? undefined : batchesById.get(batchId);
-      const deadline = getNearFilingDeadline(operation, batch?.status ?? null, today);
-      return deadline !== null && deadline >= today;
+      const deadline = getActiveFilingDeadline(operation, batch?.status ?? null);
+      return deadline !== null && deadline >= today && deadline <= limit;
     })
     .sort((left, right) => compareDates(left.completedAt, right.completedAt));
 }

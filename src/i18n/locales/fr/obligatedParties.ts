@@ -1,3 +1,32 @@
 import type { obligatedParties as english } from '../en/obligatedParties';
 
-export const obligatedParties: typeof english = {};
+export const obligatedParties: typeof english = {
+  "title": "Obligés",
+  "party": "Obligé",
+  "create": "Nouvel obligé",
+  "emptyTitle": "Aucun obligé pour l’instant",
+  "emptyMessage": "Un obligé achète vos certificats. Ajoutez-en un avec ses prix pour constituer un lot.",
+  "emptyAction": "Ajouter un obligé",
+  "adminOnly": "Seul un administrateur peut ajouter ou modifier un obligé.",
+  "identity": "Identité",
+  "identityHint": "Ces informations figurent en tête de chaque export.",
+  "name": "Raison sociale",
+  "siren": "SIREN",
+  "registryAccountId": "Compte au registre",
+  "registryAccountHint": "Le numéro de compte de l’obligé dans EMMY.",
+  "identifiers": "SIREN {{siren}} · Compte {{account}}",
+  "prices": "Prix du contrat",
+  "pricesHint": "Un nouveau prix s’applique aux lots ouverts. Les lots clôturés gardent le leur.",
+  "priceUnit": "€/MWhc",
+  "pricePerMWhc": "Prix classique",
+  "precarityPricePerMWhc": "Prix précarité",
+  "precarityPriceHint": "Sans valeur, le prix classique s’applique.",
+  "incentivePricePerMWhc": "Prime au ménage",
+  "incentivePriceHint": "Sert à proposer la prime de chaque opération.",
+  "created": "{{name}} ajouté",
+  "delete": "Supprimer l’obligé",
+  "deleteTitle": "Supprimer {{name}} ?",
+  "deleteMessage": "Ses informations et ses prix sont supprimés pour toute l’organisation.",
+  "deleted": "{{name}} supprimé",
+  "inUse": "{{name}} a des lots ou des opérations : il ne peut pas être supprimé."
+};
