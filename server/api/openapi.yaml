@@ -2794,7 +2794,7 @@ components:
         id:
           type: string
           format: uuid
-          description: Chosen by the client, so that a retry cannot record the payment twice.
+          description: Chosen by the client. A retry with the same id answers 409 conflict, so the payment is recorded once.
         amount:
           type: string
           pattern: ^\d{1,12}(\.\d{1,2})?$

@@ -122,7 +122,7 @@ components:
       additionalProperties: false
       required: [ amount, paidAt, reference ]
       properties:
-        id: { type: string, format: uuid, description: "Chosen by the client, so that a retry cannot record the payment twice." }
+        id: { type: string, format: uuid, description: "Chosen by the client. A retry with the same id answers 409 conflict, so the payment is recorded once." }
         amount: { type: string, pattern: "^\\d{1,12}(\\.\\d{1,2})?$" }
         paidAt: { type: string, format: date }
         reference: { type: string, maxLength: 100, minLength: 1 }

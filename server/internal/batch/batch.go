@@ -43,30 +43,6 @@ func GetClosed(tx *store.Tx, batchID uuid.UUID) (*store.Batch, error) {
 	return batch, err
 }
 
-// execute runs a statement with $n placeholders, and passes a slice as one PostgreSQL array.
-func execute(tx *store.Tx, statement string, arguments ...any) error {
-	_, err := tx.Statement.ConnPool.ExecContext(tx.Statement.Context, statement, arguments...)
-	return err
-}
-
-// queryIDs runs a statement that returns one uuid column.
-func queryIDs(tx *store.Tx, statement string, arguments ...any) ([]uuid.UUID, error) {
-	rows, err := tx.Query(statement, arguments...)
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-	var ids []uuid.UUID
-	for rows.Next() {
-		var id uuid.UUID
-		if err := rows.Scan(&id); err != nil {
-			return nil, err
-		}
-		ids = append(ids, id)
-	}
-	return ids, rows.Err()
-}
-
 // getOperationField names an operation in the field errors of a refusal.
 func getOperationField(operationID uuid.UUID) string {
 	return "operations." + operationID.String()

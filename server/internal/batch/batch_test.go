@@ -89,7 +89,7 @@ func TestPrecarityPriceSetAfterClosureIsIgnored(t *testing.T) {
 
 func TestBatchRefusesMoreThanTheMaximumOperationCount(t *testing.T) {
 	runWithOpenBatch(t, func(tx *store.Tx, batch *store.Batch) {
-		operationIDs, err := queryIDs(tx, `
+		operationIDs, err := tx.QueryIDs(`
 			INSERT INTO operations (project_id, sheet_code, reference, is_eligible)
 			SELECT id, 'BAR-TH-171', number, true FROM projects, generate_series(1, $1::integer) number RETURNING id`,
 			MaxOperationCount-batch.OperationCount+1)

@@ -74,10 +74,10 @@ func freeze(tx *store.Tx, batchID uuid.UUID, now time.Time) error {
 	if err != nil {
 		return err
 	}
-	if err := execute(tx, freezeOperationsSQL, tx.OrgID, batchID, sheetTitles); err != nil {
+	if err := tx.Execute(freezeOperationsSQL, tx.OrgID, batchID, sheetTitles); err != nil {
 		return fmt.Errorf("snapshot the operations of batch %s: %w", batchID, err)
 	}
-	if err := execute(tx, freezeBatchSQL, tx.OrgID, batchID, now, tx.Email); err != nil {
+	if err := tx.Execute(freezeBatchSQL, tx.OrgID, batchID, now, tx.Email); err != nil {
 		return fmt.Errorf("close batch %s: %w", batchID, err)
 	}
 	return nil

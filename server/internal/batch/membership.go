@@ -23,7 +23,7 @@ WHERE NOT EXISTS (
 // AddOperations adds eligible, unbatched operations whose obligated party is empty or partyID.
 // If any of them is not, it adds none and the error names each one.
 func AddOperations(tx *store.Tx, batchID, partyID uuid.UUID, operationIDs []uuid.UUID) error {
-	refusedIDs, err := queryIDs(tx, listUnbatchableSQL, batchID, partyID, operationIDs, tx.OrgID)
+	refusedIDs, err := tx.QueryIDs(listUnbatchableSQL, batchID, partyID, operationIDs, tx.OrgID)
 	if err != nil {
 		return fmt.Errorf("check the operations added to batch %s: %w", batchID, err)
 	}
@@ -42,7 +42,7 @@ func AddOperations(tx *store.Tx, batchID, partyID uuid.UUID, operationIDs []uuid
 	}
 
 	// Setting the status here spares each row a second update.
-	err = execute(tx, `
+	err = tx.Execute(`
 		UPDATE operations SET batch_id = $1, status = 'batched' WHERE org_id = $3 AND id = ANY ($2) AND batch_id IS NULL`,
 		batchID, operationIDs, tx.OrgID)
 	if err != nil {
@@ -63,7 +63,7 @@ func newUnbatchableError(batchID uuid.UUID, operationIDs []uuid.UUID) error {
 
 // RemoveOperations releases those of operationIDs that are in the batch.
 func RemoveOperations(tx *store.Tx, batchID uuid.UUID, operationIDs []uuid.UUID) error {
-	releasedIDs, err := queryIDs(tx, `
+	releasedIDs, err := tx.QueryIDs(`
 		UPDATE operations SET batch_id = NULL WHERE org_id = $3 AND batch_id = $1 AND id = ANY ($2) RETURNING id`,
 		batchID, operationIDs, tx.OrgID)
 	if err != nil {
@@ -74,5 +74,5 @@ func RemoveOperations(tx *store.Tx, batchID uuid.UUID, operationIDs []uuid.UUID)
 
 // ListOperationIDs returns the ids of the operations of a batch.
 func ListOperationIDs(tx *store.Tx, batchID uuid.UUID) ([]uuid.UUID, error) {
-	return queryIDs(tx, "SELECT id FROM operations WHERE org_id = $1 AND batch_id = $2", tx.OrgID, batchID)
+	return tx.QueryIDs("SELECT id FROM operations WHERE org_id = $1 AND batch_id = $2", tx.OrgID, batchID)
 }

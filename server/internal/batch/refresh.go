@@ -72,25 +72,26 @@ FROM (
 ) derived
 WHERE operations.org_id = $1 AND operations.id = derived.id AND derived.status <> derived.previous_status`
 
-// RefreshStatuses recomputes the totals and status of the given batches and of those that hold the
-// given operations, then the status of every operation concerned. Eligibility and volumes must be
-// up to date.
+// RefreshStatuses recomputes the totals and status of batchIDs and of the open batches that hold
+// operationIDs, then the status of operationIDs and of every operation of batchIDs. Eligibility and
+// volumes must be up to date. A closed batch is refreshed only through batchIDs.
 func RefreshStatuses(tx *store.Tx, operationIDs, batchIDs []uuid.UUID) error {
 	if len(operationIDs) == 0 && len(batchIDs) == 0 {
 		return nil
 	}
-	holderIDs, err := queryIDs(tx, `
-		SELECT DISTINCT batch_id FROM operations WHERE org_id = $1 AND id = ANY ($2) AND batch_id IS NOT NULL`,
+	holderIDs, err := tx.QueryIDs(`
+		SELECT id FROM batches WHERE org_id = $1 AND status = 'open'
+			AND id IN (SELECT batch_id FROM operations WHERE org_id = $1 AND id = ANY ($2))`,
 		tx.OrgID, operationIDs)
 	if err != nil {
 		return fmt.Errorf("list the batches of %d operations: %w", len(operationIDs), err)
 	}
 	if affectedIDs := slices.Concat(batchIDs, holderIDs); len(affectedIDs) > 0 {
-		if err := execute(tx, refreshBatchesSQL, tx.OrgID, affectedIDs); err != nil {
+		if err := tx.Execute(refreshBatchesSQL, tx.OrgID, affectedIDs); err != nil {
 			return fmt.Errorf("refresh batch totals: %w", err)
 		}
 	}
-	if err := execute(tx, refreshOperationsSQL, tx.OrgID, batchIDs, operationIDs); err != nil {
+	if err := tx.Execute(refreshOperationsSQL, tx.OrgID, batchIDs, operationIDs); err != nil {
 		return fmt.Errorf("refresh operation statuses: %w", err)
 	}
 	return nil
@@ -98,5 +99,5 @@ func RefreshStatuses(tx *store.Tx, operationIDs, batchIDs []uuid.UUID) error {
 
 // ListOpenIDs returns the ids of the organisation's open batches.
 func ListOpenIDs(tx *store.Tx) ([]uuid.UUID, error) {
-	return queryIDs(tx, "SELECT id FROM batches WHERE org_id = $1 AND status = 'open'", tx.OrgID)
+	return tx.QueryIDs("SELECT id FROM batches WHERE org_id = $1 AND status = 'open'", tx.OrgID)
 }

@@ -13,6 +13,11 @@ export interface BatchesService {
   downloadHistory(batchId: string): Promise<Bytes>;
 }
 
+export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
+  xml: 'application/xml',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
 /** The XML of a full batch is about 8 MB. */
 const TIMEOUT_MS = 120_000;
 

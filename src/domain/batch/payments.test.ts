@@ -1,6 +1,6 @@
 import { computeOperationPayments, sumOperationPayments } from './payments';
 
-const partyPrices = { pricePerMWhc: '8', precarityPricePerMWhc: '14' };
+const prices = { pricePerMWhc: '8', precarityPricePerMWhc: '14' };
 const sources = {
   operation: {
     finalCumac: '100000',
@@ -10,11 +10,11 @@ const sources = {
     incentiveAmount: '1000',
   },
   batch: {
-    partySnapshot: { ...partyPrices, name: 'Obligé', siren: '069805133', registryAccountId: 'A1' },
+    partySnapshot: { ...prices, name: 'Obligé', siren: '069805133', registryAccountId: 'A1' },
     expectedAmount: '2200',
     settledAmount: '1100',
   },
-  partyPrices,
+  prices,
   grant: { status: 'granted', amount: '5000' },
 } as const;
 
@@ -52,7 +52,7 @@ it('sums each figure over the operations for which it is known', () => {
   const unpriced = computeOperationPayments({
     ...sources,
     batch: undefined,
-    partyPrices: undefined,
+    prices: undefined,
   });
 
   expect(sumOperationPayments([known, unpriced])).toMatchObject({

@@ -11,8 +11,8 @@ interface PaymentSources {
     'finalCumac' | 'certificateClass' | 'isRejected' | 'costAmount' | 'incentiveAmount'
   >;
   batch: Pick<Batch, 'partySnapshot' | 'expectedAmount' | 'settledAmount'> | undefined;
-  /** The current prices of the batch's party, or else of the operation's. */
-  partyPrices: PartyPrices | undefined;
+  /** Undefined while the operation has no obligated party. */
+  prices: PartyPrices | undefined;
   grant: Pick<GrantApplication, 'status' | 'amount'> | undefined;
 }
 
@@ -41,9 +41,8 @@ function getGrantAmount({ grant }: PaymentSources): string | null {
 }
 
 export function computeOperationPayments(sources: PaymentSources): OperationPayments {
-  const { operation, batch, partyPrices } = sources;
+  const { operation, prices } = sources;
   const { costAmount, incentiveAmount } = operation;
-  const prices = batch?.partySnapshot ?? partyPrices;
   const grantAmount = getGrantAmount(sources);
   const remainder = Big(costAmount ?? 0)
     .minus(incentiveAmount ?? 0)

@@ -1,6 +1,12 @@
 import Big from 'big.js';
 
-import type { Batch, BatchStatus, Operation, OperationStatus, Settlement } from '@/api/generated/schema';
+import type {
+  Batch,
+  BatchStatus,
+  Operation,
+  OperationStatus,
+  Settlement,
+} from '@/api/generated/schema';
 
 export const BATCH_STATUSES = ['open', 'closed', 'exported', 'validated', 'paid'] as const;
 

@@ -1,9 +1,8 @@
+import Big from 'big.js';
+
 import type { Batch, Contractor, GrantApplication, Operation } from '@/api/generated/schema';
 import { getBalance } from '@/domain/batch/amounts';
-import {
-  getActiveFilingDeadline,
-  getNoticeLimit,
-} from '@/domain/batch/filingDeadline';
+import { getActiveFilingDeadline, getNoticeLimit } from '@/domain/batch/filingDeadline';
 import { compareDates } from '@/domain/batch/ordering';
 
 type Qualification = Contractor['qualifications'][number];
@@ -72,4 +71,13 @@ export function listPendingGrants<Member extends Pick<GrantApplication, 'status'
   return grants
     .filter(({ status }) => status === 'submitted' || status === 'granted')
     .sort((left, right) => compareDates(left.submittedAt, right.submittedAt));
+}
+
+export function sumBalances(
+  batches: readonly Pick<Batch, 'expectedAmount' | 'settledAmount'>[],
+): Big {
+  return batches.reduce(
+    (sum, batch) => sum.plus(batch.expectedAmount).minus(batch.settledAmount),
+    Big(0),
+  );
 }

@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import type { Batch, Operation } from '@/api/generated/schema';
 import { getClassPrice, getVolumeValue, roundAmount } from '@/domain/batch/amounts';
+import { compareDates } from '@/domain/batch/ordering';
 import type { PartyPrices } from '@/domain/batch/types';
 
 export const PIPELINE_COLUMNS = [
@@ -139,4 +140,14 @@ export function listSignatureMonths(operations: readonly Pick<Operation, 'signed
     if (signedAt !== null) months.add(signedAt.slice(0, 'YYYY-MM'.length));
   }
   return [...months].sort().reverse();
+}
+
+/** Newest signature first, and unsigned operations last. */
+export function sortBySignature<Member extends Pick<Operation, 'signedAt' | 'createdAt'>>(
+  operations: readonly Member[],
+): Member[] {
+  return [...operations].sort(
+    (left, right) =>
+      compareDates(right.signedAt, left.signedAt) || compareDates(right.createdAt, left.createdAt),
+  );
 }

@@ -37,7 +37,11 @@ function AddOperations({ batch, onCancel }: { batch: Batch; onCancel(): void }) 
       footer={
         <>
           <Button variant="secondary" label={t('common:actions.cancel')} onPress={onCancel} />
-          <Button label={t('picker.add')} disabled={count === 0 || picker.excessCount > 0} onPress={addOperations} />
+          <Button
+            label={t('picker.add')}
+            disabled={count === 0 || picker.excessCount > 0}
+            onPress={addOperations}
+          />
         </>
       }
     >

@@ -35,7 +35,7 @@ function BatchDetail({ batch }: { batch: Batch }) {
   const [settlementToVoid, setSettlementToVoid] = useState<Settlement | null>(null);
   const { title, subtitle } = useBatchLabels(batch);
   const menuActions = useBatchMenu(batch, setDialogName);
-  const files = useBatchFiles(batch.id);
+  const files = useBatchFiles(batch);
   const isOpen = batch.status === 'open';
   const awaitsExport = !isOpen && batch.exportedAt === null;
 
@@ -58,8 +58,8 @@ function BatchDetail({ batch }: { batch: Batch }) {
         variant={awaitsExport ? 'primary' : 'secondary'}
         label={t('exports.xml')}
         disabled={!files.canExport}
-        isLoading={files.pendingKind === 'xml'}
-        onPress={() => files.saveBatchFile('xml')}
+        isLoading={files.pendingFormat === 'xml'}
+        onPress={() => files.saveExport('xml')}
       />
       {canEdit && isOpen && <Button label={t('close.action')} onPress={requestClosing} />}
       {canEdit && !isOpen && (
@@ -100,8 +100,20 @@ function BatchDetail({ batch }: { batch: Batch }) {
           </ScrollView>
         )}
       </View>
-      {dialogName && <BatchDialog name={dialogName} batch={batch} operations={operations} onClose={() => setDialogName(null)} />}
-      {settlementToVoid && <VoidSettlementDialog settlement={settlementToVoid} onClose={() => setSettlementToVoid(null)} />}
+      {dialogName && (
+        <BatchDialog
+          name={dialogName}
+          batch={batch}
+          operations={operations}
+          onClose={() => setDialogName(null)}
+        />
+      )}
+      {settlementToVoid && (
+        <VoidSettlementDialog
+          settlement={settlementToVoid}
+          onClose={() => setSettlementToVoid(null)}
+        />
+      )}
     </Screen>
   );
 }

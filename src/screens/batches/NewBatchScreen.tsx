@@ -48,7 +48,11 @@ export function NewBatchScreen({ navigation }: ScreenProps<'NewBatch'>) {
       title={t('list.create')}
       footer={
         <>
-          <Button variant="secondary" label={t('common:actions.cancel')} onPress={navigation.goBack} />
+          <Button
+            variant="secondary"
+            label={t('common:actions.cancel')}
+            onPress={navigation.goBack}
+          />
           <Button
             label={t('picker.create')}
             disabled={picker.excessCount > 0}

@@ -11,12 +11,12 @@ export type ObligatedPartiesParamList = {
 export const obligatedPartiesRoutes: RouteTable<ObligatedPartiesParamList> = {
   ObligatedParties: {
     component: ObligatedPartiesScreen,
-    path: 'obligated-parties',
+    path: 'settings/obligated-parties',
     section: 'Settings',
   },
   ObligatedPartyForm: {
     component: ObligatedPartyFormScreen,
-    path: 'obligated-party/:obligatedPartyId?',
+    path: 'settings/obligated-party/:obligatedPartyId?',
     section: 'Settings',
   },
 };

@@ -15,7 +15,11 @@ interface BatchDialogProps {
   onClose(): void;
 }
 
-const { name, validatedAt, registryReference } = pickRules('batch', ['name', 'validatedAt', 'registryReference']);
+const { name, validatedAt, registryReference } = pickRules('batch', [
+  'name',
+  'validatedAt',
+  'registryReference',
+]);
 const NAME_RULES = { name };
 const VALIDATION_RULES = { validatedAt: required(validatedAt), registryReference };
 
@@ -51,9 +55,18 @@ export function ValidateBatchDialog(props: BatchDialogProps) {
     onSubmit: saveBatch,
   });
   return (
-    <FormDialog form={form} title={t(batch.validatedAt ? 'validation.edit' : 'validation.action')} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={t(batch.validatedAt ? 'validation.edit' : 'validation.action')}
+      onClose={onClose}
+    >
       <DateField name="validatedAt" label={t('validation.date')} />
-      <TextField name="registryReference" label={t('validation.reference')} autoCapitalize="characters" autoCorrect={false} />
+      <TextField
+        name="registryReference"
+        label={t('validation.reference')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </FormDialog>
   );
 }

@@ -20,7 +20,11 @@ export function CloseBatchDialog({ batch, operations, onClose }: CloseBatchDialo
   const { t } = useTranslation(['batches', 'common']);
   const { title } = useBatchLabels(batch);
   const submitWithToast = useSubmitWithToast();
-  const { blockers, errorMessage, isClosing, closeBatch } = useCloseBatch(batch, operations, onClose);
+  const { blockers, errorMessage, isClosing, closeBatch } = useCloseBatch(
+    batch,
+    operations,
+    onClose,
+  );
   const isBlocked = blockers.length > 0 || operations.length === 0;
 
   function removeBlockers() {
@@ -37,9 +41,20 @@ export function CloseBatchDialog({ batch, operations, onClose }: CloseBatchDialo
         <>
           <Button variant="secondary" label={t('common:actions.cancel')} onPress={onClose} />
           {blockers.length > 0 && (
-            <Button variant="danger" label={t('close.removeBlocking', { count: blockers.length })} onPress={removeBlockers} />
+            <Button
+              variant="danger"
+              label={t('close.removeBlocking', { count: blockers.length })}
+              onPress={removeBlockers}
+            />
           )}
-          {!isBlocked && <Button label={t('close.action')} icon="lock-outline" isLoading={isClosing} onPress={closeBatch} />}
+          {!isBlocked && (
+            <Button
+              label={t('close.action')}
+              icon="lock-outline"
+              isLoading={isClosing}
+              onPress={closeBatch}
+            />
+          )}
         </>
       }
     >

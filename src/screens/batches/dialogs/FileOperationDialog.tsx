@@ -42,7 +42,8 @@ export function FileOperationDialog({ operation, onClose }: FileOperationDialogP
     },
     validate: ({ filedAt, isAcknowledged }) => ({
       filedAt: getFutureDateError(filedAt),
-      isAcknowledged: warningCodes.length > 0 && !isAcknowledged ? t('filing.acknowledgeError') : undefined,
+      isAcknowledged:
+        warningCodes.length > 0 && !isAcknowledged ? t('filing.acknowledgeError') : undefined,
     }),
     async onSubmit({ obligatedPartyId, filedAt }) {
       const fields = { obligatedPartyId, filedAt, acknowledgedWarnings: warningCodes };
@@ -53,7 +54,12 @@ export function FileOperationDialog({ operation, onClose }: FileOperationDialogP
   });
 
   return (
-    <FormDialog form={form} title={t('filing.action')} submitLabel={t('filing.submit')} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={t('filing.action')}
+      submitLabel={t('filing.submit')}
+      onClose={onClose}
+    >
       <OperationHeading operation={operation} />
       <SelectField
         name="obligatedPartyId"

@@ -23,7 +23,9 @@ function useRejectOperations(onDone: () => void) {
   const submitMutations = useSubmitMutations();
   return async (operations: readonly OperationSummary[], rejectionReason: string) => {
     const fields = { isRejected: true, rejectionReason };
-    await submitMutations(operations.map(({ id }) => ({ action: 'update', entity: 'operation', id, fields })));
+    await submitMutations(
+      operations.map(({ id }) => ({ action: 'update', entity: 'operation', id, fields })),
+    );
     showToast(t('rejection.done', { count: operations.length }));
     onDone();
   };
@@ -57,7 +59,13 @@ export function RejectOperationDialog({ operation, onClose }: RejectOperationDia
   });
 
   return (
-    <FormDialog form={form} title={t('rejection.action')} submitLabel={t('rejection.submit')} isDestructive onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={t('rejection.action')}
+      submitLabel={t('rejection.submit')}
+      isDestructive
+      onClose={onClose}
+    >
       <OperationHeading operation={operation} />
       <ReasonField batch={batch} />
     </FormDialog>
@@ -70,7 +78,11 @@ interface RejectByReferenceDialogProps {
   onClose(): void;
 }
 
-export function RejectByReferenceDialog({ batch, operations, onClose }: RejectByReferenceDialogProps) {
+export function RejectByReferenceDialog({
+  batch,
+  operations,
+  onClose,
+}: RejectByReferenceDialogProps) {
   const { t } = useTranslation('batches');
   const format = useFormat();
   const rejectOperations = useRejectOperations(onClose);
@@ -80,7 +92,10 @@ export function RejectByReferenceDialog({ batch, operations, onClose }: RejectBy
     const targets = matches.operations.filter(({ isRejected }) => !isRejected);
     const listedReferences = matches.unknownReferences.slice(0, MAX_LISTED_REFERENCE_COUNT);
     if (listedReferences.length > 0) {
-      return { targets, error: t('rejection.unknownReferences', { references: listedReferences.join(', ') }) };
+      return {
+        targets,
+        error: t('rejection.unknownReferences', { references: listedReferences.join(', ') }),
+      };
     }
     return { targets, error: targets.length === 0 ? t('rejection.noneLeft') : undefined };
   }
@@ -95,7 +110,13 @@ export function RejectByReferenceDialog({ batch, operations, onClose }: RejectBy
   const { targets } = resolveReferences(form.parsed.references);
 
   return (
-    <FormDialog form={form} title={t('rejection.several')} submitLabel={t('rejection.submit')} isDestructive onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={t('rejection.several')}
+      submitLabel={t('rejection.submit')}
+      isDestructive
+      onClose={onClose}
+    >
       <TextField
         name="references"
         label={t('rejection.references')}
@@ -105,7 +126,12 @@ export function RejectByReferenceDialog({ batch, operations, onClose }: RejectBy
         autoCorrect={false}
       />
       {targets.length > 0 && (
-        <Banner message={t('rejection.matched', { count: targets.length, volume: format.kwhCumac(sumCumac(targets)) })} />
+        <Banner
+          message={t('rejection.matched', {
+            count: targets.length,
+            volume: format.kwhCumac(sumCumac(targets)),
+          })}
+        />
       )}
       <ReasonField batch={batch} />
     </FormDialog>

@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Batch, Settlement } from '@/api/generated/schema';
-import { DateField, FormDialog, Grid, NumberField, showToast, Text, TextField, useConfirm } from '@/components';
+import {
+  DateField,
+  FormDialog,
+  Grid,
+  NumberField,
+  showToast,
+  Text,
+  TextField,
+  useConfirm,
+} from '@/components';
 import { getBalance } from '@/domain/batch/amounts';
 import { isDuplicateSettlement } from '@/domain/batch/settlements';
 import { getToday } from '@/domain/dates';
@@ -24,7 +33,11 @@ export function RecordSettlementDialog({ batch, onClose }: { batch: Batch; onClo
   const settlements = useRecords('settlement');
   const balance = getBalance(batch);
 
-  function confirmDuplicate({ amount, paidAt, reference }: Pick<Settlement, 'amount' | 'paidAt' | 'reference'>) {
+  function confirmDuplicate({
+    amount,
+    paidAt,
+    reference,
+  }: Pick<Settlement, 'amount' | 'paidAt' | 'reference'>) {
     const details = { amount: format.money(amount), date: format.date(paidAt), reference };
     return confirm({
       title: t('settlements.duplicateTitle'),
@@ -88,8 +101,16 @@ export function VoidSettlementDialog({ settlement, onClose }: VoidSettlementDial
   });
 
   return (
-    <FormDialog form={form} title={t('settlements.void')} submitLabel={t('settlements.void')} isDestructive onClose={onClose}>
-      <Text tone="secondary">{t('settlements.voidMessage', { amount: format.money(amount), reference })}</Text>
+    <FormDialog
+      form={form}
+      title={t('settlements.void')}
+      submitLabel={t('settlements.void')}
+      isDestructive
+      onClose={onClose}
+    >
+      <Text tone="secondary">
+        {t('settlements.voidMessage', { amount: format.money(amount), reference })}
+      </Text>
       <TextField name="voidReason" label={t('settlements.voidReason')} />
     </FormDialog>
   );

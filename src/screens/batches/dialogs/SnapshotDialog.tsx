@@ -3,10 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import type { Operation, OperationSnapshot } from '@/api/generated/schema';
 import type { OperationSummary } from '@/api/records';
-import { Banner, BottomSheet, Button, Card, ErrorState, KeyValueRow, Skeleton, Stack, Text } from '@/components';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  Card,
+  KeyValueRow,
+  Skeleton,
+  Stack,
+  Text,
+} from '@/components';
 import { getOperationValue } from '@/domain/batch/amounts';
 import { getClientFullName, getProjectLocality } from '@/domain/projects';
-import { useFormat } from '@/i18n';
+import { useErrorMessage, useFormat } from '@/i18n';
 import { useOperationPrices } from '@/screens/operations/hooks/useOperationPrices';
 import { useFullRecord } from '@/sync';
 
@@ -19,13 +28,21 @@ function FactCard({ title, facts }: { title: string; facts: Fact[] }) {
         {title}
       </Text>
       <Stack gap="sm">
-        {facts.map(([label, value]) => !!value && <KeyValueRow key={label} label={label} value={value} />)}
+        {facts.map(
+          ([label, value]) => !!value && <KeyValueRow key={label} label={label} value={value} />,
+        )}
       </Stack>
     </Card>
   );
 }
 
-function SnapshotFacts({ operation, snapshot }: { operation: Operation; snapshot: OperationSnapshot }) {
+function SnapshotFacts({
+  operation,
+  snapshot,
+}: {
+  operation: Operation;
+  snapshot: OperationSnapshot;
+}) {
   const { t } = useTranslation(['batches', 'common']);
   const format = useFormat();
   const { prices } = useOperationPrices(operation);
@@ -42,8 +59,14 @@ function SnapshotFacts({ operation, snapshot }: { operation: Operation; snapshot
           [t('snapshot.address'), `${snapshot.address}, ${getProjectLocality(snapshot)}`],
           [t('columns.phone'), snapshot.phone],
           [t('columns.email'), snapshot.email],
-          [t('snapshot.household'), t('snapshot.householdValue', { bracket, count: snapshot.householdSize })],
-          [t('snapshot.dwelling'), `${t(`common:housingType.${snapshot.housingType}`)} · ${snapshot.climateZone}`],
+          [
+            t('snapshot.household'),
+            t('snapshot.householdValue', { bracket, count: snapshot.householdSize }),
+          ],
+          [
+            t('snapshot.dwelling'),
+            `${t(`common:housingType.${snapshot.housingType}`)} · ${snapshot.climateZone}`,
+          ],
         ]}
       />
       <FactCard
@@ -53,7 +76,10 @@ function SnapshotFacts({ operation, snapshot }: { operation: Operation; snapshot
           [t('snapshot.signedAt'), format.date(operation.signedAt)],
           [t('snapshot.completedAt'), format.date(operation.completedAt)],
           [t('columns.contractor'), snapshot.contractorName],
-          [snapshot.contractorSiret ? 'SIRET' : 'SIREN', contractorNumber && format.siren(contractorNumber)],
+          [
+            snapshot.contractorSiret ? 'SIRET' : 'SIREN',
+            contractorNumber && format.siren(contractorNumber),
+          ],
           [t('snapshot.rge'), snapshot.rgeNumbers?.join(', ')],
           [t('columns.costAmount'), formatAmount(operation.costAmount)],
           [t('columns.incentiveAmount'), formatAmount(operation.incentiveAmount)],
@@ -81,11 +107,15 @@ interface SnapshotDialogProps {
 export function SnapshotDialog({ operation, onClose }: SnapshotDialogProps) {
   const { t } = useTranslation(['batches', 'common']);
   const navigation = useNavigation();
+  const describeError = useErrorMessage();
   const { record, isLoading, error } = useFullRecord('operation', operation.id);
 
   function openOperation() {
     onClose();
-    navigation.navigate('OperationEditor', { projectId: operation.projectId, operationId: operation.id });
+    navigation.navigate('OperationEditor', {
+      projectId: operation.projectId,
+      operationId: operation.id,
+    });
   }
 
   return (
@@ -103,10 +133,14 @@ export function SnapshotDialog({ operation, onClose }: SnapshotDialogProps) {
         {t('snapshot.notice')}
       </Text>
       {operation.isRejected && (
-        <Banner tone="error" title={t('common:status.operation.rejected')} message={operation.rejectionReason ?? undefined} />
+        <Banner
+          tone="error"
+          title={t('common:status.operation.rejected')}
+          message={operation.rejectionReason ?? undefined}
+        />
       )}
       {isLoading && <Skeleton width="100%" height={240} />}
-      {error && <ErrorState error={error} />}
+      {error && <Banner tone="error" message={describeError(error)} />}
       {record?.snapshot && <SnapshotFacts operation={record} snapshot={record.snapshot} />}
     </BottomSheet>
   );

@@ -22,7 +22,13 @@ export function useBatchList() {
   const matches = allBatches.filter(
     ({ obligatedPartyId, name, reference, registryReference }) =>
       (filter.obligatedPartyId ?? obligatedPartyId) === obligatedPartyId &&
-      matchesSearch(filter.query, name, reference, registryReference, partyNames.get(obligatedPartyId)),
+      matchesSearch(
+        filter.query,
+        name,
+        reference,
+        registryReference,
+        partyNames.get(obligatedPartyId),
+      ),
   );
 
   return {

@@ -10,7 +10,10 @@ import { useBatchLabels } from './useBatchLabels';
 import { useSubmitWithToast } from './useSubmitWithToast';
 
 /** The less frequent actions of Batch Detail. */
-export function useBatchMenu(batch: Batch, openDialog: (name: BatchDialogName) => void): MenuAction[] {
+export function useBatchMenu(
+  batch: Batch,
+  openDialog: (name: BatchDialogName) => void,
+): MenuAction[] {
   const { t } = useTranslation(['batches', 'common']);
   const navigation = useNavigation();
   const { canEdit } = usePermissions();
@@ -26,14 +29,20 @@ export function useBatchMenu(batch: Batch, openDialog: (name: BatchDialogName) =
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await submitWithToast({ ...target, action: 'delete' }, t('detail.deleted')))) {
+    if (
+      isConfirmed &&
+      (await submitWithToast({ ...target, action: 'delete' }, t('detail.deleted')))
+    ) {
       navigation.goBack();
     }
   }
 
   async function undoValidation() {
     const label = t('validation.undo');
-    if (!(await confirm({ title: label, message: t('validation.undoMessage'), confirmLabel: label }))) return;
+    if (
+      !(await confirm({ title: label, message: t('validation.undoMessage'), confirmLabel: label }))
+    )
+      return;
     const fields = { validatedAt: null, registryReference: null };
     await submitWithToast({ ...target, action: 'update', fields }, t('common:saved'));
   }
@@ -49,7 +58,12 @@ export function useBatchMenu(batch: Batch, openDialog: (name: BatchDialogName) =
     return [
       { label: t('detail.rename'), icon: 'pencil-outline', onPress: () => openDialog('rename') },
       rejectAction,
-      { label: t('detail.delete'), icon: 'trash-can-outline', isDestructive: true, onPress: deleteBatch },
+      {
+        label: t('detail.delete'),
+        icon: 'trash-can-outline',
+        isDestructive: true,
+        onPress: deleteBatch,
+      },
     ];
   }
   if (batch.validatedAt === null) return [rejectAction];

@@ -19,7 +19,10 @@ export function useMonthOptions(operations: readonly OperationSummary[]): Option
   const format = useFormat();
   return useMemo(
     () =>
-      listSignatureMonths(operations).map((month) => ({ value: month, label: format.month(month) })),
+      listSignatureMonths(operations).map((month) => ({
+        value: month,
+        label: format.month(month),
+      })),
     [operations, format],
   );
 }

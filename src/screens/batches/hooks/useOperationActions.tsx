@@ -29,9 +29,17 @@ function useOperationCommands() {
 
   async function undoRejection(operation: OperationSummary) {
     const label = t('rejection.undo');
-    const question = { title: label, message: t('rejection.undoResubmittedMessage'), confirmLabel: label };
+    const question = {
+      title: label,
+      message: t('rejection.undoResubmittedMessage'),
+      confirmLabel: label,
+    };
     if (findResubmission(operation) && !(await confirm(question))) return;
-    await updateOperation(operation.id, { isRejected: false, rejectionReason: null }, t('rejection.undone'));
+    await updateOperation(
+      operation.id,
+      { isRejected: false, rejectionReason: null },
+      t('rejection.undone'),
+    );
   }
 
   /** Opens the linked copy, which it creates only once. */
@@ -53,7 +61,10 @@ function useOperationCommands() {
 
   function removeFromBatch(batchId: string, { id }: OperationSummary) {
     const fields = { removeOperationIds: [id] };
-    return submitWithToast({ action: 'update', entity: 'batch', id: batchId, fields }, t('operation.removed', { count: 1 }));
+    return submitWithToast(
+      { action: 'update', entity: 'batch', id: batchId, fields },
+      t('operation.removed', { count: 1 }),
+    );
   }
 
   return { undoRejection, resubmit, withdrawFiling, removeFromBatch };
@@ -73,8 +84,16 @@ export function useOperationActions() {
 
   function listRejectedActions(operation: OperationSummary): MenuAction[] {
     return [
-      { label: t('rejection.resubmit'), icon: 'file-refresh-outline', onPress: () => commands.resubmit(operation) },
-      { label: t('rejection.undo'), icon: 'undo', onPress: () => commands.undoRejection(operation) },
+      {
+        label: t('rejection.resubmit'),
+        icon: 'file-refresh-outline',
+        onPress: () => commands.resubmit(operation),
+      },
+      {
+        label: t('rejection.undo'),
+        icon: 'undo',
+        onPress: () => commands.undoRejection(operation),
+      },
     ];
   }
 

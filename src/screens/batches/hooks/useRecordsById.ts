@@ -4,7 +4,9 @@ import type { EntityName } from '@/api/generated/schema';
 import type { RecordSummary } from '@/api/records';
 import { useRecords } from '@/sync';
 
-export function useRecordsById<E extends EntityName>(entity: E): ReadonlyMap<string, RecordSummary<E>> {
+export function useRecordsById<E extends EntityName>(
+  entity: E,
+): ReadonlyMap<string, RecordSummary<E>> {
   const records = useRecords(entity);
   return useMemo(() => new Map(records.map((record) => [record.id, record])), [records]);
 }

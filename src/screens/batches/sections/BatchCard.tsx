@@ -44,7 +44,8 @@ export function BatchCard({ batch }: { batch: Batch }) {
         </Stack>
       </Row>
       <Text variant="detail" tone="muted">
-        {t('operationCount', { count: batch.operationCount })} · {format.money(batch.expectedAmount)} · {dateText}
+        {t('operationCount', { count: batch.operationCount })} ·{' '}
+        {format.money(batch.expectedAmount)} · {dateText}
       </Text>
       <Row gap="sm" wrap>
         <StatusChip kind="batch" status={batch.status} />

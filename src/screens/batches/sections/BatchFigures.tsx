@@ -2,7 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Batch, CertificateClass } from '@/api/generated/schema';
-import { Card, Divider, KeyValueRow, ProgressBar, Row, Stack, StatusChip, Text } from '@/components';
+import {
+  Card,
+  Divider,
+  KeyValueRow,
+  ProgressBar,
+  Row,
+  Stack,
+  StatusChip,
+  Text,
+} from '@/components';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { getBalance, getClassPrice } from '@/domain/batch/amounts';
 import { useFormat } from '@/i18n';
@@ -18,7 +27,11 @@ function BalanceRows({ batch }: { batch: Batch }) {
   const balance = getBalance(batch);
   return (
     <>
-      <KeyValueRow label={t('detail.settled')} value={format.money(batch.settledAmount)} testID="batch-settled" />
+      <KeyValueRow
+        label={t('detail.settled')}
+        value={format.money(batch.settledAmount)}
+        testID="batch-settled"
+      />
       <ProgressBar
         label={t('detail.settled')}
         progress={Number(batch.settledAmount) / Number(batch.expectedAmount)}
@@ -68,14 +81,26 @@ export function BatchFigures({ batch }: { batch: Batch }) {
       </Stack>
       <Stack gap="xs">
         <KeyValueRow label={getClassLabel('standard')} value={format.number(batch.standardCumac)} />
-        <KeyValueRow label={getClassLabel('precarity')} value={format.number(batch.precarityCumac)} />
+        <KeyValueRow
+          label={getClassLabel('precarity')}
+          value={format.number(batch.precarityCumac)}
+        />
         {Number(batch.rejectedCumac) > 0 && (
-          <KeyValueRow label={t('detail.rejected')} value={format.number(batch.rejectedCumac)} tone="error" />
+          <KeyValueRow
+            label={t('detail.rejected')}
+            value={format.number(batch.rejectedCumac)}
+            tone="error"
+          />
         )}
       </Stack>
       <Divider />
       <Stack gap="sm">
-        <KeyValueRow label={t('detail.expected')} value={format.money(batch.expectedAmount)} isStrong={isOpen} testID="batch-expected" />
+        <KeyValueRow
+          label={t('detail.expected')}
+          value={format.money(batch.expectedAmount)}
+          isStrong={isOpen}
+          testID="batch-expected"
+        />
         {!isOpen && <BalanceRows batch={batch} />}
       </Stack>
     </Card>

@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { Batch } from '@/api/generated/schema';
 import type { OperationSummary } from '@/api/records';
-import { Banner, Button, EmptyState, Row, SearchBar, SkeletonList, StatusChip, Tag, Text, VirtualList } from '@/components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Row,
+  SearchBar,
+  SkeletonList,
+  StatusChip,
+  Tag,
+  Text,
+  VirtualList,
+} from '@/components';
 import { getCloseObstacle, listBlockers } from '@/domain/batch/closeChecks';
 import { sortByReference } from '@/domain/batch/ordering';
 import { getToday } from '@/domain/dates';
@@ -45,7 +56,12 @@ function ListHeading({ batch }: { batch: Batch }) {
       <Text variant="heading" role="heading">
         {t('operationCount', { count: batch.operationCount })}
       </Text>
-      {batch.closedAt !== null && <Tag icon="lock-outline" label={t('detail.locked', { date: format.date(batch.closedAt) })} />}
+      {batch.closedAt !== null && (
+        <Tag
+          icon="lock-outline"
+          label={t('detail.locked', { date: format.date(batch.closedAt) })}
+        />
+      )}
       {batch.closedAt === null && canEdit && (
         <Button
           variant="text"
@@ -62,7 +78,14 @@ function NoMembers({ batch }: { batch: Batch }) {
   const { t } = useTranslation('batches');
   // The batch's record can arrive before those of its operations.
   if (batch.operationCount > 0) return <SkeletonList />;
-  return <EmptyState isCompact illustration="documents" title={t('detail.emptyTitle')} message={t('detail.emptyMessage')} />;
+  return (
+    <EmptyState
+      isCompact
+      illustration="documents"
+      title={t('detail.emptyTitle')}
+      message={t('detail.emptyMessage')}
+    />
+  );
 }
 
 export function BatchOperations({ batch, operations, header }: BatchOperationsProps) {
@@ -76,7 +99,10 @@ export function BatchOperations({ batch, operations, header }: BatchOperationsPr
 
   const sortedOperations = useMemo(() => sortByReference(operations), [operations]);
   const visibleOperations = useOperationSearch(sortedOperations, query);
-  const blockerCount = useMemo(() => (isOpen ? listBlockers(operations, getToday()).length : 0), [isOpen, operations]);
+  const blockerCount = useMemo(
+    () => (isOpen ? listBlockers(operations, getToday()).length : 0),
+    [isOpen, operations],
+  );
   const inspectedOperation = operations.find(({ id }) => id === inspectedId);
 
   function openOperation({ id, projectId }: OperationSummary) {
@@ -103,16 +129,26 @@ export function BatchOperations({ batch, operations, header }: BatchOperationsPr
           <>
             {header}
             <ListHeading batch={batch} />
-            {blockerCount > 0 && <Banner tone="warning" message={t('detail.blocked', { count: blockerCount })} />}
+            {blockerCount > 0 && (
+              <Banner tone="warning" message={t('detail.blocked', { count: blockerCount })} />
+            )}
             {(operations.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
               <SearchBar value={query} onChangeText={setQuery} placeholder={t('filters.search')} />
             )}
           </>
         }
-        empty={operations.length > 0 ? <NoMatchingOperations onClear={() => setQuery('')} /> : <NoMembers batch={batch} />}
+        empty={
+          operations.length > 0 ? (
+            <NoMatchingOperations onClear={() => setQuery('')} />
+          ) : (
+            <NoMembers batch={batch} />
+          )
+        }
       />
       {dialog}
-      {inspectedOperation && <SnapshotDialog operation={inspectedOperation} onClose={() => setInspectedId(null)} />}
+      {inspectedOperation && (
+        <SnapshotDialog operation={inspectedOperation} onClose={() => setInspectedId(null)} />
+      )}
     </>
   );
 }

@@ -24,7 +24,9 @@ function Step({ status, date, note, isLast }: StepProps) {
   return (
     <Row align="stretch" accessible>
       <View style={styles.rail}>
-        <View style={[styles.marker, date !== null && { backgroundColor: color, borderColor: color }]}>
+        <View
+          style={[styles.marker, date !== null && { backgroundColor: color, borderColor: color }]}
+        >
           {date !== null && <Icon name="check-bold" size={12} tone="inverse" />}
         </View>
         {!isLast && <View style={styles.line} />}
@@ -63,11 +65,23 @@ export function BatchTimeline({ batch, onValidate }: { batch: Batch; onValidate(
       </Text>
       <View>
         {BATCH_STATUSES.map((status) => (
-          <Step key={status} status={status} date={dates[status]} note={notes[status] ?? null} isLast={status === 'paid'} />
+          <Step
+            key={status}
+            status={status}
+            date={dates[status]}
+            note={notes[status] ?? null}
+            isLast={status === 'paid'}
+          />
         ))}
       </View>
       {canEdit && batch.exportedAt !== null && batch.validatedAt === null && (
-<Button variant="secondary" icon="check-decagram-outline" label={t('validation.action')} onPress={onValidate} />)}
+        <Button
+          variant="secondary"
+          icon="check-decagram-outline"
+          label={t('validation.action')}
+          onPress={onValidate}
+        />
+      )}
     </Card>
   );
 }

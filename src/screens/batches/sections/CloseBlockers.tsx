@@ -15,14 +15,21 @@ interface CloseBlockersProps {
 
 const MAX_LISTED_COUNT = 30;
 
-function BlockerRow({ operation, obstacle, onLeave }: Blocker<OperationSummary> & { onLeave(): void }) {
+function BlockerRow({
+  operation,
+  obstacle,
+  onLeave,
+}: Blocker<OperationSummary> & { onLeave(): void }) {
   const { t } = useTranslation('batches');
   const navigation = useNavigation();
   const client = useOperationClient(operation);
 
   function openOperation() {
     onLeave();
-    navigation.navigate('OperationEditor', { projectId: operation.projectId, operationId: operation.id });
+    navigation.navigate('OperationEditor', {
+      projectId: operation.projectId,
+      operationId: operation.id,
+    });
   }
 
   return (

@@ -51,7 +51,11 @@ export function CloseSummary({ batch, operations }: CloseSummaryProps) {
           <KeyValueRow label={t('party')} value={partyDetails?.name} />
           <KeyValueRow label={t('detail.operations')} value={format.number(operations.length)} />
           <KeyValueRow label={t('detail.expected')} value={format.money(batch.expectedAmount)} />
-          <KeyValueRow label={t('detail.total')} value={format.kwhCumac(batch.totalCumac)} isStrong />
+          <KeyValueRow
+            label={t('detail.total')}
+            value={format.kwhCumac(batch.totalCumac)}
+            isStrong
+          />
         </Stack>
       </Card>
       {warningTexts.length > 0 && (

@@ -17,7 +17,9 @@ export function ExportsCard({ batch, files }: ExportsCardProps) {
   const { t } = useTranslation('batches');
   const format = useFormat();
   const { partyDetails } = useBatchLabels(batch);
-  const unavailabilityText = t(batch.status === 'open' ? 'exports.needsClosing' : 'exports.needsEditor');
+  const unavailabilityText = t(
+    batch.status === 'open' ? 'exports.needsClosing' : 'exports.needsEditor',
+  );
 
   return (
     <Card style={styles.card}>
@@ -36,8 +38,8 @@ export function ExportsCard({ batch, files }: ExportsCardProps) {
         icon="file-table-outline"
         label={t('exports.xlsx')}
         disabled={!files.canExport}
-        isLoading={files.pendingKind === 'xlsx'}
-        onPress={() => files.saveBatchFile('xlsx')}
+        isLoading={files.pendingFormat === 'xlsx'}
+        onPress={() => files.saveExport('xlsx')}
       />
       <Text variant="caption" tone="muted">
         {files.canExport ? t('exports.schemaNotice') : unavailabilityText}

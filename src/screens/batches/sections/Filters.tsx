@@ -34,7 +34,13 @@ export function PartyFilter(props: FilterProps) {
   const { t } = useTranslation('batches');
   const options = useNamedOptions('obligatedParty');
   return (
-    <FilterSelect label={t('party')} allLabel={t('allParties')} icon="domain" options={options} {...props} />
+    <FilterSelect
+      label={t('party')}
+      allLabel={t('allParties')}
+      icon="domain"
+      options={options}
+      {...props}
+    />
   );
 }
 

@@ -19,7 +19,13 @@ interface OperationCardProps {
   tags?: ReactNode;
 }
 
-export function OperationCard({ operation, onPress, actions, readsSnapshot, tags }: OperationCardProps) {
+export function OperationCard({
+  operation,
+  onPress,
+  actions,
+  readsSnapshot,
+  tags,
+}: OperationCardProps) {
   const { t } = useTranslation('batches');
   const client = useOperationClient(operation, readsSnapshot);
   const { prices } = useOperationPrices(operation);
@@ -37,7 +43,12 @@ export function OperationCard({ operation, onPress, actions, readsSnapshot, tags
       </Touchable>
       {actions.length > 0 && (
         // The key closes the menu when the list recycles this row for another operation.
-        <ActionMenu key={operation.id} label={t('operation.actions', { name })} title={name} actions={actions} />
+        <ActionMenu
+          key={operation.id}
+          label={t('operation.actions', { name })}
+          title={name}
+          actions={actions}
+        />
       )}
     </Card>
   );

@@ -36,7 +36,11 @@ function PickerFilters({ picker }: PickerProps) {
 
   return (
     <>
-      <SearchBar value={filter.query} onChangeText={(query) => updateFilter({ query })} placeholder={t('filters.search')} />
+      <SearchBar
+        value={filter.query}
+        onChangeText={(query) => updateFilter({ query })}
+        placeholder={t('filters.search')}
+      />
       <FilterRow>
         <Pill
           role="checkbox"
@@ -53,8 +57,15 @@ function PickerFilters({ picker }: PickerProps) {
           value={filter.sheetCode}
           onChange={(sheetCode) => updateFilter({ sheetCode })}
         />
-        <MonthFilter operations={candidates} value={filter.month} onChange={(month) => updateFilter({ month })} />
-        <ContractorFilter value={filter.contractorId} onChange={(contractorId) => updateFilter({ contractorId })} />
+        <MonthFilter
+          operations={candidates}
+          value={filter.month}
+          onChange={(month) => updateFilter({ month })}
+        />
+        <ContractorFilter
+          value={filter.contractorId}
+          onChange={(contractorId) => updateFilter({ contractorId })}
+        />
       </FilterRow>
       {visibleOperations.length > 0 && (
         <Row style={styles.selectAll}>
@@ -89,10 +100,20 @@ function RunningTotal({ picker: { totals, excessCount } }: PickerProps) {
   if (!totals) return null;
 
   return (
-    <Row wrap gap="xs" justify="space-between" aria-live="polite" style={[styles.total, { paddingHorizontal: gutter }]} testID="running-total">
+    <Row
+      wrap
+      gap="xs"
+      justify="space-between"
+      aria-live="polite"
+      style={[styles.total, { paddingHorizontal: gutter }]}
+      testID="running-total"
+    >
       {excessCount > 0 ? (
         <Text variant="label" tone="error">
-          {t('picker.tooMany', { limit: format.number(MAX_BATCH_OPERATION_COUNT), excess: format.number(excessCount) })}
+          {t('picker.tooMany', {
+            limit: format.number(MAX_BATCH_OPERATION_COUNT),
+            excess: format.number(excessCount),
+          })}
         </Text>
       ) : (
         <Text variant="detail" tone="secondary">

@@ -34,7 +34,11 @@ function DeadlineTag({ operation }: { operation: OperationSummary }) {
   return deadline < today ? (
     <Tag tone="error" icon="alert-circle-outline" label={t('obstacles.filing_deadline_passed')} />
   ) : (
-    <Tag tone="warning" icon="clock-outline" label={t('operation.deadline', { date: format.date(deadline) })} />
+    <Tag
+      tone="warning"
+      icon="clock-outline"
+      label={t('operation.deadline', { date: format.date(deadline) })}
+    />
   );
 }
 
@@ -81,7 +85,9 @@ export function OperationSummaryRow({ operation, client, prices, tags }: Operati
         <Text variant="detail" tone="secondary">
           {[reference, sheetCode].filter(Boolean).join(' · ')}
         </Text>
-        {operation.certificateClass === 'precarity' && <Tag tone="info" label={t('operation.precarity')} />}
+        {operation.certificateClass === 'precarity' && (
+          <Tag tone="info" label={t('operation.precarity')} />
+        )}
         {tags}
         <DeadlineTag operation={operation} />
         <PendingMark entity="operation" id={operation.id} />

@@ -19,7 +19,12 @@ export function PickerRow({ operation, prices, isSelected, onChange }: PickerRow
   const client = useOperationClient(operation);
   return (
     <Card hasPadding={false} isSelected={isSelected} style={styles.card}>
-      <Touchable role="checkbox" aria-checked={isSelected} onPress={() => onChange(!isSelected)} style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => onChange(!isSelected)}
+        style={styles.row}
+      >
         <CheckMark isChecked={isSelected} />
         <OperationSummaryRow
           operation={operation}
@@ -34,5 +39,11 @@ export function PickerRow({ operation, prices, isSelected, onChange }: PickerRow
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
 });

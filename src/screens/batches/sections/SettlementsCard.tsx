@@ -23,7 +23,11 @@ function SettlementRow({ settlement, onVoid }: { settlement: Settlement; onVoid(
   return (
     <Row gap="sm" testID="settlement-row">
       <Stack gap="none" fill>
-        <Text variant="strong" tone={isVoided ? 'muted' : 'primary'} style={isVoided && styles.struck}>
+        <Text
+          variant="strong"
+          tone={isVoided ? 'muted' : 'primary'}
+          style={isVoided && styles.struck}
+        >
           {format.money(amount)}
         </Text>
         <Text variant="detail" tone="muted">
@@ -37,7 +41,12 @@ function SettlementRow({ settlement, onVoid }: { settlement: Settlement; onVoid(
       </Stack>
       <PendingMark entity="settlement" id={id} />
       {canEdit && !isVoided && (
-        <IconButton icon="cancel" tone="muted" label={t('settlements.voidNamed', { reference })} onPress={onVoid} />
+        <IconButton
+          icon="cancel"
+          tone="muted"
+          label={t('settlements.voidNamed', { reference })}
+          onPress={onVoid}
+        />
       )}
     </Row>
   );
@@ -46,7 +55,8 @@ function SettlementRow({ settlement, onVoid }: { settlement: Settlement; onVoid(
 export function SettlementsCard({ batchId, onVoid }: SettlementsCardProps) {
   const { t } = useTranslation('batches');
   const settlements = [...useRecords('settlement', { batchId })].sort(
-    (left, right) => compareDates(left.paidAt, right.paidAt) || compareDates(left.createdAt, right.createdAt),
+    (left, right) =>
+      compareDates(left.paidAt, right.paidAt) || compareDates(left.createdAt, right.createdAt),
   );
   return (
     <Card style={styles.card}>
@@ -59,7 +69,11 @@ export function SettlementsCard({ batchId, onVoid }: SettlementsCardProps) {
         </Text>
       )}
       {settlements.map((settlement) => (
-        <SettlementRow key={settlement.id} settlement={settlement} onVoid={() => onVoid(settlement)} />
+        <SettlementRow
+          key={settlement.id}
+          settlement={settlement}
+          onVoid={() => onVoid(settlement)}
+        />
       ))}
     </Card>
   );

@@ -13,7 +13,11 @@ export function UnavailableScreen({ title, reason }: UnavailableScreenProps) {
   return (
     <Screen title={title}>
       <ScrollContent>
-        <EmptyState illustration="documents" title={t(`picker.${reason}Title`)} message={t(`picker.${reason}Message`)} />
+        <EmptyState
+          illustration="documents"
+          title={t(`picker.${reason}Title`)}
+          message={t(`picker.${reason}Message`)}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -25,6 +25,9 @@ export function useDeleteParty() {
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    return submitWithToast({ action: 'delete', entity: 'obligatedParty', id }, t('deleted', { name }));
+    return submitWithToast(
+      { action: 'delete', entity: 'obligatedParty', id },
+      t('deleted', { name }),
+    );
   };
 }

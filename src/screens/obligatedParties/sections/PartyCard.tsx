@@ -27,7 +27,10 @@ export function PartyCard({ party }: { party: ObligatedParty }) {
             {party.name}
           </Text>
           <Text variant="detail" tone="muted">
-            {t('identifiers', { siren: format.siren(party.siren), account: party.registryAccountId })}
+            {t('identifiers', {
+              siren: format.siren(party.siren),
+              account: party.registryAccountId,
+            })}
           </Text>
         </Stack>
         <PendingMark entity="obligatedParty" id={party.id} />
