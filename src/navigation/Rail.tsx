@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  active: { backgroundColor: colors.accentTint },
+  active: { backgroundColor: colors.elevated },
 });

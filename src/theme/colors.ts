@@ -22,8 +22,7 @@ export const colors = {
   borderStrong: withOpacity(WHITE, 0.2),
   /** The outline of a control, which needs a contrast of 3:1. */
   controlBorder: '#6F7F9C',
-  pressed: withOpacity(WHITE, 0.1),
-  scrim: withOpacity('#030914', 0.72),
+  scrim: withOpacity('#030914', 0.6),
   shadow: withOpacity('#000000', 0.35),
   white: WHITE,
   transparent: 'transparent',

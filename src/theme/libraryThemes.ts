@@ -27,6 +27,8 @@ export const paperTheme: MD3Theme = {
     outlineVariant: colors.borderSubtle,
     error: textColors.error,
     backdrop: colors.scrim,
+    // The calendar paints its header and year list at this level.
+    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.card },
   },
 };
 

@@ -13,6 +13,9 @@ const MAX_WIDTHS = { narrow: 640, medium: 880, full: undefined };
 /** Leaves room under the focused field for its error message. */
 const KEYBOARD_OFFSET = 56;
 
+/** Keeps the section title above a revealed field in view. */
+const REVEAL_OFFSET = 80;
+
 /** Scrolls a descendant of the nearest `ScrollContent` into view. */
 export const ScrollToViewContext = createContext<(view: View) => void>(() => {});
 
@@ -30,7 +33,7 @@ export function ScrollContent({ width = 'full', children }: ScrollContentProps) 
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) }),
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - REVEAL_OFFSET) }),
     );
   }, []);
 

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
@@ -34,6 +34,9 @@ export function Panel({
 }: PanelProps & { placement: 'center' | 'bottom' }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > bodyHeight + 1;
   const isSheet = placement === 'bottom';
 
   return (
@@ -62,6 +65,8 @@ export function Panel({
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={styles.content}
+          onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           {children}
         </ScrollView>
@@ -69,7 +74,7 @@ export function Panel({
         <View style={styles.body}>{children}</View>
       )}
       {!!actions && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, isOverflowing && styles.separated]}>
           <ButtonBar>{actions}</ButtonBar>
         </View>
       )}
@@ -95,7 +100,13 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.lg,
   },
-  actions: { padding: spacing.xl, paddingTop: spacing.sm },
+  actions: {
+    padding: spacing.xl,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
+  },
+  separated: { borderTopColor: colors.border },
 });

@@ -38,12 +38,19 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      swipeable={false}
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
+    // It floats over controls, which must stay usable.
+    pointerEvents: 'none',
     maxWidth: '90%',
     flexDirection: 'row',
     alignItems: 'center',

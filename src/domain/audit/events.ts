@@ -4,7 +4,7 @@ import { toLocalDate } from '../dates';
 
 export type Fields = Record<string, unknown>;
 
-/** The entries that one write left for one record. */
+/** The entries that one transaction left for one record. */
 export interface AuditEvent extends Omit<AuditEntry, 'field' | 'oldValue' | 'newValue'> {
   before: Fields;
   after: Fields;
@@ -26,7 +26,7 @@ function isSameWrite(event: AuditEvent, entry: AuditEntry): boolean {
     entry.action === event.action &&
     entry.userId === event.userId &&
     entry.isSuperseded === event.isSuperseded &&
-    (entry.mutationId ?? entry.at) === (event.mutationId ?? event.at)
+    entry.at === event.at
   );
 }
 

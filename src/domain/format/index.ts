@@ -57,7 +57,9 @@ export function createFormatter(language: Language) {
   }
 
   function formatTime(value: DateText, template: string) {
-    return value ? dayjs(value).locale(language).format(template) : MISSING_VALUE;
+    if (!value) return MISSING_VALUE;
+    const text = dayjs(value).locale(language).format(template);
+    return isFrench ? text.replace(/(^| )1 /, '$11er ') : text;
   }
 
   /** An instant is shown as its date in Paris, where the scheme's deadlines apply. */

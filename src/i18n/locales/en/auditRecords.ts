@@ -8,9 +8,9 @@ export const auditRecords = {
     },
     member: {
       name: 'Member',
-      create: 'Member created',
+      create: 'Member added',
       update: 'Member changed',
-      delete: 'Member deleted',
+      delete: 'Member removed',
     },
     invitation: {
       name: 'Invitation',

@@ -55,6 +55,7 @@ export const sheetLibrary = {
   amounts: {
     title: 'Amounts',
     description: 'The base volume is the product of the tables that apply.',
+    bandField: 'By: {{field}}',
     multipliedBy: 'Multiplied by: {{field}}',
     rowActions: 'Actions for {{row}}',
     editBand: 'Edit the band',
@@ -92,7 +93,6 @@ export const sheetLibrary = {
   },
   conditions: {
     title: 'Applies only if',
-    prefix: 'If: {{conditions}}',
     add: 'Add a condition',
     remove: 'Remove the condition',
     field: 'Field',
@@ -156,7 +156,7 @@ export const sheetLibrary = {
     totalNot100: 'The twelve months must add up to 100%',
     personCount_one: '{{count}} person',
     personCount_other: '{{count}} people',
-    perExtraPerson: 'Each extra person',
+    perExtraPerson: '+1 person',
     year: 'Year',
     yearTaken: 'This region already has ceilings for this year',
     copyYear: 'Copy to another year',

@@ -10,9 +10,9 @@ export const auditRecords: typeof english = {
     },
     member: {
       name: 'Membre',
-      create: 'Membre créé',
+      create: 'Membre ajouté',
       update: 'Membre modifié',
-      delete: 'Membre supprimé',
+      delete: 'Membre retiré',
     },
     invitation: {
       name: 'Invitation',

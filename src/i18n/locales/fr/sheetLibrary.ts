@@ -58,6 +58,7 @@ export const sheetLibrary: typeof english = {
   amounts: {
     title: 'Forfaits',
     description: 'Le volume de base est le produit des tableaux applicables.',
+    bandField: 'Selon : {{field}}',
     multipliedBy: 'Multiplié par : {{field}}',
     rowActions: 'Actions pour {{row}}',
     editBand: 'Modifier la tranche',
@@ -96,7 +97,6 @@ export const sheetLibrary: typeof english = {
   },
   conditions: {
     title: 'S’applique seulement si',
-    prefix: 'Si : {{conditions}}',
     add: 'Ajouter une condition',
     remove: 'Retirer la condition',
     field: 'Champ',
@@ -108,7 +108,7 @@ export const sheetLibrary: typeof english = {
       in: 'est parmi',
       gt: 'dépasse',
       gte: 'vaut au moins',
-      lt: 'est sous',
+      lt: 'est inférieur à',
       lte: 'vaut au plus',
     },
   },
@@ -160,7 +160,7 @@ export const sheetLibrary: typeof english = {
     totalNot100: 'Les douze mois doivent totaliser 100 %',
     personCount_one: '{{count}} personne',
     personCount_other: '{{count}} personnes',
-    perExtraPerson: 'Par personne en plus',
+    perExtraPerson: '+1 personne',
     year: 'Année',
     yearTaken: 'Cette région a déjà des plafonds pour cette année',
     copyYear: 'Copier vers une autre année',

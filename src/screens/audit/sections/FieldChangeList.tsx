@@ -29,7 +29,7 @@ function ChangeRow({ change, isSnapshot }: { change: FieldChange; isSnapshot: bo
       <Text variant={isWide ? 'detail' : 'caption'} tone="muted" style={isWide && styles.wideLabel}>
         {label}
       </Text>
-      <Row gap="none" wrap fill={isWide} style={styles.values}>
+      <Row gap="sm" wrap fill={isWide} style={styles.values}>
         {hasArrow && (
           <>
             <Text variant="detail" tone="muted" style={oldText !== null && styles.replaced}>
@@ -59,6 +59,6 @@ export function FieldChangeList({ changes, isSnapshot = false }: FieldChangeList
 const styles = StyleSheet.create({
   wideRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   wideLabel: { width: '32%' },
-  values: { columnGap: spacing.sm },
+  values: { rowGap: 0 },
   replaced: { textDecorationLine: 'line-through' },
 });

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   wideTab: { maxWidth: 220, flexDirection: 'row', gap: spacing.sm, borderRadius: radii.pill },
   icon: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs, borderRadius: radii.pill },
-  active: { backgroundColor: colors.accentTint },
+  active: { backgroundColor: colors.elevated },
 });

@@ -8,10 +8,8 @@ import { useSheetText } from '../../operations/hooks/useSheetText';
 export function useConditionsText(sheet: SheetDefinition) {
   const { t } = useTranslation('sheetLibrary');
   const { describeCondition } = useSheetText(sheet);
-  return (conditions: readonly Condition[] = []) =>
-    conditions.length > 0
-      ? t('conditions.prefix', {
-          conditions: conditions.map((condition) => describeCondition(condition)).join(' · '),
-        })
-      : undefined;
+  return (conditions: readonly Condition[] = []) => {
+    const lines = conditions.map((condition) => `•  ${describeCondition(condition)}`);
+    return lines.length > 0 ? [t('conditions.title'), ...lines].join('\n') : undefined;
+  };
 }

@@ -36,6 +36,7 @@ export function AmountRow({ label, kind, row, actions, onChange }: AmountRowProp
                 <DecimalCell
                   label={zone}
                   accessibilityLabel={`${label}, ${zone}`}
+                  isFactor={kind === 'factor'}
                   rule={rule}
                   value={valueByZone[zone]}
                   onChange={(next) =>
@@ -51,7 +52,7 @@ export function AmountRow({ label, kind, row, actions, onChange }: AmountRowProp
               label={label}
               isLabelHidden
               rule={rule}
-              unit={kind === 'factor' ? '×' : undefined}
+              isFactor={kind === 'factor'}
               value={value}
               onChange={(next) => onChange({ ...row, value: next })}
             />

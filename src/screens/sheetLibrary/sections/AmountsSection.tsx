@@ -70,7 +70,13 @@ function AmountTable({ sheet, table, onChange, children }: AmountTableProps) {
 
   return (
     <Card testID="amount-table">
-      <CardHeading title={localize(table.label)} details={[describeConditions(table.conditions)]}>
+      <CardHeading
+        title={localize(table.label)}
+        details={[
+          bandField && t('amounts.bandField', { field: getFieldLabel(bandField) }),
+          describeConditions(table.conditions),
+        ]}
+      >
         {table.kind === 'amount' && <Tag label={t('amounts.unit')} />}
       </CardHeading>
       {rows.map((row, index) => (

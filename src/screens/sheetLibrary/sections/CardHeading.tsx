@@ -10,11 +10,12 @@ interface CardHeadingProps {
 }
 
 export function CardHeading({ title, details = [], children }: CardHeadingProps) {
+  const lines = details.filter(Boolean);
   return (
-    <Row gap="sm">
-      <Stack gap="none" fill>
+    <Row gap="sm" align={lines.length > 1 ? 'flex-start' : 'center'}>
+      <Stack gap="xs" fill>
         <Text variant="strong">{title}</Text>
-        {details.filter(Boolean).map((detail) => (
+        {lines.map((detail) => (
           <Text key={detail} variant="detail" tone="muted">
             {detail}
           </Text>

@@ -82,6 +82,7 @@ export function CriterionDialog({ sheet, criterion, onApply, onClose }: Criterio
         label={t('criteria.message')}
         hint={t('criteria.messageHint')}
         autoCorrect
+        multiline
       />
       {criterion?.anyOf && (
         <Field<Condition[][]> name="anyOf">

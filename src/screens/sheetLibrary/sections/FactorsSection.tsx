@@ -22,11 +22,11 @@ import { IssueBanner } from './IssueBanner';
 interface BracketCellsProps {
   values: BracketValues;
   rule: FieldRule<string>;
-  unit?: string;
+  isFactor?: boolean;
   onChange(values: BracketValues): void;
 }
 
-function BracketCells({ values, rule, unit, onChange }: BracketCellsProps) {
+function BracketCells({ values, rule, isFactor, onChange }: BracketCellsProps) {
   const { t } = useTranslation();
   return (
     <Grid minColumnWidth={116} gap="md">
@@ -35,7 +35,7 @@ function BracketCells({ values, rule, unit, onChange }: BracketCellsProps) {
           key={bracket}
           label={t(`incomeBracket.${bracket}`)}
           rule={rule}
-          unit={unit}
+          isFactor={isFactor}
           value={values[bracket]}
           onChange={(value) => onChange({ ...values, [bracket]: value })}
         />
@@ -91,7 +91,7 @@ export function FactorsSection({ draft, edit, issues }: SheetSectionProps) {
           <BracketCells
             values={rule.factors}
             rule={FACTOR_RULE}
-            unit="×"
+            isFactor
             onChange={(factors) => setRule(index, { ...rule, factors })}
           />
           {rule.additions && (
