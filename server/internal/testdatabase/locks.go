@@ -19,11 +19,17 @@ func RunOverlapping(t testing.TB, database *store.Store, tenant store.Tenant, fi
 			return err
 		}
 		go func() { secondResult <- second() }()
-		require.Eventually(t, func() bool { return isBlockingAnother(tx) },
-			10*time.Second, 5*time.Millisecond, "the second write did not wait for the lock")
+		WaitUntilBlocking(t, tx)
 		return nil
 	}))
 	return <-secondResult
+}
+
+// WaitUntilBlocking returns once another transaction waits for a lock that tx holds.
+func WaitUntilBlocking(t testing.TB, tx *store.Tx) {
+	t.Helper()
+	require.Eventually(t, func() bool { return isBlockingAnother(tx) },
+		10*time.Second, 5*time.Millisecond, "no transaction waited for the lock")
 }
 
 func isBlockingAnother(tx *store.Tx) (isBlocking bool) {
