@@ -77,6 +77,26 @@ export class RoofDesignerPage {
     return center;
   }
 
+  /** Returns the share of the canvas that has the terracotta colour of the tiles. */
+  async measureTileShare(): Promise<number> {
+    const screenshot = await this.canvas.screenshot();
+    return this.page.evaluate(
+      async (base64) => {
+        const response = await fetch(`data:image/png;base64,${base64}`);
+        const image = await createImageBitmap(await response.blob());
+        const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+        context?.drawImage(image, 0, 0);
+        const channels = context?.getImageData(0, 0, image.width, image.height).data ?? [];
+        let tileCount = 0;
+        for (let index = 0; index < channels.length; index += 4) {
+          if ((channels[index] ?? 0) > 1.4 * (channels[index + 1] ?? 0)) tileCount += 1;
+        }
+        return tileCount / (image.width * image.height);
+      },
+      screenshot.toString('base64'),
+    );
+  }
+
   async tapAt({ x, y }: Point2): Promise<void> {
     await this.page.touchscreen.tap(x, y);
   }
