@@ -38,7 +38,10 @@ for (const [device, viewport] of [
   ['tablet', { width: 1280, height: 800 }],
   ['phone', { width: 390, height: 844 }],
 ] as const) {
-  test(`a gable roof gets a 6 kWp array in at most 12 taps on a ${device}`, async ({ page, account }) => {
+  test(`a gable roof gets a 6 kWp array in at most 12 taps on a ${device}`, async ({
+    page,
+    account,
+  }) => {
     await page.setViewportSize(viewport);
     const designer = await openEmptyRoof(page, account);
     let tapCount = 0;
@@ -76,12 +79,22 @@ test('an L-shaped face is drawn corner by corner, then filled', async ({ page, a
   await designer.tapButton('Draw a face instead');
 
   // The taps are a few pixels off square, as a finger's are.
-  await designer.tapCanvas([-160, 130], [161, 133], [158, 0], [0, 3], [2, -130], [-157, -128], [-160, 130]);
+  await designer.tapCanvas(
+    [-160, 130],
+    [161, 133],
+    [158, 0],
+    [0, 3],
+    [2, -130],
+    [-157, -128],
+    [-160, 130],
+  );
   await designer.tapButton('Fill face');
 
   await expect(designer.paneSubtitle).toHaveText(/^South · 30°/);
   await expect(designer.getHandle('vertex', 5)).toBeVisible();
-  await expect(page.getByTestId('face-capacity')).toHaveText(`Room for ${await designer.panelTotal.innerText()} panels`);
+  await expect(page.getByTestId('face-capacity')).toHaveText(
+    `Room for ${await designer.panelTotal.innerText()} panels`,
+  );
   await expect(designer.panelTotal).not.toHaveText('0');
 });
 
@@ -102,7 +115,10 @@ test('production follows a vertex while it is dragged', async ({ page, account }
   const designer = await openSouthFace(page, account);
   await designer.tapButton('Cover whole face');
   await expect(designer.productionTotal).toHaveText('2,562 kWh/year');
-  const [corner, oppositeCorner] = [designer.getHandle('vertex', 1), designer.getHandle('vertex', 0)];
+  const [corner, oppositeCorner] = [
+    designer.getHandle('vertex', 1),
+    designer.getHandle('vertex', 0),
+  ];
   const [from, left] = [await designer.getCenter(corner), await designer.getCenter(oppositeCorner)];
 
   // Halving the lower edge of the zone uncovers a quarter of the face.
@@ -113,7 +129,7 @@ test('production follows a vertex while it is dragged', async ({ page, account }
 
 test('a dragged vertex reshapes the face in one undo step', async ({ page, account }) => {
   const designer = await openSouthFace(page, account);
-  const eaveLength = designer.getHandle('length', 0);
+  const eaveLength = designer.getEdgeLabel(0);
 
   await designer.dragBy(designer.getHandle('vertex', 1), { x: 90, y: 4 });
   await expect(eaveLength).toHaveText('14.00 m');
@@ -130,27 +146,27 @@ test('a drag that would cross two edges is refused', async ({ page, account }) =
   await designer.dragBy(designer.getHandle('vertex', 1), { x: -200, y: -330 });
 
   await expect(designer.hint).toHaveText('Refused: the edges of a shape must not cross.');
-  await expect(designer.getHandle('length', 0)).toHaveText('12.00 m');
+  await expect(designer.getEdgeLabel(0)).toHaveText('12.00 m');
 });
 
 test('a vertex is inserted, then deleted', async ({ page, account }) => {
   const designer = await openSouthFace(page, account);
 
   await designer.tapAt(await designer.getCenter(designer.getHandle('midpoint', 0)));
-  await expect(designer.getHandle('length', 0)).toHaveText('6.00 m');
+  await expect(designer.getEdgeLabel(0)).toHaveText('6.00 m');
 
   await designer.tapButton('Delete corner');
-  await expect(designer.getHandle('length', 0)).toHaveText('12.00 m');
+  await expect(designer.getEdgeLabel(0)).toHaveText('12.00 m');
 });
 
 test('a typed length resizes the face, and extra panels are flagged', async ({ page, account }) => {
   const designer = await openSouthFace(page, account);
 
-  await designer.tapAt(await designer.getCenter(designer.getHandle('length', 0)));
+  await designer.tapAt(await designer.getCenter(designer.getEdgeLabel(0)));
   await designer.getField('Length').fill('4,5');
   await designer.tapButton('Apply');
 
-  await expect(designer.getHandle('length', 2)).toHaveText('4.50 m');
+  await expect(designer.getEdgeLabel(2)).toHaveText('4.50 m');
   await expect(page.getByTestId('over-capacity-flag')).toContainText('10 panels, room for 6');
 });
 
@@ -245,9 +261,13 @@ test('unsaved work survives a restart', async ({ page, account }) => {
   expect(await listPanelCounts(account)).toEqual([10, 0]);
 });
 
-test('a reshape made offline merges with the tilt that a colleague set', async ({ page, account }) => {
+test('a reshape made offline merges with the tilt that a colleague set', async ({
+  page,
+  account,
+}) => {
   const designer = await openSouthFace(page, account);
-  const getSouthFace = async () => (await account.listRecords('roofFace')).find((face) => face.azimuth === 0);
+  const getSouthFace = async () =>
+    (await account.listRecords('roofFace')).find((face) => face.azimuth === 0);
   await setOffline(page, true);
   await account.updateRecord('roofFace', (await getSouthFace())?.id ?? '', { tilt: 45 });
 
@@ -255,7 +275,9 @@ test('a reshape made offline merges with the tilt that a colleague set', async (
   await designer.save();
   await setOffline(page, false);
 
-  await expect.poll(getSouthFace).toMatchObject({ tilt: 45, vertices: [{ x: -6 }, { x: 8 }, {}, {}] });
+  await expect
+    .poll(getSouthFace)
+    .toMatchObject({ tilt: 45, vertices: [{ x: -6 }, { x: 8 }, {}, {}] });
 });
 
 test('a viewer selects a face and gets no handle', async ({ page, account }) => {
@@ -263,6 +285,6 @@ test('a viewer selects a face and gets no handle', async ({ page, account }) => 
 
   await designer.tapCanvas([-40, -40]);
 
-  await expect(designer.getHandle('length', 0)).toHaveText('12.00 m');
+  await expect(designer.getEdgeLabel(0)).toHaveText('12.00 m');
   await expect(designer.getHandle('vertex', 0)).toHaveCount(0);
 });

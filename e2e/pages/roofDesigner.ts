@@ -31,8 +31,12 @@ export class RoofDesignerPage {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }
 
-  getHandle(kind: 'vertex' | 'midpoint' | 'length' | 'move', index = 0): Locator {
+  getHandle(kind: 'vertex' | 'midpoint' | 'move', index = 0): Locator {
     return this.page.getByTestId(`handle-${kind}-${index}`);
+  }
+
+  getEdgeLabel(edgeIndex: number): Locator {
+    return this.page.getByTestId(`edge-label-${edgeIndex}`);
   }
 
   async tapButton(name: string | RegExp): Promise<void> {
@@ -80,21 +84,18 @@ export class RoofDesignerPage {
   /** Returns the share of the canvas that has the terracotta colour of the tiles. */
   async measureTileShare(): Promise<number> {
     const screenshot = await this.canvas.screenshot();
-    return this.page.evaluate(
-      async (base64) => {
-        const response = await fetch(`data:image/png;base64,${base64}`);
-        const image = await createImageBitmap(await response.blob());
-        const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
-        context?.drawImage(image, 0, 0);
-        const channels = context?.getImageData(0, 0, image.width, image.height).data ?? [];
-        let tileCount = 0;
-        for (let index = 0; index < channels.length; index += 4) {
-          if ((channels[index] ?? 0) > 1.4 * (channels[index + 1] ?? 0)) tileCount += 1;
-        }
-        return tileCount / (image.width * image.height);
-      },
-      screenshot.toString('base64'),
-    );
+    return this.page.evaluate(async (base64) => {
+      const response = await fetch(`data:image/png;base64,${base64}`);
+      const image = await createImageBitmap(await response.blob());
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      context?.drawImage(image, 0, 0);
+      const channels = context?.getImageData(0, 0, image.width, image.height).data ?? [];
+      let tileCount = 0;
+      for (let index = 0; index < channels.length; index += 4) {
+        if ((channels[index] ?? 0) > 1.4 * (channels[index + 1] ?? 0)) tileCount += 1;
+      }
+      return tileCount / (image.width * image.height);
+    }, screenshot.toString('base64'));
   }
 
   async tapAt({ x, y }: Point2): Promise<void> {

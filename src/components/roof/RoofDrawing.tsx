@@ -16,7 +16,7 @@ export function toPathData(points: readonly Point2[], isClosed = true): string {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}${isClosed ? 'Z' : ''}`;
 }
 
-function getPaint({ kind, intensity }: RoofPolygon, lineWidth: number): PathProps {
+function getPaint({ kind, intensity, isTerrace }: RoofPolygon, lineWidth: number): PathProps {
   // An outline of the fill colour closes the hairline between two adjacent polygons.
   const fillSeamless = (color: string) => ({ fill: color, stroke: color, strokeWidth: 0.5 });
   switch (kind) {
@@ -27,6 +27,8 @@ function getPaint({ kind, intensity }: RoofPolygon, lineWidth: number): PathProp
     case 'opening':
       return { fill: roofColors.glass };
     case 'face': {
+      if (isTerrace)
+        return { fill: roofColors.terrace, stroke: roofColors.joinery, strokeWidth: 3 * lineWidth };
       const fill = sampleGradient(roofColors.flatTiles, intensity ** 2);
       return { fill, stroke: roofColors.ridge, strokeWidth: 2 * lineWidth };
     }

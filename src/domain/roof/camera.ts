@@ -32,7 +32,7 @@ export interface Projection extends Axes {
 
 /** A field of view this narrow shows no perspective. */
 const PLAN_ANGLES: CameraAngles = { heading: 0, elevation: 90, fieldOfView: 1 };
-const PERSPECTIVE_ANGLES: CameraAngles = { heading: -32, elevation: 30, fieldOfView: 24 };
+const PERSPECTIVE_ANGLES: CameraAngles = { heading: -32, elevation: 27, fieldOfView: 24 };
 const FIT_ITERATION_COUNT = 4;
 const MIN_DEPTH_M = 0.1;
 

@@ -10,12 +10,21 @@ export const HANDLE_RADIUS = 24;
 
 const MIN_SPLITTABLE_EDGE_LENGTH = 4 * HANDLE_RADIUS;
 const MIN_LABELLED_EDGE_LENGTH = 2 * HANDLE_RADIUS;
-const LABEL_OFFSET = { x: 52, y: 34 };
+const LABEL_OFFSET = { x: 56, y: 40 };
+const LABEL_HALF_WIDTH = 32;
 
-/** `index` is that of the vertex or of the edge. `pixel` is the centre in the viewport. */
-export type Handle = { index: number; pixel: Point2 } & (
-  { kind: 'vertex' | 'midpoint' | 'move' } | { kind: 'length'; lengthM: number }
-);
+export interface Handle {
+  kind: 'vertex' | 'midpoint' | 'move';
+  /** Of the vertex or of the edge. */
+  index: number;
+  pixel: Point2;
+}
+
+export interface EdgeLabel {
+  edgeIndex: number;
+  lengthM: number;
+  pixel: Point2;
+}
 
 export function getObjectCenter(selected: SelectedObject): Point3 {
   if (selected.kind === 'building') {
@@ -24,26 +33,40 @@ export function getObjectCenter(selected: SelectedObject): Point3 {
   return toWorld(selected.plane, getVertexMean(selected.outline));
 }
 
-function listShapeHandles({ plane, outline }: SelectedShape, projection: Projection): Handle[] {
+function projectEdges({ plane, outline }: SelectedShape, projection: Projection) {
   const toPixel = (point: Point2) => projectPoint(projection, toWorld(plane, point));
-  const outwardSign = Math.sign(getSignedArea(outline.map(toPixel)));
-  return listEdges(outline).flatMap(([start, end], index) => {
-    const [startPixel, endPixel] = [toPixel(start), toPixel(end)];
-    const pixel = toPixel(interpolate2(start, end, 0.5));
-    const pixelLength = getDistance2(startPixel, endPixel);
-    const handles: Handle[] = [{ kind: 'vertex', index, pixel: startPixel }];
-    if (pixelLength >= MIN_SPLITTABLE_EDGE_LENGTH) handles.push({ kind: 'midpoint', index, pixel });
-    if (pixelLength >= MIN_LABELLED_EDGE_LENGTH) {
-      const { x, y } = getDirection2(startPixel, endPixel);
-      const labelPixel = add2(
-        pixel,
-        { x: y * LABEL_OFFSET.x, y: -x * LABEL_OFFSET.y },
-        outwardSign,
-      );
-      handles.push({ kind: 'length', index, pixel: labelPixel, lengthM: getDistance2(start, end) });
-    }
-    return handles;
+  return listEdges(outline).map(([start, end], index) => ({
+    index,
+    start: toPixel(start),
+    middle: toPixel(interpolate2(start, end, 0.5)),
+    end: toPixel(end),
+    lengthM: getDistance2(start, end),
+  }));
+}
+
+function listShapeHandles(shape: SelectedShape, projection: Projection): Handle[] {
+  return projectEdges(shape, projection).flatMap(({ index, start, middle, end }): Handle[] => {
+    const vertex: Handle = { kind: 'vertex', index, pixel: start };
+    const isSplittable = getDistance2(start, end) >= MIN_SPLITTABLE_EDGE_LENGTH;
+    return isSplittable ? [vertex, { kind: 'midpoint', index, pixel: middle }] : [vertex];
   });
+}
+
+/** Puts each length outside the shape or, where the viewport would cut it, inside. */
+export function listEdgeLabels(shape: SelectedShape, projection: Projection): EdgeLabel[] {
+  const edges = projectEdges(shape, projection);
+  const outwardSign = Math.sign(getSignedArea(edges.map(({ start }) => start)));
+  const maxX = projection.viewport.width - LABEL_HALF_WIDTH;
+  return edges
+    .filter(({ start, end }) => getDistance2(start, end) >= MIN_LABELLED_EDGE_LENGTH)
+    .map(({ index, start, middle, end, lengthM }) => {
+      const direction = getDirection2(start, end);
+      const offset = { x: direction.y * LABEL_OFFSET.x, y: -direction.x * LABEL_OFFSET.y };
+      const pixel = add2(middle, offset, outwardSign);
+      if (pixel.x >= LABEL_HALF_WIDTH && pixel.x <= maxX)
+        return { edgeIndex: index, lengthM, pixel };
+      return { edgeIndex: index, lengthM, pixel: add2(middle, offset, -outwardSign) };
+    });
 }
 
 export function listHandles(selected: SelectedObject, projection: Projection): Handle[] {

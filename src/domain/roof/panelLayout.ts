@@ -58,7 +58,7 @@ function chooseSlots(slots: Rectangle[], panelCount: number, zones: readonly Zon
         a.rowRank - b.rowRank ||
         a.distance - b.distance ||
         a.slot.x - b.slot.x ||
-        b.slot.y - a.slot.y,
+        a.slot.y - b.slot.y,
     )
     .slice(0, panelCount)
     .map(({ slot }) => slot);

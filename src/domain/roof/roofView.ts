@@ -16,7 +16,7 @@ import type { FaceModel } from './roofModel';
 import { clipZone } from './shade';
 import type { Point2, Point3, Size } from './types';
 import { dot3, getCenter3, subtract3 } from './vector';
-import { listWalls, type Wall } from './walls';
+import { isTerrace, listWalls, type Wall } from './walls';
 
 const FILL_RATIO = 0.8;
 
@@ -28,6 +28,8 @@ export interface RoofPolygon {
   points: Point2[];
   /** From 0 to 1: the lighting of the surface or, for a zone, its loss. */
   intensity: number;
+  /** Set on a face that is flat, and so has no tiles. */
+  isTerrace?: boolean;
 }
 
 export interface RoofView extends Size {
@@ -61,7 +63,7 @@ function sortFarToNear<Item>(
 
 function listFacePolygons({ face, frame, panels }: FaceModel): WorldPolygon[] {
   return [
-    placePolygon('face', frame, frame.outline),
+    { ...placePolygon('face', frame, frame.outline), isTerrace: isTerrace(face) },
     ...panels.map((panel) => placePolygon('panel', frame, listCorners(panel))),
     ...face.zones.flatMap((zone) =>
       clipZone(frame.outline, zone).map((part) => ({
@@ -108,8 +110,8 @@ export function projectModels(models: readonly FaceModel[], projection: Projecti
   const polygons = [
     ...buildings.flatMap(listShadows),
     ...buildings.flatMap((building) => listBuildingPolygons(building, projection)),
-  ].map(({ kind, points, intensity }) => ({
-    kind,
+  ].map(({ points, intensity, ...polygon }) => ({
+    ...polygon,
     intensity: roundHundredth(intensity),
     points: points
       .map((point) => projectPoint(projection, point))

@@ -15,6 +15,7 @@ const styles = StyleSheet.create({
   slot: {
     ...SLOT_SIZE,
     position: 'absolute',
+    pointerEvents: 'box-none',
     left: -SLOT_SIZE.width / 2,
     top: -SLOT_SIZE.height / 2,
     alignItems: 'center',

@@ -40,13 +40,9 @@ export function GlCanvas({ models, getFaceColor, camera, viewport, onError }: Gl
         onError(error);
       }
     };
-    // Scheduling through a frame request merges the changes that arrive within one frame.
-    const frameRequest = requestAnimationFrame(draw);
+    draw();
     const subscription = AppState.addEventListener('change', draw);
-    return () => {
-      cancelAnimationFrame(frameRequest);
-      subscription.remove();
-    };
+    return () => subscription.remove();
   }, [renderer, models, getFaceColor, camera, viewport, onError]);
 
   useEffect(() => () => renderer?.dispose(), [renderer]);

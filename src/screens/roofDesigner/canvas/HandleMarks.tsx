@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components';
 import { HANDLE_RADIUS, type Handle } from '@/domain/roof/handles';
-import { useFormat } from '@/i18n';
 import { colors, radii, withOpacity } from '@/theme';
 
 import { Anchor } from './Anchor';
-import { CanvasLabel } from './CanvasLabel';
 
 interface HandleMarksProps {
   handles: readonly Handle[];
@@ -15,11 +13,7 @@ interface HandleMarksProps {
 }
 
 function HandleMark({ handle, isActive }: { handle: Handle; isActive: boolean }) {
-  const format = useFormat();
   const testID = `handle-${handle.kind}-${handle.index}`;
-  if (handle.kind === 'length') {
-    return <CanvasLabel testID={testID} text={format.quantity(handle.lengthM, 'm', 2, 2)} />;
-  }
   return (
     <View testID={testID} style={[styles.target, isActive && styles.activeTarget]}>
       <View style={[styles.knob, styles[handle.kind], isActive && styles.activeVertex]}>

@@ -17,6 +17,7 @@ import { durations } from '@/theme';
 import { sampleGradient, yieldColors } from '@/theme/roofColors';
 
 import type { DesignerProps } from '../hooks/useDesigner';
+import { EdgeLabels } from './EdgeLabels';
 import { FaceBadges } from './FaceBadges';
 import { FingerHalo } from './FingerHalo';
 import { GlCanvas } from './GlCanvas';
@@ -48,11 +49,11 @@ export function RoofCanvas({ designer, viewport, coveredHeight }: RoofCanvasProp
     Math.max(1, viewport.height - coveredHeight),
   );
   const projection = createProjection(camera, viewport);
-  const handles = selected && tool === 'select' ? listHandles(selected, projection) : [];
+  const handles = selected && tool === 'select' && canEdit ? listHandles(selected, projection) : [];
   const { handlers, snapFeedback } = useCanvasTouches({
     designer,
     projection,
-    handles: canEdit ? handles : [],
+    handles,
     moveCamera,
   });
   const { gesture, finger } = useCanvasGesture(handlers);
@@ -102,13 +103,11 @@ export function RoofCanvas({ designer, viewport, coveredHeight }: RoofCanvasProp
               <FaceBadges designer={designer} projection={projection} isYieldShown={isYieldShown} />
               {designer.sketch && <SketchMarks sketch={designer.sketch} projection={projection} />}
               {snapFeedback && <FingerHalo finger={finger} />}
-              <HandleMarks
-                handles={canEdit ? handles : handles.filter(({ kind }) => kind === 'length')}
-                vertexIndex={designer.vertexIndex}
-              />
+              <HandleMarks handles={handles} vertexIndex={designer.vertexIndex} />
             </View>
           </View>
         </GestureDetector>
+        <EdgeLabels designer={designer} projection={projection} />
       </Animated.View>
       {isEmpty ? (
         <StartCard designer={designer} />

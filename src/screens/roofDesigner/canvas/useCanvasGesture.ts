@@ -24,6 +24,8 @@ export interface CanvasTouchHandlers {
 /** One finger taps or drags; two pan and pinch. `finger` follows a drag on the UI thread. */
 export function useCanvasGesture(handlers: CanvasTouchHandlers) {
   const finger = useSharedValue<Point2>({ x: 0, y: 0 });
+  // On iOS a one-finger drag goes on after a second finger lands.
+  const hasSecondFinger = useSharedValue(false);
   const onTap = useStableCallback(handlers.onTap);
   const onDragStart = useStableCallback(handlers.onDragStart);
   const onDragMove = useStableCallback(handlers.onDragMove);
@@ -42,9 +44,13 @@ export function useCanvasGesture(handlers: CanvasTouchHandlers) {
       .withTestId('roof-drag')
       .maxPointers(1)
       .minDistance(DRAG_THRESHOLD)
-      .onBegin(({ x, y }) => finger.set({ x, y }))
+      .onBegin(({ x, y }) => {
+        finger.set({ x, y });
+        hasSecondFinger.set(false);
+      })
       .onStart(() => scheduleOnRN(onDragStart, finger.get()))
       .onChange(({ x, y, changeX, changeY }) => {
+        if (hasSecondFinger.get()) return;
         finger.set({ x, y });
         scheduleOnRN(onDragMove, { x, y }, { x: changeX, y: changeY });
       })
@@ -52,12 +58,15 @@ export function useCanvasGesture(handlers: CanvasTouchHandlers) {
     const pan = Gesture.Pan()
       .minPointers(2)
       .averageTouches(true)
+      .onStart(() => hasSecondFinger.set(true))
       .onChange(({ changeX, changeY }) => scheduleOnRN(onPan, { x: changeX, y: changeY }));
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
-      scheduleOnRN(onPinch, scaleChange, { x: focalX, y: focalY }),
-    );
+    const pinch = Gesture.Pinch()
+      .onStart(() => hasSecondFinger.set(true))
+      .onChange(({ scaleChange, focalX, focalY }) =>
+        scheduleOnRN(onPinch, scaleChange, { x: focalX, y: focalY }),
+      );
     return Gesture.Race(Gesture.Simultaneous(drag, pan, pinch), tap);
-  }, [finger, onTap, onDragStart, onDragMove, onDragEnd, onPan, onPinch]);
+  }, [finger, hasSecondFinger, onTap, onDragStart, onDragMove, onDragEnd, onPan, onPinch]);
 
   return { gesture, finger };
 }

@@ -59,7 +59,6 @@ export function useCanvasTouches({
   function tapHandle({ kind, index }: Handle) {
     if (!selected || selected.kind === 'building') return;
     editor.setError(null);
-    if (kind === 'length') return designer.setDialog({ kind: 'edge', edgeIndex: index });
     if (kind === 'vertex')
       return designer.setVertexIndex(index === designer.vertexIndex ? null : index);
     editor.editRoof((roof) => setShapeOutline(roof, selected, splitEdge(selected.outline, index)));
@@ -74,8 +73,7 @@ export function useCanvasTouches({
       designer.select(chooseSelection(pickObjects(projection, pixel, models), designer.selection));
     },
     onDragStart(pixel) {
-      const draggableHandles = handles.filter(({ kind }) => kind !== 'length');
-      const handle = pickHandle(draggableHandles, pixel);
+      const handle = pickHandle(handles, pixel);
       if (!handle || !selected) return;
       const drag = { ...context, selected, handle };
       session.current = { drag, groupId: createId(), grabOffset: subtract2(handle.pixel, pixel) };

@@ -21,7 +21,7 @@ export interface LiveNumberFieldProps
     LiveValueProps,
     Pick<
       ComponentProps<typeof NumberInput>,
-      'label' | 'unit' | 'hint' | 'isLabelHidden' | 'leading' | 'trailing'
+      'label' | 'unit' | 'hint' | 'isLabelHidden' | 'leading' | 'trailing' | 'textAlign'
     > {
   range: InputRange;
 }

@@ -2,33 +2,40 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Grid, Text, Touchable } from '@/components';
-import { RoofDrawing } from '@/components/roof/RoofDrawing';
+import { ProjectedRoof } from '@/components/roof/RoofDrawing';
 import { createSampleModels } from '@/components/roof/sampleModels';
+import { createProjection, fitCamera, listExtentPoints } from '@/domain/roof/camera';
 import { PRESET_SHAPES, type PresetShape } from '@/domain/roof/presets';
+import { projectModels } from '@/domain/roof/roofView';
 import { colors, radii, spacing } from '@/theme';
 
-const SHAPE_SAMPLES = PRESET_SHAPES.map((shape) => ({
-  shape,
-  models: createSampleModels({
+const DRAWING_SIZE = { width: 128, height: 100 };
+/** From the gable end, where the four shapes differ most. */
+const SIDE_ANGLES = { heading: -58, elevation: 18, fieldOfView: 20 };
+
+function projectShape(shape: PresetShape) {
+  const models = createSampleModels({
     shape,
     lengthM: 10,
     widthM: 7,
-    tilt: shape === 'monoPitch' ? 18 : 38,
-  }),
-}));
+    tilt: shape === 'monoPitch' ? 20 : 38,
+  });
+  const camera = fitCamera(listExtentPoints(models), SIDE_ANGLES, DRAWING_SIZE, 0.8);
+  return projectModels(models, createProjection(camera, DRAWING_SIZE));
+}
 
 export function ShapePicker({ onChange }: { onChange(shape: PresetShape): void }) {
   const { t } = useTranslation('roofDesigner');
   return (
     <Grid minColumnWidth={130} gap="md">
-      {SHAPE_SAMPLES.map(({ shape, models }) => (
+      {PRESET_SHAPES.map((shape) => (
         <Touchable
           key={shape}
           accessibilityLabel={t(`preset.shapes.${shape}`)}
           onPress={() => onChange(shape)}
           style={styles.tile}
         >
-          <RoofDrawing models={models} width={128} height={100} />
+          <ProjectedRoof {...projectShape(shape)} />
           <Text variant="label" align="center">
             {t(`preset.shapes.${shape}`)}
           </Text>

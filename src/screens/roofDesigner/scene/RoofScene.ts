@@ -50,12 +50,12 @@ export class RoofScene {
   private readonly materials = createMaterials(this.groundUniforms);
   private readonly cube = new BoxGeometry();
   private readonly ground = new Mesh(createGroundGeometry(), this.materials.ground);
-  private readonly sun = new DirectionalLight(roofColors.sunlight, 2.1);
+  private readonly sun = new DirectionalLight(roofColors.sunlight, 2.3);
   private buildings: BuiltBuilding[] = [];
   private getFaceColor: FaceColorizer | null = null;
 
   constructor() {
-    const ambient = new HemisphereLight(roofColors.skylight, roofColors.groundLight, 1.7);
+    const ambient = new HemisphereLight(roofColors.skylight, roofColors.groundLight, 1.9);
     ambient.position.set(0, 0, 1);
     this.sun.castShadow = true;
     this.sun.shadow.mapSize.set(SHADOW_MAP_SIZE, SHADOW_MAP_SIZE);

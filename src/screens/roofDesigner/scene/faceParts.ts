@@ -78,7 +78,7 @@ export function listZoneSurfaces({ face, frame }: FaceModel): Surface[] {
       plane,
       outline,
       color: roofColors.zone,
-      opacity: 0.2 + (0.5 * zone.lossPct) / 100,
+      opacity: 0.3 + (0.5 * zone.lossPct) / 100,
     })),
   );
 }

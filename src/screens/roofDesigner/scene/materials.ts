@@ -26,6 +26,14 @@ const PATTERN_HEADER = /* glsl */ `
   float getHash(vec2 cell) {
     return fract(sin(dot(cell, vec2(12.9898, 78.233))) * 43758.5453);
   }
+
+  float getNoise(vec2 point) {
+    vec2 cell = floor(point);
+    vec2 blend = smoothstep(0.0, 1.0, fract(point));
+    float below = mix(getHash(cell), getHash(cell + vec2(1, 0)), blend.x);
+    float above = mix(getHash(cell + vec2(0, 1)), getHash(cell + vec2(1, 1)), blend.x);
+    return mix(below, above, blend.y);
+  }
 `;
 
 const TILES_PATTERN = /* glsl */ `
@@ -34,7 +42,8 @@ const TILES_PATTERN = /* glsl */ `
   float roll = cos(tile.x * 6.2832);
   float course = tile.y + 0.09 * roll;
   float variation = getHash(floor(vec2(tile.x + 0.5, course))) - 0.5;
-  diffuseColor.rgb *= 1.0 + detail * (0.16 * roll + 0.24 * variation);
+  diffuseColor.rgb *= 1.0 + detail * (0.16 * roll + 0.3 * variation);
+  diffuseColor.rgb *= 0.9 + 0.2 * getNoise(vSurface * 0.7);
   diffuseColor.rgb *= 1.0 - 0.5 * getLines(course, 0.16);
 `;
 
@@ -49,7 +58,7 @@ const PANEL_PATTERN = /* glsl */ `
 
 const ZONE_PATTERN = /* glsl */ `
   float hatch = getLines((vSurface.x + vSurface.y) / 0.4, 0.12);
-  diffuseColor = mix(diffuseColor, vec4(hatchColor, 0.9), 0.55 * hatch);
+  diffuseColor = mix(diffuseColor, vec4(hatchColor, 0.9), 0.4 * hatch);
 `;
 
 // `site` holds the centre of the buildings in xy and their radius in z.
@@ -59,8 +68,9 @@ const GROUND_PATTERN = /* glsl */ `
   vec2 minor = vec2(getLines(vSurface.x, 0.025), getLines(vSurface.y, 0.025));
   vec2 major = vec2(getLines(vSurface.x / 5.0, 0.01), getLines(vSurface.y / 5.0, 0.01));
   float grid = max(0.6 * max(minor.x, minor.y), max(major.x, major.y));
-  diffuseColor.rgb = mix(diffuseColor.rgb, lawnColor, lawn * lawn * lawnOpacity);
-  diffuseColor.rgb = mix(diffuseColor.rgb, gridColor, (0.07 + 0.1 * lawn) * grid);
+  vec3 grass = lawnColor * (0.88 + 0.24 * getNoise(vSurface * 0.8));
+  diffuseColor.rgb = mix(diffuseColor.rgb, grass, lawn * lawn * lawnOpacity);
+  diffuseColor.rgb = mix(diffuseColor.rgb, gridColor, (0.06 + 0.07 * lawn) * grid);
   diffuseColor.a = 1.0 - smoothstep(1.8, 6.0, reach);
 `;
 

@@ -9,13 +9,19 @@ import { FaceProperties } from './FaceProperties';
 import { RoofOverview } from './RoofOverview';
 import { ZoneProperties } from './ZoneProperties';
 
+interface PaneContentProps extends DesignerProps {
+  /** The sheet rises above the keyboard as a whole, so its content must not scroll as well. */
+  isInSheet?: boolean;
+}
+
 /** The properties of the selected object, or the object list when there is none. */
-export function PaneContent({ designer }: DesignerProps) {
+export function PaneContent({ designer, isInSheet = false }: PaneContentProps) {
   const { selected } = designer;
   const objectId = selected?.kind === 'zone' ? selected.zone.id : selected?.model.face.id;
   return (
     <KeyboardAwareScrollView
       key={`${selected?.kind}-${objectId}`}
+      enabled={!isInSheet}
       bottomOffset={spacing.huge}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}

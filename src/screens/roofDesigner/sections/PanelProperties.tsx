@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, PillGroup, Row, Stack, Text } from '@/components';
 import { patchFace } from '@/domain/roof/faceEdits';
 import { INPUT_RANGES } from '@/domain/roof/inputRanges';
 import type { FaceModel } from '@/domain/roof/roofModel';
 import type { Face, PanelOrientation } from '@/domain/roof/types';
+import { CONTROL_HEIGHT, spacing } from '@/theme';
 
 import { LiveNumberField } from '../controls/LiveNumberField';
 import type { DesignerProps } from '../hooks/useDesigner';
@@ -38,6 +40,7 @@ export function PanelProperties({ designer, model }: DesignerProps & { model: Fa
             designer={designer}
             label={t('panels.count')}
             isLabelHidden
+            textAlign={canEdit ? 'center' : 'left'}
             range={range}
             value={panelCount}
             setValue={(roof, value) => patchFace(roof, face.id, { panelCount: value })}
@@ -67,6 +70,7 @@ export function PanelProperties({ designer, model }: DesignerProps & { model: Fa
           <Button
             variant="secondary"
             label={t('panels.fill')}
+            style={styles.fillButton}
             onPress={() => updateFace({ panelCount: capacity })}
           />
         )}
@@ -85,3 +89,7 @@ export function PanelProperties({ designer, model }: DesignerProps & { model: Fa
     </PropertyGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  fillButton: { minHeight: CONTROL_HEIGHT, maxWidth: '52%', paddingHorizontal: spacing.lg },
+});

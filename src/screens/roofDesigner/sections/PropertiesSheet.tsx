@@ -62,7 +62,7 @@ export function PropertiesSheet({ designer, height }: DesignerProps & { height: 
             </PaneHeader>
           </View>
         </GestureDetector>
-        {isSheetOpen && <PaneContent designer={designer} />}
+        {isSheetOpen && <PaneContent designer={designer} isInSheet />}
       </Animated.View>
     </KeyboardStickyView>
   );

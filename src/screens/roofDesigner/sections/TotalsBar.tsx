@@ -15,13 +15,15 @@ interface TotalProps {
   label: string;
   value: string;
   tone?: Tone;
+  /** Its share of the width. Fixed shares keep the figures still while they change. */
+  flex: number;
   testID: string;
 }
 
-function Total({ icon, label, value, tone, testID }: TotalProps) {
+function Total({ icon, label, value, tone, flex, testID }: TotalProps) {
   const { isPhone } = useBreakpoint();
   return (
-    <Row gap="md" accessible style={styles.total}>
+    <Row gap="md" accessible style={[styles.total, { flex }]}>
       {!isPhone && <IconBadge name={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="caption" tone={tone ?? 'muted'} numberOfLines={1}>
@@ -52,19 +54,22 @@ export function TotalsBar({ designer: { models, settings } }: DesignerProps) {
     <View style={[styles.bar, { paddingBottom: spacing.sm + insets.bottom }]}>
       <Total
         testID="total-panels"
+        flex={4}
         icon={hasExcess ? 'alert-outline' : 'solar-panel'}
         tone={hasExcess ? 'warning' : undefined}
-        label={hasExcess ? t('status.excess', { count: excessCount }) : t('status.panels')}
+        label={hasExcess ? t('status.excess', { excessCount }) : t('status.panels')}
         value={format.number(panelCount)}
       />
       <Total
         testID="total-power"
+        flex={5}
         icon="flash-outline"
         label={t('status.power')}
         value={format.quantity(kWp, t('units.kWp'), 2, 1)}
       />
       <Total
         testID="total-production"
+        flex={8}
         icon="white-balance-sunny"
         label={t('status.production')}
         value={
@@ -80,13 +85,13 @@ export function TotalsBar({ designer: { models, settings } }: DesignerProps) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    gap: spacing.lg,
+    gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderTopWidth: 1,
     borderColor: colors.borderSubtle,
     backgroundColor: colors.surface,
   },
-  total: { flexGrow: 1, flexShrink: 1, minHeight: 48 },
+  total: { minHeight: 48 },
   texts: { flexShrink: 1 },
 });
