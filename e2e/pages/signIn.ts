@@ -12,7 +12,7 @@ interface Mail {
 }
 
 export function generateEmail(): string {
-  return `${randomUUID()}@adret.test`;
+  return `claire.${randomUUID().slice(0, 8)}@adret.test`;
 }
 
 /** Waits for the development server to have sent a mail to `email`, and returns the last one. */

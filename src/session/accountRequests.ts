@@ -2,8 +2,8 @@ import { useMutation, useQuery, type UseMutationOptions } from '@tanstack/react-
 
 import { useServices } from '@/platform/services';
 
-/** A request runs once, even offline, and its result goes when its screen does. */
-const REQUEST_OPTIONS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+/** A request runs once, even offline, and its result is dropped soon after its screen closes. */
+const REQUEST_OPTIONS = { networkMode: 'always', retry: false, gcTime: 1000 } as const;
 
 /** The state of an action that goes straight to the server instead of through the queue. */
 export function useAccountAction<Result, Input = void>(

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Stack } from '@/components';
+import { Button, Stack, Text } from '@/components';
 import { formatCountdown, SIGN_IN_CODE_LENGTH } from '@/domain/accounts';
 import { useErrorMessage } from '@/i18n';
+import { CONTROL_HEIGHT } from '@/theme';
 
 import { useCodeSignIn } from './hooks/useCodeSignIn';
 import { CodeInput } from './sections/CodeInput';
@@ -16,9 +18,6 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>) {
   const describeError = useErrorMessage();
   const { code, changeCode, verification, resending, resendDelay, refusal, failure } =
     useCodeSignIn(email);
-  const resendLabel = resendDelay.isRunning
-    ? t('code.resendIn', { duration: formatCountdown(resendDelay.remainingSeconds) })
-    : t('code.resend');
 
   return (
     <SignInLayout title={t('code.title')} description={t('code.description', { email })}>
@@ -37,16 +36,26 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>) {
           onPress={() => verification.run(code)}
         />
         <Stack gap="none">
-          <Button
-            variant="text"
-            label={resendLabel}
-            isLoading={resending.isPending}
-            disabled={resendDelay.isRunning || resending.isWaiting}
-            onPress={resending.run}
-          />
+          {resendDelay.isRunning ? (
+            <Stack justify="center" style={styles.countdown}>
+              <Text tone="muted" align="center">
+                {t('code.resendIn', { duration: formatCountdown(resendDelay.remainingSeconds) })}
+              </Text>
+            </Stack>
+          ) : (
+            <Button
+              variant="text"
+              label={t('code.resend')}
+              isLoading={resending.isPending}
+              disabled={resending.isWaiting}
+              onPress={resending.run}
+            />
+          )}
           <Button variant="text" label={t('code.changeEmail')} onPress={navigation.goBack} />
         </Stack>
       </Stack>
     </SignInLayout>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: CONTROL_HEIGHT } });

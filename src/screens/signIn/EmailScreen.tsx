@@ -42,7 +42,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
     : undefined;
 
   return (
-    <SignInLayout title={t('email.title')} description={t('email.description')}>
+    <SignInLayout title={t('email.title')} description={t('email.description')} hasPhoneScene>
       {reason !== 'requested' && <Banner message={t(`signedOut.${reason}`)} />}
       <Stack>
         <Form form={form}>

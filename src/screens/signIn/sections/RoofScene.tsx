@@ -8,8 +8,8 @@ import { colors, gradients, spacing, textColors, withOpacity } from '@/theme';
 type Point = [x: number, y: number, z: number];
 
 const PIXELS_PER_METRE = 27;
-const ORIGIN = { x: 255, y: 215 };
-const SUN = { x: 92, y: 104, radius: 34 };
+const ORIGIN = { x: 285, y: 228 };
+const SUN = { x: 86, y: 84, radius: 30 };
 const RIDGE = { y: 3, z: 5.8 };
 const EAVE = { y: 6.5, z: 2.9 };
 const PANEL_SIZE = { x: 1.42, slope: 0.37 };
@@ -69,6 +69,11 @@ const PANELS = [0.1, 0.51].flatMap((slope) =>
   ),
 );
 
+const FAN_OUTLINE = Array.from({ length: 24 }, (_, index): Point => {
+  const angle = (index / 24) * 2 * Math.PI;
+  return [11.1, 2.3 + 0.48 * Math.cos(angle), 0.65 + 0.48 * Math.sin(angle)];
+});
+
 /** From back to front. */
 const SURFACES: [fill: string, points: string][] = [
   [
@@ -89,7 +94,7 @@ const SURFACES: [fill: string, points: string][] = [
     textColors.secondary,
     projectPoints([10.4, 1, 1.3], [11.1, 1, 1.3], [11.1, 3, 1.3], [10.4, 3, 1.3]),
   ],
-  [colors.panel, projectFacingSide(11.1, [1.8, 2.8], [0.2, 1.1])],
+  [colors.panel, projectPoints(...FAN_OUTLINE)],
 ];
 
 /** A house with solar panels and a heat pump, drawn like the Roof Designer's model. */
@@ -97,7 +102,7 @@ export function RoofScene() {
   const glowId = useId();
   return (
     <View aria-hidden style={styles.scene}>
-      <Svg width="100%" height="100%" viewBox="0 0 620 510" style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 630 510" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={glowId}>
             <Stop offset="0.3" stopColor={colors.accent} stopOpacity={0.4} />

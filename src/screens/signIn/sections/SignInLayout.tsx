@@ -11,17 +11,25 @@ import { breakpoints, colors, spacing } from '@/theme';
 import { RoofScene } from './RoofScene';
 
 const FORM_WIDTH = 400;
+const MIN_HEIGHT_FOR_SCENE = 780;
 /** Keeps the button under the focused field above the keyboard. */
 const KEYBOARD_OFFSET = 120;
 
 interface SignInLayoutProps {
   title: string;
   description: string;
+  /** On a phone, shows the illustration under the form when there is room for it. */
+  hasPhoneScene?: boolean;
   children: ReactNode;
 }
 
 /** A narrow form. A tablet has the illustration beside it, or above it in portrait. */
-export function SignInLayout({ title, description, children }: SignInLayoutProps) {
+export function SignInLayout({
+  title,
+  description,
+  hasPhoneScene = false,
+  children,
+}: SignInLayoutProps) {
   const insets = useSafeAreaInsets();
   const { isPhone } = useBreakpoint();
   const { width, height } = useWindowDimensions();
@@ -38,7 +46,7 @@ export function SignInLayout({ title, description, children }: SignInLayoutProps
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
         {hasBanner && <Showcase isBanner />}
-        <Stack gap="xxl" style={styles.form}>
+        <Stack gap="xxl" style={[styles.form, !isPhone && styles.centredForm]}>
           <Logo size={48} hasWordmark />
           <Stack gap="sm">
             <Text variant="figure" role="heading">
@@ -48,6 +56,11 @@ export function SignInLayout({ title, description, children }: SignInLayoutProps
           </Stack>
           {children}
         </Stack>
+        {isPhone && hasPhoneScene && height >= MIN_HEIGHT_FOR_SCENE && (
+          <View style={styles.phoneScene}>
+            <RoofScene />
+          </View>
+        )}
       </KeyboardAwareScrollView>
     </View>
   );
@@ -75,15 +88,15 @@ const styles = StyleSheet.create({
   scroll: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center' },
   form: {
-    flexGrow: 1,
-    justifyContent: 'center',
     width: '100%',
     maxWidth: FORM_WIDTH + 2 * spacing.xxl,
     padding: spacing.xxl,
   },
+  centredForm: { flexGrow: 1, justifyContent: 'center' },
+  phoneScene: { flexGrow: 1, width: '100%', minHeight: 200 },
   showcase: { backgroundColor: colors.panel, borderColor: colors.borderSubtle, overflow: 'hidden' },
   side: { width: '52%', borderRightWidth: 1 },
   banner: { width: '100%', minHeight: 380, flexDirection: 'row', borderBottomWidth: 1 },
-  tagline: { padding: spacing.huge, paddingBottom: 0 },
+  tagline: { maxWidth: 600, padding: spacing.huge, paddingBottom: 0 },
   bannerTagline: { width: '42%', justifyContent: 'center', paddingTop: 0, paddingRight: 0 },
 });
