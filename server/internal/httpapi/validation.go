@@ -29,16 +29,6 @@ var stringFormats = openapi3.WithStringFormatValidators(map[string]openapi3.Stri
 	}),
 })
 
-// fieldReasons maps the schema keyword that a value breaks to the code of its field error.
-var fieldReasons = map[string]string{
-	"required":  apperror.FieldRequired,
-	"minLength": apperror.FieldRequired,
-	"maxLength": apperror.FieldTooLong,
-	"maxItems":  apperror.FieldTooLong,
-	"minimum":   apperror.FieldOutOfRange,
-	"maximum":   apperror.FieldOutOfRange,
-}
-
 // loadRequestContract returns the contract without the schema of a pushed mutation: the sync engine
 // validates each one separately, so that one bad edit does not block the others.
 var loadRequestContract = sync.OnceValues(func() (*openapi3.T, error) {
@@ -94,9 +84,7 @@ func toValidationError(err error) error {
 		if path := schemaError.JSONPointer(); len(path) > 0 {
 			field = strings.Join(path, ".")
 		}
-		if knownReason, isKnown := fieldReasons[schemaError.SchemaField]; isKnown {
-			reason = knownReason
-		}
+		reason = apperror.GetFieldReason(schemaError.SchemaField)
 	}
 	if requestError.Parameter != nil {
 		field = requestError.Parameter.Name
