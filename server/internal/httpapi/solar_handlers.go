@@ -36,10 +36,7 @@ func (s *server) DownloadProposalFile(c fiber.Ctx, id uuid.UUID) error {
 }
 
 func (s *server) SummariseLoadCurve(c fiber.Ctx) error {
-	err := s.store.WithTenantSnapshot(c.Context(), getTenant(c), func(tx *store.Tx) error {
-		return tx.RequireRole(api.RoleEditor)
-	})
-	if err != nil {
+	if err := s.store.RequireMember(c.Context(), getTenant(c), api.RoleEditor); err != nil {
 		return err
 	}
 	files, err := readFormFiles(c, "files")

@@ -1,8 +1,6 @@
 package syncengine
 
 import (
-	"fmt"
-
 	"adret/server/api"
 	"adret/server/internal/apperror"
 	"adret/server/internal/clock"
@@ -32,7 +30,7 @@ func renderProposal(w *writeContext, change *Change) error {
 	fields["content"] = change.Commands["content"]
 	var request proposal.Request
 	if err := fields.Decode(&request); err != nil {
-		return fmt.Errorf("decode proposal %s: %w", change.ID, err)
+		return err
 	}
 	version, err := proposal.PrepareVersion(w.tx, request, clock.DateOf(w.now))
 	if err != nil {
