@@ -2,6 +2,7 @@ import type { CreateFields } from '@/api/records';
 import { buildProposalFields, buildSimulationFields } from '@/domain/solar';
 
 import { InMemoryServer } from '../inMemory/InMemoryServer';
+import { PROJECT_FIELDS } from './sampleFields';
 import { computeReadyStudy, SOUTH_FACE } from './solarFixtures';
 
 const STAGES = ['project', 'roof', 'simulation', 'proposal'] as const;
@@ -14,11 +15,8 @@ export function createSolarProject(
   const hasReached = (other: typeof stage) => STAGES.indexOf(stage) >= STAGES.indexOf(other);
   const server = new InMemoryServer();
   const projectId = server.createRecord('project', {
+    ...PROJECT_FIELDS,
     clientName: 'Lefèvre',
-    address: '12 rue Paul-Bert',
-    postcode: '69003',
-    incomeBracket: 'intermediate',
-    householdSize: 2,
     ...projectFields,
   });
   const faceId = hasReached('roof')

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {
   computeReadyStudy,
   createFullZone,
@@ -42,6 +44,28 @@ describe('buildProposalFields', () => {
     const [eaveStartX = 0, , eaveEndX = 0] = shapes.find(({ kind }) => kind === 'face')!
       .polygons[0]!;
     expect((eaveEndX - eaveStartX) / unitsPerMetre!).toBeCloseTo(8, 1);
+  });
+
+  test('stays within the ranges of the API for any pose and shade', () => {
+    const poses = fc.record({
+      tilt: fc.oneof(fc.constantFrom(0, 90), fc.double({ min: 0, max: 90, noNaN: true })),
+      azimuth: fc.integer({ min: -180, max: 180 }),
+    });
+    const isWithin = (max: number) => (value: number) => value >= 0 && value <= max;
+
+    const property = fc.property(poses, fc.constantFrom(0, 35, 100), (pose, lossPct) => {
+      const records = { faces: [createSouthFace(pose)], shadeZones: [createFullZone(lossPct)] };
+      const { content } = buildProposalFields(computeReadyStudy({}, records))!;
+      const shapes = [...content.planView.shapes, ...content.perspectiveView.shapes];
+      const polygons = shapes.flatMap((shape) => shape.polygons);
+
+      expect(polygons.filter((xy) => xy.length < 6 || !xy.every(isWithin(2000)))).toEqual([]);
+      expect(shapes.map((shape) => shape.intensity).every(isWithin(1))).toBe(true);
+      expect(content.faces.map((face) => face.shadeLossPct).every(isWithin(100))).toBe(true);
+      expect(content.planView.unitsPerMetre).toBeGreaterThan(0.1);
+    });
+
+    fc.assert(property, { seed: 6, numRuns: 200 });
   });
 
   test('keeps a roof of 10,000 panels under 200 kB', () => {

@@ -15,7 +15,7 @@ export async function printProposal(
   const fontRules = await Promise.all(
     FONT_FACES.map(async ({ weight, asset }) => {
       const source = `url(data:font/ttf;base64,${await assetReader.readBase64(asset)})`;
-      return `@font-face { font-family: Lato; font-weight: ${weight}; src: ${source}; }`;
+      return `@font-face { font-family: Lato; font-weight: ${weight}; font-display: swap; src: ${source}; }`;
     }),
   );
   return pdfPrinter.printHtml(

@@ -1,0 +1,46 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Path, Polygon } from 'react-native-svg';
+
+import type { SimulationInputs } from '@/domain/solar';
+
+import { renderWithSync } from '../../../../dev/testing/renderWithSync';
+import { computeReadyStudy } from '../../../../dev/testing/solarFixtures';
+import { CashFlowChart } from './CashFlowChart';
+import { MonthlyChart } from './MonthlyChart';
+import { TypicalDays } from './TypicalDays';
+
+/** The charts draw nothing until they are given a size. */
+async function renderCharts(inputs: Partial<SimulationInputs>) {
+  const study = computeReadyStudy(inputs);
+  await renderWithSync(
+    <>
+      <MonthlyChart {...study} />
+      <CashFlowChart investmentReturn={study.investmentReturn!} />
+      <TypicalDays selfConsumption={study.selfConsumption!} />
+    </>,
+  );
+  const layout = { width: 600, height: 200 };
+  for (const view of screen.UNSAFE_root.findAll(({ props }) => !!props.onLayout, { deep: true })) {
+    if (typeof view.type === 'string') fireEvent(view, 'layout', { nativeEvent: { layout } });
+  }
+}
+
+test.each([
+  { study: 'an ordinary study', inputs: {} },
+  { study: 'a study of zeros', inputs: { systemLossPct: 100, consumptionKWh: 0, systemCost: '0' } },
+])('every shape of $study has finite coordinates', async ({ inputs }) => {
+  await renderCharts(inputs);
+
+  const shapes = [...screen.UNSAFE_getAllByType(Path), ...screen.UNSAFE_getAllByType(Polygon)];
+  const geometry = shapes.map(({ props }) => String(props.d ?? props.points));
+  expect(geometry.filter((text) => !/^[MLZz\d\s.,e-]+$/.test(text))).toEqual([]);
+});
+
+test.each([
+  { systemCost: '3000', expected: /^Paid back during year 8/ },
+  { systemCost: '30000', expected: /is still to be recovered after 20 years/ },
+])('the cash flow of a cost of $systemCost € is put in words', async ({ systemCost, expected }) => {
+  await renderCharts({ systemCost, manualSharePct: 40 });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
