@@ -11,6 +11,9 @@ import (
 	"adret/server/api"
 )
 
+// Titles, notes and totals take a few rows. A table with many more is something else.
+const maxOtherRowCount = 1000
+
 // curve is the content of one file.
 type curve struct {
 	readings    []Reading
@@ -37,6 +40,9 @@ func parseCurve(rows []row, header header) (curve, error) {
 	if err := checkNoReadingIsLost(otherRows, header, rows[header.rowIndex].lineNumber); err != nil {
 		return curve{}, err
 	}
+	if len(otherRows) > maxOtherRowCount {
+		return curve{}, refuseFile(api.ErrorCodeLoadCurveUnknownFormat, "more than %d rows are not readings", maxOtherRowCount)
+	}
 
 	parseRows := parseEndStampedRows
 	if header.startColumn != noColumn {
@@ -59,6 +65,9 @@ func splitDatedRows(rows []row, header header) (datedRows []datedRow, otherRows 
 			otherRows = append(otherRows, candidate)
 		} else {
 			datedRows = append(datedRows, datedRow{candidate, ends})
+		}
+		if len(otherRows) > maxOtherRowCount {
+			break
 		}
 	}
 	return datedRows, otherRows
@@ -91,10 +100,12 @@ func parseEndStampedRows(rows []datedRow, header header, wattsPerUnit float64) (
 			return nil, refuseRow(dated.lineNumber, err)
 		}
 		end := dated.ends[0]
-		if seenEnds[end.Unix()] {
-			end = dated.ends[len(dated.ends)-1]
+		if len(dated.ends) > 1 {
+			if seenEnds[end.Unix()] {
+				end = dated.ends[1]
+			}
+			seenEnds[end.Unix()] = true
 		}
-		seenEnds[end.Unix()] = true
 		points = append(points, Reading{End: end, Watts: watts})
 	}
 	// Among rows with the same timestamp, one that has a value comes first and is kept.

@@ -112,6 +112,7 @@ func TestOversizedInputIsRefused(t *testing.T) {
 		"61 files":            slices.Repeat([][]byte{[]byte(oneHourCSV)}, maxFileCount+1),
 		"over 10 MB in all":   slices.Repeat([][]byte{make([]byte, maxTotalBytes/2+1)}, 2),
 		"over 64 MB unzipped": slices.Repeat([][]byte{archive.Bytes()}, 8),
+		"too many rows":       {bytes.Repeat([]byte("a\n"), maxRowCount+1)},
 		"millions of cells":   {bytes.Repeat([]byte(strings.Repeat(";", 999)+"\n"), maxCellCount/1000+1)},
 	}
 	for name, files := range filesByName {
@@ -119,6 +120,18 @@ func TestOversizedInputIsRefused(t *testing.T) {
 			assert.Equal(t, api.ErrorCodeLoadCurveTooLarge, readRefusal(t, files...).Code)
 		})
 	}
+}
+
+func TestTableOfOtherRowsUnderAKnownHeaderIsRefused(t *testing.T) {
+	text := oneHourCSV + strings.Repeat("note\n", maxOtherRowCount)
+
+	assert.Equal(t, api.ErrorCodeLoadCurveUnknownFormat, readRefusal(t, []byte(text)).Code)
+}
+
+func TestRepeatedOctoberHourWithoutOffsetCountsTwice(t *testing.T) {
+	text := "Horodate;Valeur\n27/10/2024 01:00;1000\n27/10/2024 02:00;1000\n27/10/2024 02:00;1000\n27/10/2024 03:00;1000\n"
+
+	assert.InDelta(t, 4, readKWh(t, []byte(text)), 1e-9)
 }
 
 func TestTruncatedWorkbookIsRefused(t *testing.T) {

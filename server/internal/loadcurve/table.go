@@ -17,8 +17,9 @@ import (
 	"adret/server/api"
 )
 
-// These bound the memory that a small file of empty cells could take.
+// These bound the memory that a file of short or empty cells could take.
 const (
+	maxRowCount  = 400_000
 	maxCellCount = 2_000_000
 	maxLineBytes = 64 << 10
 )
@@ -49,8 +50,8 @@ type rowCollector struct {
 
 func (c *rowCollector) addRow(lineNumber int, cells []string) error {
 	c.cellCount += max(1, len(cells))
-	if c.cellCount > maxCellCount {
-		return refuseFile(api.ErrorCodeLoadCurveTooLarge, "more than %d cells", maxCellCount)
+	if c.cellCount > maxCellCount || len(c.rows) >= maxRowCount {
+		return refuseFile(api.ErrorCodeLoadCurveTooLarge, "more than %d rows or %d cells", maxRowCount, maxCellCount)
 	}
 	usedCount := 0
 	for index, cell := range cells {

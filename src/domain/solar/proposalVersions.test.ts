@@ -1,7 +1,10 @@
 import { getProposalFileName, sortProposals } from './proposalVersions';
 
 test('a pending version comes before the numbered ones', () => {
-  const proposals = [2, null, 10].map((version) => ({ version, createdAt: '2027-01-11T08:00:00Z' }));
+  const proposals = [2, null, 10].map((version) => ({
+    version,
+    createdAt: '2027-01-11T08:00:00Z',
+  }));
 
   expect(sortProposals(proposals).map(({ version }) => version)).toEqual([null, 10, 2]);
 });

@@ -11,7 +11,10 @@ const findPreview = (version: number) => screen.findByLabelText(`Preview of vers
 const pressButton = (name: string) =>
   settle(() => fireEvent.press(screen.getByRole('button', { name })));
 
-async function openProposal(options: SignedInOptions = {}, project = createSolarProject('proposal')) {
+async function openProposal(
+  options: SignedInOptions = {},
+  project = createSolarProject('proposal'),
+) {
   const path = `/projects/${project.projectId}/proposal`;
   const app = await renderApp({ ...options, server: project.server, path });
   await findPreview(1);

@@ -134,7 +134,9 @@ describe('inputs', () => {
     await pressButton('Save');
     await setOnline(true);
 
-    await waitFor(() => expect(getSaved()).toMatchObject({ systemCost: '8000', systemLossPct: 10 }));
+    await waitFor(() =>
+      expect(getSaved()).toMatchObject({ systemCost: '8000', systemLossPct: 10 }),
+    );
   });
 
   test('Generate PDF asks for the missing consumption and cost', async () => {
