@@ -4,6 +4,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { DEMO_EMAILS } from '../demo/demoAccounts';
+import { seedDemo } from '../demo/seedDemo';
 import { getDatabaseUrl } from '../stack/database';
 import { buildServer, startServer } from '../stack/goServer';
 import { PREVIEW_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
@@ -52,6 +53,7 @@ async function startAll(isLan: boolean): Promise<void> {
     printsOutput: true,
   });
   children.push(server.child);
+  await seedDemo(server.url);
 
   const printer = await startPrinter();
   await Promise.all([

@@ -1,3 +1,4 @@
+import { seedDemo } from '../../dev/demo/seedDemo';
 import { createTemporaryDatabase } from '../../dev/stack/database';
 import { buildServer, startServer } from '../../dev/stack/goServer';
 import { startPrinter } from '../../dev/stack/printer';
@@ -10,6 +11,7 @@ export default async function startStack(): Promise<() => Promise<void>> {
   const binaryPath = buildServer();
   const database = await createTemporaryDatabase();
   const server = await startServer({ binaryPath, databaseUrl: database.url, flags: ['-demo'] });
+  await seedDemo(server.url);
   const printer = await startPrinter();
   const preview = await servePreview();
   publishStackAddresses({

@@ -14,7 +14,7 @@ func FinalizeRestore(ctx context.Context, database *store.Store) error {
 	if err := auth.RevokeAllSessions(ctx, database); err != nil {
 		return err
 	}
-	if err := database.AsOwner(ctx).Exec("UPDATE sync_epoch SET epoch = gen_random_uuid()").Error; err != nil {
+	if err := store.ResetSyncEpoch(database.AsOwner(ctx)); err != nil {
 		return fmt.Errorf("replace the sync epoch: %w", err)
 	}
 	return nil
