@@ -137,7 +137,10 @@ test('7. a very modest household gets the configured factor', async ({ page, acc
   await operations.expectVolume('170,000', '1.5', '255,000');
 });
 
-test('8. completion before signature fails a criterion and gives a draft', async ({ page, account }) => {
+test('8. completion before signature fails a criterion and gives a draft', async ({
+  page,
+  account,
+}) => {
   const operations = new OperationsPage(page);
   const operation = await createHeatPumpOperation(account, (await createProject(account)).id);
   await openApp(page, account, getOperationPath(operation));
@@ -153,7 +156,10 @@ test('8. completion before signature fails a criterion and gives a draft', async
     .toBe('draft');
 });
 
-test("9. a closed batch's operation is locked in the app, the API and SQL", async ({ page, account }) => {
+test("9. a closed batch's operation is locked in the app, the API and SQL", async ({
+  page,
+  account,
+}) => {
   const operation = (await createClosedBatch(account)).operations[0]!;
 
   await openApp(page, account, getOperationPath(operation));
@@ -169,18 +175,24 @@ test("9. a closed batch's operation is locked in the app, the API and SQL", asyn
   });
 });
 
-test("10. the exported XML has 2 operations and the party's account ID", async ({ page, account }) => {
+test("10. the exported XML has 2 operations and the party's account ID", async ({
+  page,
+  account,
+}) => {
   const { batch, party } = await createClosedBatch(account, ['Dupont', 'Martin']);
   await openApp(page, account, `/batches/${batch.id}`);
 
   const xml = await new BatchesPage(page).exportXml();
 
-  const { batch: exported } = new XMLParser({ parseTagValue: false }).parse(xml, true);
-  expect(exported.operations.operation).toHaveLength(2);
-  expect(exported.obligatedParty.registryAccountId).toBe(party.registryAccountId);
+  const { lot } = new XMLParser({ parseTagValue: false }).parse(xml, true);
+  expect(lot.operations.operation).toHaveLength(2);
+  expect(lot.demandeur.compteRegistre).toBe(party.registryAccountId);
 });
 
-test('11. closing offline shows the connection message and leaves the batch open', async ({ page, account }) => {
+test('11. closing offline shows the connection message and leaves the batch open', async ({
+  page,
+  account,
+}) => {
   const batches = new BatchesPage(page);
   const { batch } = await createOpenBatch(account);
   await openApp(page, account, `/batches/${batch.id}`);

@@ -23,7 +23,11 @@ export interface DemoBatch {
 async function closeBatch(account: DevAccount, batch: Batch): Promise<void> {
   const operations = await account.listRecords('operation');
   const members = operations.filter(({ batchId }) => batchId === batch.id);
-  await account.requestJson('POST', `/batches/${batch.id}/close`, createCloseRequest(batch, members));
+  await account.requestJson(
+    'POST',
+    `/batches/${batch.id}/close`,
+    createCloseRequest(batch, members),
+  );
 }
 
 async function settleBatch(account: DevAccount, batchId: string, isPaidInFull: boolean) {

@@ -14,7 +14,14 @@ function buildProjectFields({ client, location, household, status }: DemoProject
   const [householdSize, incomeBracket] = household;
   const mailbox = normalizeSearchText(`${clientFirstName} ${clientName}`).replace(/[^a-z]+/g, '.');
   return {
-clientFirstName, clientName, address, postcode, city, householdSize, incomeBracket, status,
+    clientFirstName,
+    clientName,
+    address,
+    postcode,
+    city,
+    householdSize,
+    incomeBracket,
+    status,
     email: `${mailbox}@example.org`,
     // ARCEP reserves 06 39 98 for fiction.
     phone: `06 39 98 ${10 + index} ${40 + index}`,

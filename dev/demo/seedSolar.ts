@@ -17,7 +17,12 @@ const FIXED_COST = 2400;
 const COST_PER_PANEL = 470;
 const DISCOUNT_PER_VERSION = 300;
 
-async function createFaces(account: DevAccount, projectId: string, roof: DemoRoof, panelWp: number) {
+async function createFaces(
+  account: DevAccount,
+  projectId: string,
+  roof: DemoRoof,
+  panelWp: number,
+) {
   const faces: RoofFace[] = [];
   for (const [sortIndex, geometry] of createPresetFaces(roof).entries()) {
     const face = await account.createRecord('roofFace', { ...geometry, projectId, sortIndex });
@@ -39,7 +44,12 @@ function createShadeZone(account: DevAccount, face: RoofFace, lossPct: number) {
     { x: width * 0.7, y: height * 0.7 },
     { x: 0, y: height },
   ];
-  return account.createRecord('shadeZone', { roofFaceId: face.id, name: 'Chêne', vertices, lossPct });
+  return account.createRecord('shadeZone', {
+    roofFaceId: face.id,
+    name: 'Chêne',
+    vertices,
+    lossPct,
+  });
 }
 
 export async function seedSolar(
@@ -51,7 +61,8 @@ export async function seedSolar(
   const { shadeLossPct, consumptionKWh, proposalCount = 0 } = roof;
   const faces = await createFaces(account, project.id, roof, organisation.panelWp);
   const shadeZones: ShadeZone[] = [];
-  if (faces[0] && shadeLossPct) shadeZones.push(await createShadeZone(account, faces[0], shadeLossPct));
+  if (faces[0] && shadeLossPct)
+    shadeZones.push(await createShadeZone(account, faces[0], shadeLossPct));
   if (!consumptionKWh) return;
 
   const panelCount = faces.reduce((total, face) => total + face.panelCount, 0);
@@ -63,6 +74,7 @@ export async function seedSolar(
     const study = computeStudy(bundledReferenceData.solar, { project, faces, shadeZones }, inputs);
     if (study.status !== 'ready') throw new Error(`the study of ${project.clientName} is blocked`);
     await account.createRecord('simulation', buildSimulationFields(study), project.id);
-    if (proposalCount > 0) await account.createRecord('proposal', { ...buildProposalFields(study) });
+    if (proposalCount > 0)
+      await account.createRecord('proposal', { ...buildProposalFields(study) });
   }
 }

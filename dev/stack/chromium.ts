@@ -23,6 +23,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--use-gl=angle',
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
+      // Compositing whole pages through the software GPU costs several times more CPU.
+      '--disable-gpu-compositing',
     ],
   };
 }

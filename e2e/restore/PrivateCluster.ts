@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { appendFileSync, chownSync, cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  chownSync,
+  cpSync,
+  mkdirSync,
+  mkdtempSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -90,7 +98,13 @@ export class PrivateCluster {
       ].join('\n'),
     );
     if (this.user) chownSync(this.directory, this.user.uid, this.user.gid);
-    this.runCommand('initdb', ['--auth=trust', '--encoding=UTF8', '--no-sync', '-U', ADMINISTRATOR]);
+    this.runCommand('initdb', [
+      '--auth=trust',
+      '--encoding=UTF8',
+      '--no-sync',
+      '-U',
+      ADMINISTRATOR,
+    ]);
     appendFileSync(
       path.join(this.dataDirectory, 'postgresql.conf'),
       `include '${this.directory}/deploy/postgresql-archive.conf'

@@ -43,7 +43,9 @@ async function readServerState() {
 
 /** Starts the app's sync engine on the device's stored data, with a new sign-in. */
 async function startDevice(): Promise<SyncEngine> {
-  const { userId, orgId, email, tokens } = await DevAccount.create(server.url, { email: account.email });
+  const { userId, orgId, email, tokens } = await DevAccount.create(server.url, {
+    email: account.email,
+  });
   const tokenStorage = createMemoryTokenStorage(tokens);
   const engine = new SyncEngine({
     account: { userId, orgId, email, role: 'admin' },
@@ -59,7 +61,12 @@ async function startDevice(): Promise<SyncEngine> {
 function createProjectOnDevice(clientName: string): Promise<void> {
   const fields = { clientName, address: '1 rue Neuve', postcode: '69003', householdSize: 2 };
   return device.submitMutations([
-    { action: 'create', entity: 'project', id: randomUUID(), fields: { ...fields, incomeBracket: 'high' } },
+    {
+      action: 'create',
+      entity: 'project',
+      id: randomUUID(),
+      fields: { ...fields, incomeBracket: 'high' },
+    },
   ]);
 }
 
@@ -106,7 +113,10 @@ before(async () => {
   cluster.destroyData();
 
   cluster.restoreTo(targetTime);
-  await waitUntil('end of recovery', async () => cluster.queryValue('SELECT pg_is_in_recovery()') === 'f');
+  await waitUntil(
+    'end of recovery',
+    async () => cluster.queryValue('SELECT pg_is_in_recovery()') === 'f',
+  );
   execFileSync(productionBinaryPath, ['finalize-restore'], {
     env: { ...process.env, DATABASE_URL: cluster.databaseUrl },
   });
@@ -136,7 +146,9 @@ test('the stored export has the same bytes', async () => {
 });
 
 test('a refresh token from before the restore is refused', async () => {
-  const response = await account.sendRequest('POST', '/auth/refresh', { refreshToken: oldRefreshToken });
+  const response = await account.sendRequest('POST', '/auth/refresh', {
+    refreshToken: oldRefreshToken,
+  });
 
   assert.equal(response.status, 401);
 });
@@ -156,7 +168,10 @@ test('a device that was ahead', async (context) => {
 
   await context.test('offers the edit that the restore lost, and can apply it again', async () => {
     const lostEdits = device.getFailedMutations();
-    assert.deepEqual(lostEdits.map(({ failure }) => failure.code), ['lost_in_restore']);
+    assert.deepEqual(
+      lostEdits.map(({ failure }) => failure.code),
+      ['lost_in_restore'],
+    );
 
     await device.retryFailedMutations(lostEdits.map(({ mutation }) => mutation.id));
     await device.synchronise();

@@ -11,7 +11,9 @@ const RENDER_DELAY_MS = 1500;
 /** Captures the main screens on the demo organisation's data. */
 async function captureMainScreens(page: Page, email: string, prefix: string) {
   const account = await DevAccount.create(getStackAddresses().apiUrl, { email });
-  const project = (await account.listRecords('project')).find(({ postcode }) => postcode === '69003');
+  const project = (await account.listRecords('project')).find(
+    ({ postcode }) => postcode === '69003',
+  );
   const isOfProject = ({ projectId }: { projectId: string }) => projectId === project?.id;
   const operation = (await account.listRecords('operation')).find(isOfProject);
   const batch = (await account.listRecords('batch')).find(({ status }) => status === 'validated');
@@ -48,5 +50,6 @@ test('demo as a viewer', ({ page }) => captureMainScreens(page, DEMO_EMAILS.view
 test.describe(() => {
   test.use({ locale: 'en-GB' });
 
-  test('demo in English', ({ page }) => captureMainScreens(page, DEMO_EMAILS.admin, 'demo-english'));
+  test('demo in English', ({ page }) =>
+    captureMainScreens(page, DEMO_EMAILS.admin, 'demo-english'));
 });

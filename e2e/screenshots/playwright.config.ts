@@ -5,6 +5,7 @@ import baseConfig from '../../playwright.config';
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
+  globalSetup: require.resolve('./startDemoStack'),
   testMatch: '*.shots.ts',
   timeout: 300_000,
   use: { ...baseConfig.use, locale: 'fr-FR' },

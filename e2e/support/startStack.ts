@@ -1,4 +1,3 @@
-import { seedDemo } from '../../dev/demo/seedDemo';
 import { createTemporaryDatabase } from '../../dev/stack/database';
 import { buildServer, startServer } from '../../dev/stack/goServer';
 import { startPrinter } from '../../dev/stack/printer';
@@ -11,7 +10,6 @@ export default async function startStack(): Promise<() => Promise<void>> {
   const binaryPath = buildServer();
   const database = await createTemporaryDatabase();
   const server = await startServer({ binaryPath, databaseUrl: database.url, flags: ['-demo'] });
-  await seedDemo(server.url);
   const printer = await startPrinter();
   const preview = await servePreview();
   publishStackAddresses({
