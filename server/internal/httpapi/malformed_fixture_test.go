@@ -14,6 +14,7 @@ import (
 
 	"adret/server/api"
 	"adret/server/internal/httpapi/apitest"
+	"adret/server/internal/proposal/proposaltest"
 	"adret/server/internal/referencedata"
 	"adret/server/internal/store"
 	"adret/server/internal/testdatabase"
@@ -51,6 +52,8 @@ func newMalformedFixture(t *testing.T) malformedFixture {
 		f.recordsByCollection[getCollection(schema)] = records[0]
 		f.idsByField[string(entity)+"Id"] = records[0]["id"].(string)
 	}
+	// content is write-only, so no record holds it.
+	f.recordsByCollection["proposals"]["content"] = f.toJSONObject(proposaltest.NewContent())
 	f.idsByField["orgId"] = f.admin.OrgID.String()
 	return f
 }
@@ -78,14 +81,21 @@ func (f malformedFixture) createRecords(database *store.Store) {
 	faceID := post("/roof-faces", map[string]any{"projectId": project.ID, "tilt": 30, "azimuth": 0, "vertices": make([]api.Point3, 3)})
 	post("/shade-zones", map[string]any{"roofFaceId": faceID, "lossPct": 50, "vertices": make([]api.Point2, 3)})
 	post("/simulations", map[string]any{"projectId": project.ID, "buyPrice": "0.2", "sellPrice": "0.04"})
-	testdatabase.Insert(f.t, database, f.admin.Tenant, &store.Proposal{ProjectID: project.ID, SimulationID: project.ID, SystemCost: &party.PricePerMWhc})
+	post("/proposals", map[string]any{
+		"projectId": project.ID, "simulationId": project.ID, "inputsHash": "hash", "systemCost": "9000",
+		"kWp": proposaltest.KWp, "annualKWh": proposaltest.AnnualKWh, "content": proposaltest.NewContent(),
+	})
 }
 
-func (f malformedFixture) getBundledSheetFields() (fields map[string]any) {
+func (f malformedFixture) getBundledSheetFields() map[string]any {
 	sheets := referencedata.GetBundle().Data.Sheets
 	index := slices.IndexFunc(sheets, func(sheet api.SheetDefinition) bool { return sheet.Code == "BAR-EN-101" })
-	require.NoError(f.t, json.Unmarshal(f.encode(sheets[index]), &fields))
-	return selectWritableFields(f.getRecordSchemas()[api.EntityNameSheet], fields, api.MutationActionCreate)
+	return selectWritableFields(f.getRecordSchemas()[api.EntityNameSheet], f.toJSONObject(sheets[index]), api.MutationActionCreate)
+}
+
+func (f malformedFixture) toJSONObject(value any) (object map[string]any) {
+	require.NoError(f.t, json.Unmarshal(f.encode(value), &object))
+	return object
 }
 
 func (f malformedFixture) getRecordSchemas() map[api.EntityName]*openapi3.Schema {

@@ -6,10 +6,14 @@ import (
 
 	"github.com/gofiber/contrib/v3/websocket"
 	"github.com/gofiber/fiber/v3"
+	"github.com/valyala/fasthttp"
 
 	"adret/server/api"
 	"adret/server/internal/syncengine"
 )
+
+// minCompressedBodySize is the size below which compression saves no more than a packet or two.
+const minCompressedBodySize = 4 << 10
 
 // syncServices is the state of the sync routes.
 type syncServices struct {
@@ -42,7 +46,7 @@ func (s *server) PullChanges(c fiber.Ctx, params api.PullChangesParams) error {
 	if err != nil {
 		return err
 	}
-	return sendRawJSON(c, page)
+	return sendCompressedJSON(c, page)
 }
 
 func (s *server) PushMutations(c fiber.Ctx) error {
@@ -78,7 +82,21 @@ func (s *server) ListAuditEntries(c fiber.Ctx, params api.ListAuditEntriesParams
 	if err != nil {
 		return err
 	}
-	return c.JSON(page)
+	body, err := json.Marshal(page)
+	if err != nil {
+		return err
+	}
+	return sendCompressedJSON(c, body)
+}
+
+// sendCompressedJSON is for the pages of a first download, which often crosses a mobile network.
+func sendCompressedJSON(c fiber.Ctx, body json.RawMessage) error {
+	c.Vary(fiber.HeaderAcceptEncoding)
+	if len(body) >= minCompressedBodySize && c.Request().Header.HasAcceptEncoding("gzip") {
+		c.Set(fiber.HeaderContentEncoding, "gzip")
+		body = fasthttp.AppendGzipBytesLevel(nil, body, fasthttp.CompressBestSpeed)
+	}
+	return sendRawJSON(c, body)
 }
 
 // sendRawJSON sends body without copying or parsing it.

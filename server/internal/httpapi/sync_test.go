@@ -2,9 +2,11 @@ package httpapi_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"time"
 
+	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -75,4 +77,19 @@ func TestAuditEntriesShowOldAndNewValuesNewestFirst(t *testing.T) {
 	entry := apitest.Decode[struct{ Entries []api.AuditEntry }](response).Entries[0]
 	assert.Equal(t, []string{"pricePerMWhc", `"8.5"`, `"9"`}, []string{*entry.Field, *entry.OldValue, *entry.NewValue})
 	assert.Equal(t, admin.UserID.String()+"@example.com", *entry.UserEmail)
+}
+
+func TestLargePullIsCompressed(t *testing.T) {
+	server := apitest.Start(t)
+	admin := server.CreateOrganisation()
+	sendPush(admin, newCreateMutations(50, api.EntityNameObligatedParty, newPartyFields())...)
+	request := httptest.NewRequest("GET", "/sync", nil)
+	request.Header.Set("Authorization", "Bearer "+admin.SignAccessToken())
+	request.Header.Set("Accept-Encoding", "gzip")
+
+	response, err := server.App.Test(request, fiber.TestConfig{})
+
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
 }

@@ -3,8 +3,10 @@ package testdatabase
 import (
 	"context"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"io/fs"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 
@@ -12,41 +14,50 @@ import (
 	"adret/server/migrations"
 )
 
+const templatePrefix = "adret_template_"
+
 // cloneTemplate creates a database from the template of the current migrations, which it builds
-// if no earlier test process has.
+// if no earlier test process has. The lock keeps a template from being dropped before it is cloned.
 func cloneTemplate(name string) error {
 	templateName, err := getTemplateName()
 	if err != nil {
 		return err
 	}
-	if err := ensureTemplate(templateName); err != nil {
-		return fmt.Errorf("build template %s: %w", templateName, err)
-	}
-	return executeOnServer("CREATE DATABASE " + name + " TEMPLATE " + templateName)
-}
-
-func ensureTemplate(templateName string) error {
 	return withServerConnection(func(ctx context.Context, connection *pgx.Conn) error {
-		if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", templateName); err != nil {
+		if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", templatePrefix); err != nil {
 			return err
 		}
-		var exists bool
-		err := connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", templateName).Scan(&exists)
-		if err != nil || exists {
+		rows, _ := connection.Query(ctx, `SELECT datname FROM pg_database
+			WHERE starts_with(datname, $1) AND pg_get_userbyid(datdba) = current_user`, templatePrefix)
+		existingNames, err := pgx.CollectRows(rows, pgx.RowTo[string])
+		if err != nil {
 			return err
 		}
-		// Renaming comes last, so that an interrupted run leaves no partial template.
-		draftName := generateName()
-		if _, err := connection.Exec(ctx, "CREATE DATABASE "+draftName); err != nil {
-			return err
+		if !slices.Contains(existingNames, templateName) {
+			if err := replaceTemplates(ctx, existingNames, templateName); err != nil {
+				return fmt.Errorf("build template %s: %w", templateName, err)
+			}
 		}
-		if err := migrateDatabase(ctx, draftName); err != nil {
-			_ = dropDatabase(draftName)
-			return err
-		}
-		_, err = connection.Exec(ctx, "ALTER DATABASE "+draftName+" RENAME TO "+templateName)
+		_, err = connection.Exec(ctx, "CREATE DATABASE "+name+" TEMPLATE "+templateName)
 		return err
 	})
+}
+
+// replaceTemplates renames the new template last, so that an interrupted run leaves no partial one.
+func replaceTemplates(ctx context.Context, outdatedNames []string, templateName string) error {
+	for _, outdatedName := range outdatedNames {
+		if err := dropDatabase(outdatedName); err != nil {
+			return err
+		}
+	}
+	draftName := generateName()
+	if err := executeOnServer("CREATE DATABASE " + draftName); err != nil {
+		return err
+	}
+	if err := migrateDatabase(ctx, draftName); err != nil {
+		return errors.Join(err, dropDatabase(draftName))
+	}
+	return executeOnServer("ALTER DATABASE " + draftName + " RENAME TO " + templateName)
 }
 
 func migrateDatabase(ctx context.Context, name string) error {
@@ -74,5 +85,5 @@ func getTemplateName() (string, error) {
 		digest.Write([]byte(fileName))
 		digest.Write(content)
 	}
-	return fmt.Sprintf("adret_template_%x", digest.Sum(nil)[:8]), nil
+	return fmt.Sprintf("%s%x", templatePrefix, digest.Sum(nil)[:8]), nil
 }
