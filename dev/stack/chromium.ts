@@ -2,6 +2,28 @@ import type { LaunchOptions } from '@playwright/test';
 
 import { findExecutable } from './processes';
 
+// Chromium reads only the last --disable-features flag, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // Each window would load the address bar's pages, which takes a second of CPU.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // These use the network in the background.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Playwright needs these off to follow navigations and requests.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 export function findChromium(): string | undefined {
   return (
     process.env.CHROMIUM_PATH ?? findExecutable(['chromium', 'chromium-browser', 'google-chrome'])
@@ -19,6 +41,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-sync',
       '--disable-quic',
       '--no-first-run',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       // Software WebGL, for machines without a GPU.
       '--use-gl=angle',
       '--use-angle=swiftshader',
