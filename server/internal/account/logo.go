@@ -6,11 +6,13 @@ import (
 	"encoding/base64"
 	"fmt"
 	"image"
+	"image/color"
 	"image/jpeg"
 	"image/png"
 	"net/http"
+	"sync"
 
-	"golang.org/x/image/draw"
+	"github.com/disintegration/imaging"
 
 	"adret/server/api"
 	"adret/server/internal/apperror"
@@ -18,26 +20,25 @@ import (
 )
 
 const (
-	// maxLogoPixelCount bounds the memory that decoding takes, whatever the size of the file.
-	maxLogoPixelCount = 4096 * 4096
+	// maxLogoPixelCount bounds the memory that decoding takes, whatever the size of the file. It
+	// admits a 12-megapixel photograph.
+	maxLogoPixelCount = 12_600_000
 	maxLogoSideLength = 512
 	// maxLogoURILength is the maxLength of Organisation.logo in the contract.
 	maxLogoURILength = 200_000
 	logoJPEGQuality  = 80
 )
 
+// conversionMutex keeps one decoded image in memory at a time.
+var conversionMutex sync.Mutex
+
 // ReplaceLogo stores a PNG or JPEG file as the organisation's logo, scaled down and without metadata.
 func ReplaceLogo(ctx context.Context, database *store.Store, tenant store.Tenant, file []byte) error {
-	// Decoding is slow, so it runs after a role check and outside the write lock.
-	err := database.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) error { return tx.RequireRole(api.RoleAdmin) })
-	if err != nil {
+	// The conversion is slow, so it runs after a role check and outside the write lock.
+	if err := database.RequireMember(ctx, tenant, api.RoleAdmin); err != nil {
 		return err
 	}
-	logo, err := decodeLogo(file)
-	if err != nil {
-		return err
-	}
-	dataURI, err := encodeLogo(scaleDown(logo, maxLogoSideLength))
+	dataURI, err := convertLogo(file)
 	if err != nil {
 		return err
 	}
@@ -55,35 +56,34 @@ func updateLogo(ctx context.Context, database *store.Store, tenant store.Tenant,
 	})
 }
 
-func decodeLogo(file []byte) (image.Image, error) {
+func convertLogo(file []byte) (dataURI string, err error) {
 	invalidError := apperror.New(http.StatusUnprocessableEntity, api.ErrorCodeImageInvalid,
-		"file must be a PNG or JPEG image of at most %d pixels", maxLogoPixelCount)
+		"file must be a PNG or JPEG image of at most %d pixels, or half as many at 16 bits per channel", maxLogoPixelCount)
 	config, format, err := image.DecodeConfig(bytes.NewReader(file))
-	if err != nil || (format != "png" && format != "jpeg") || config.Width*config.Height > maxLogoPixelCount {
-		return nil, invalidError
+	if err != nil || (format != "png" && format != "jpeg") || isTooLargeToDecode(config) {
+		return "", invalidError
 	}
-	logo, _, err := image.Decode(bytes.NewReader(file))
+
+	conversionMutex.Lock()
+	defer conversionMutex.Unlock()
+	logo, err := imaging.Decode(bytes.NewReader(file), imaging.AutoOrientation(true))
 	if err != nil || logo.Bounds().Empty() {
-		return nil, invalidError
+		return "", invalidError
 	}
-	return logo, nil
+	return encodeLogo(logo, maxLogoSideLength)
 }
 
-// scaleDown halves the image at most at each step, since a larger bilinear step skips pixels.
-func scaleDown(source image.Image, maxSideLength int) image.Image {
-	size := source.Bounds().Size()
-	sideLength := max(size.X, size.Y)
-	if sideLength <= maxSideLength {
-		return source
+func isTooLargeToDecode(config image.Config) bool {
+	pixelCount := config.Width * config.Height
+	if config.ColorModel == color.RGBA64Model || config.ColorModel == color.NRGBA64Model {
+		return pixelCount > maxLogoPixelCount/2
 	}
-	scaledSize := size.Mul(max(sideLength/2, maxSideLength)).Div(sideLength)
-	scaled := image.NewRGBA(image.Rect(0, 0, max(scaledSize.X, 1), max(scaledSize.Y, 1)))
-	draw.ApproxBiLinear.Scale(scaled, scaled.Bounds(), source, source.Bounds(), draw.Src, nil)
-	return scaleDown(scaled, maxSideLength)
+	return pixelCount > maxLogoPixelCount
 }
 
 // encodeLogo prefers PNG, which keeps transparency. A photograph only fits as JPEG, on white.
-func encodeLogo(logo image.Image) (string, error) {
+func encodeLogo(source image.Image, sideLength int) (dataURI string, err error) {
+	logo := imaging.Fit(source, sideLength, sideLength, imaging.Lanczos)
 	var buffer bytes.Buffer
 	if err := png.Encode(&buffer, logo); err != nil {
 		return "", fmt.Errorf("encode the logo as PNG: %w", err)
@@ -92,17 +92,15 @@ func encodeLogo(logo image.Image) (string, error) {
 		return dataURI, nil
 	}
 
-	opaque := image.NewRGBA(logo.Bounds())
-	draw.Draw(opaque, opaque.Bounds(), image.White, image.Point{}, draw.Src)
-	draw.Draw(opaque, opaque.Bounds(), logo, logo.Bounds().Min, draw.Over)
+	page := imaging.New(logo.Bounds().Dx(), logo.Bounds().Dy(), color.White)
 	buffer.Reset()
-	if err := jpeg.Encode(&buffer, opaque, &jpeg.Options{Quality: logoJPEGQuality}); err != nil {
+	if err := jpeg.Encode(&buffer, imaging.Overlay(page, logo, image.Point{}, 1), &jpeg.Options{Quality: logoJPEGQuality}); err != nil {
 		return "", fmt.Errorf("encode the logo as JPEG: %w", err)
 	}
 	if dataURI := formatDataURI("image/jpeg", buffer.Bytes()); len(dataURI) <= maxLogoURILength {
 		return dataURI, nil
 	}
-	return encodeLogo(scaleDown(logo, max(logo.Bounds().Dx(), logo.Bounds().Dy())/2))
+	return encodeLogo(logo, sideLength/2)
 }
 
 func formatDataURI(mediaType string, content []byte) string {

@@ -54,8 +54,8 @@ export const accountsErrors: ErrorTranslations = {
     fr: 'L’organisation doit garder un administrateur. Nommez d’abord un autre administrateur.',
   },
   image_invalid: {
-    en: 'Choose a PNG or JPEG image of 16 megapixels at most.',
-    fr: 'Choisissez une image PNG ou JPEG de 16 mégapixels au plus.',
+    en: 'Choose a PNG or JPEG image of 12 megapixels at most.',
+    fr: 'Choisissez une image PNG ou JPEG de 12 mégapixels au plus.',
   },
   logo_too_large: {
     en: 'This image is over 10 MB. Choose a smaller one.',
