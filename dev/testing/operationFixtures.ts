@@ -1,4 +1,5 @@
 import type { OperationParams } from '@/api/generated/schema';
+import type { EvaluationInput, OperationInput, ProjectInput } from '@/domain/cee/types';
 
 /** Meets every criterion of BAR-TH-171 A82-5, and the conditions of its Coup de pouce. */
 export const HEAT_PUMP_PARAMS: OperationParams = {
@@ -20,3 +21,37 @@ export const ATTIC_PARAMS: OperationParams = {
   insulationLocation: 'attic_floor',
   thermalResistance: 7,
 };
+
+export interface PartialInput extends Partial<Omit<EvaluationInput, 'operation' | 'project'>> {
+  operation?: Partial<OperationInput>;
+  project?: Partial<ProjectInput>;
+}
+
+/** A heat pump in a house in Rhône, with every date and optional value empty. */
+export function createEvaluationInput(overrides: PartialInput = {}): EvaluationInput {
+  return {
+    qualifications: [],
+    siblingSheetCodes: [],
+    duplicateOperationId: null,
+    grantSubmittedAt: null,
+    ...overrides,
+    operation: {
+      sheetCode: 'BAR-TH-171',
+      params: HEAT_PUMP_PARAMS,
+      visitedAt: null,
+      incentiveOfferedAt: null,
+      signedAt: null,
+      worksStartedAt: null,
+      completedAt: null,
+      ...overrides.operation,
+    },
+    project: {
+      departement: '69',
+      housingType: 'house',
+      incomeBracket: 'very_modest',
+      isMainResidence: true,
+      constructionYear: null,
+      ...overrides.project,
+    },
+  };
+}

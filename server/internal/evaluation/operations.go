@@ -122,6 +122,5 @@ func saveUpdates(tx *store.Tx, updates []derivedFields) error {
 	if err != nil {
 		return err
 	}
-	_, err = tx.Statement.ConnPool.ExecContext(tx.Statement.Context, updateOperations, tx.OrgID, string(text))
-	return err
+	return tx.Execute(updateOperations, tx.OrgID, string(text))
 }

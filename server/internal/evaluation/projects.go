@@ -74,23 +74,11 @@ func splitByAddress(candidates map[string]storedProject, isAddressInScope map[st
 }
 
 func listProjectIDs(tx *store.Tx, scope Scope) ([]uuid.UUID, error) {
-	ids := append([]uuid.UUID{}, scope.ProjectIDs...)
 	if !scope.IncludesAll && len(scope.ContractorIDs)+len(scope.SheetCodes)+len(scope.BatchIDs) == 0 {
-		return ids, nil
+		return scope.ProjectIDs, nil
 	}
-	rows, err := tx.Query(selectProjectIDs, tx.OrgID, scope.IncludesAll, scope.ContractorIDs, scope.SheetCodes, scope.BatchIDs)
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-	for rows.Next() {
-		var id uuid.UUID
-		if err := rows.Scan(&id); err != nil {
-			return nil, err
-		}
-		ids = append(ids, id)
-	}
-	return ids, rows.Err()
+	ids, err := tx.QueryIDs(selectProjectIDs, tx.OrgID, scope.IncludesAll, scope.ContractorIDs, scope.SheetCodes, scope.BatchIDs)
+	return append(ids, scope.ProjectIDs...), err
 }
 
 // loadProjectsByPostcode returns, by id, the projects in postcodes and in the postcodes of projectIDs.

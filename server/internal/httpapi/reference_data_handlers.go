@@ -7,12 +7,10 @@ import (
 
 	"adret/server/api"
 	"adret/server/internal/referencedata"
-	"adret/server/internal/store"
 )
 
 func (s *server) GetReferenceData(c fiber.Ctx, params api.GetReferenceDataParams) error {
-	// The data is the same for everyone. The empty snapshot refuses a removed member.
-	if err := s.store.WithTenantSnapshot(c.Context(), getTenant(c), func(*store.Tx) error { return nil }); err != nil {
+	if err := s.store.RequireMember(c.Context(), getTenant(c), api.RoleViewer); err != nil {
 		return err
 	}
 	bundle := referencedata.GetBundle()

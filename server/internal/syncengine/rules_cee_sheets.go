@@ -2,9 +2,6 @@ package syncengine
 
 import (
 	"net/http"
-	"sync"
-
-	"github.com/getkin/kin-openapi/openapi3"
 
 	"adret/server/api"
 	"adret/server/internal/apperror"
@@ -12,10 +9,6 @@ import (
 	"adret/server/internal/evaluation"
 	"adret/server/internal/referencedata"
 )
-
-var loadDocument = sync.OnceValues(func() (*openapi3.T, error) {
-	return openapi3.NewLoader().LoadFromData(api.OpenAPIDocument)
-})
 
 func checkSheetChange(w *writeContext, change *Change) error {
 	var sheet api.SheetDefinition
@@ -91,11 +84,11 @@ func checkGrantRow(w *writeContext, rowKey string, value Fields) error {
 
 // decodeTableRow checks value against the OpenAPI schema schemaName and against rowKey, then decodes it.
 func decodeTableRow(schemaName, rowKey string, value Fields, target any) error {
-	document, err := loadDocument()
+	contract, err := loadContract()
 	if err != nil {
 		return err
 	}
-	schema := document.Components.Schemas[schemaName].Value
+	schema := contract.schemas[schemaName].Value
 	if issue := validateValue("value", schema, map[string]any(value)); issue != nil {
 		return refuseIssues([]api.FieldError{*issue})
 	}

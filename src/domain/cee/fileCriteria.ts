@@ -104,18 +104,26 @@ function checkVisit(details: SheetDetails, { visitedAt, signedAt }: OperationInp
   return signedAt === null ? undefined : visitedAt <= signedAt;
 }
 
-/** The offer may follow the signature by 14 days, but not the start of works. */
+/** Without a start date, works are known to have started by their completion. */
+function getLatestWorksStart({ worksStartedAt, completedAt }: OperationInput): string | null {
+  return worksStartedAt ?? completedAt;
+}
+
 export function getLatestOfferDate(operation: OperationInput, signedAt: string): string {
   const deadline = addDays(signedAt, MAX_OFFER_DELAY_DAYS);
-  const latestWorksStart = operation.worksStartedAt ?? operation.completedAt;
-  return latestWorksStart !== null && latestWorksStart < deadline ? latestWorksStart : deadline;
+  const worksStart = getLatestWorksStart(operation);
+  return worksStart !== null && worksStart < deadline ? worksStart : deadline;
 }
 
 function checkOffer(operation: OperationInput): Outcome {
   const { incentiveOfferedAt, signedAt } = operation;
   if (incentiveOfferedAt === null) return 'offer_date_missing';
   if (signedAt === null) return undefined;
-  return incentiveOfferedAt <= getLatestOfferDate(operation, signedAt);
+  const worksStart = getLatestWorksStart(operation);
+  return (
+    countDaysBetween(signedAt, incentiveOfferedAt) <= MAX_OFFER_DELAY_DAYS &&
+    (worksStart === null || incentiveOfferedAt <= worksStart)
+  );
 }
 
 function checkWorksStart(details: SheetDetails, operation: OperationInput): Outcome {
@@ -142,11 +150,9 @@ function listCaseWarnings(input: EvaluationInput): OperationWarning[] {
   if (duplicateOperationId !== null) {
     warnings.push({ code: 'duplicate_operation', operationId: duplicateOperationId });
   }
-  const latestWorksStart = operation.worksStartedAt ?? operation.completedAt;
-  if (latestWorksStart !== null && grantSubmittedAt !== null) {
-    if (latestWorksStart < grantSubmittedAt) {
-      warnings.push({ code: 'works_before_grant_submission' });
-    }
+  const worksStart = getLatestWorksStart(operation);
+  if (worksStart !== null && grantSubmittedAt !== null && worksStart < grantSubmittedAt) {
+    warnings.push({ code: 'works_before_grant_submission' });
   }
   return warnings;
 }

@@ -38,8 +38,8 @@ export const contractors = {
       expired: 'Expired {{validTo}}',
     },
   },
-  category: '{{name}} (RGE {{number}})',
-  unnamedCategory: 'RGE {{number}}',
+  category: '{{name}} (RGE\u00A0{{number}})',
+  unnamedCategory: 'RGE\u00A0{{number}}',
   categories: {
     '2': 'Solar thermal',
     '3': 'Biomass boilers',

@@ -41,8 +41,8 @@ export const contractors: typeof english = {
       expired: 'Expirée le {{validTo}}',
     },
   },
-  category: '{{name}} (RGE {{number}})',
-  unnamedCategory: 'RGE {{number}}',
+  category: '{{name}} (RGE\u00A0{{number}})',
+  unnamedCategory: 'RGE\u00A0{{number}}',
   categories: {
     '2': 'Solaire thermique',
     '3': 'Chaudières biomasse',

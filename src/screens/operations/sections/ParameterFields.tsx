@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ParameterDefinition } from '@/api/generated/schema';
-import { Field, Grid, NumberInput, PillField, SelectField } from '@/components';
+import { Field, Grid, NumberInput, PillField, SelectField, Stack } from '@/components';
 import type { FieldValue } from '@/domain/cee/conditions';
 import type { ParameterForm } from '@/domain/cee/operationDraft';
 import { getParameterFieldName } from '@/domain/cee/parameterForm';
@@ -17,18 +17,37 @@ interface ParameterFieldsProps {
   definitions: readonly ParameterDefinition[];
 }
 
+type Control = 'input' | 'yesNo' | 'pills';
+
+function getControl({ type, options = [] }: ParameterDefinition): Control {
+  if (type === 'boolean') return 'yesNo';
+  return type === 'choice' && options.length <= MAX_PILL_COUNT ? 'pills' : 'input';
+}
+
+/** Groups neighbours that have the same control, so that a field that appears moves few others. */
+function groupByControl(definitions: readonly ParameterDefinition[]) {
+  const groups: { key: string; control: Control; members: ParameterDefinition[] }[] = [];
+  for (const definition of definitions) {
+    const control = getControl(definition);
+    const lastGroup = groups[groups.length - 1];
+    if (lastGroup?.control === control) lastGroup.members.push(definition);
+    else groups.push({ key: definition.name, control, members: [definition] });
+  }
+  return groups;
+}
+
 /** The form fields that a sheet's schema describes. */
 export function ParameterFields({ parameterForm, definitions }: ParameterFieldsProps) {
   return (
-    <Grid minColumnWidth={250} maxColumnCount={2} gap="xl">
-      {definitions.map((definition) => (
-        <ParameterField
-          key={definition.name}
-          definition={definition}
-          parameterForm={parameterForm}
-        />
+    <Stack gap="xl">
+      {groupByControl(definitions).map(({ key, control, members }) => (
+        <Grid key={key} minColumnWidth={250} maxColumnCount={control === 'pills' ? 1 : 2} gap="xl">
+          {members.map((definition) => (
+            <ParameterField key={definition.name} {...{ definition, parameterForm }} />
+          ))}
+        </Grid>
       ))}
-    </Grid>
+    </Stack>
   );
 }
 
@@ -77,7 +96,7 @@ function ParameterField({ definition, parameterForm }: ParameterFieldProps) {
     value,
     label: formatValue(definition.name, value),
   }));
-  return options.length > MAX_PILL_COUNT ? (
+  return getControl(definition) === 'input' ? (
     <SelectField name={name} options={options} {...props} />
   ) : (
     <PillField name={name} options={options} {...props} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row, Stack, StatusChip, Text } from '@/components';
+import { Row, StatusChip, Text } from '@/components';
 import { useFormat } from '@/i18n';
 
 import type { DisplayedResult } from '../hooks/useDisplayedResult';
@@ -13,18 +13,21 @@ export function ResultSummary({ displayed }: { displayed: DisplayedResult | unde
   if (!displayed) return <Text tone="muted">{t('sheet.chooseTitle')}</Text>;
 
   const { evaluation, status, acknowledgedWarnings } = displayed;
-  const { finalCumac } = evaluation.result;
+  const { finalCumac, sheetVersion } = evaluation.result;
+  if (sheetVersion === null) {
+    return (
+      <Text variant="label" tone="error">
+        {t('criteria.sheet_version')}
+      </Text>
+    );
+  }
   return (
-    <Stack gap="sm">
-      <Row gap="sm" justify="space-between" wrap>
-        <Text variant="heading" tone={finalCumac === null ? 'muted' : 'primary'}>
-          {finalCumac === null ? t('tab.noVolume') : format.kwhCumac(finalCumac)}
-        </Text>
-        <StatusChip kind="operation" status={status} />
-      </Row>
-      <Row gap="sm" wrap>
-        <ProgressTags result={evaluation.result} acknowledgedWarnings={acknowledgedWarnings} />
-      </Row>
-    </Stack>
+    <Row gap="sm" wrap>
+      <Text variant="heading" tone={finalCumac === null ? 'muted' : 'primary'}>
+        {finalCumac === null ? t('tab.noVolume') : format.kwhCumac(finalCumac)}
+      </Text>
+      <StatusChip kind="operation" status={status} />
+      <ProgressTags result={evaluation.result} acknowledgedWarnings={acknowledgedWarnings} />
+    </Row>
   );
 }

@@ -1,8 +1,10 @@
+import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SheetDefinition } from '@/api/generated/schema';
 import { Banner, Card, Grid, Row, Section, SelectField, Tag, Text } from '@/components';
+import { ScrollToViewContext } from '@/components/layout/ScrollContent';
 import { findDisplaySheet, listSheetCodes } from '@/domain/cee/sheets';
 import { getToday } from '@/domain/dates';
 import { useRecord, useReferenceData } from '@/sync';
@@ -21,30 +23,39 @@ export function SheetSection({ sheetCode, version, onPick }: SheetSectionProps) 
   const { t } = useTranslation('operations');
   const { localize } = useSheetText(undefined);
   const { sheets } = useReferenceData();
+  const scrollToView = useContext(ScrollToViewContext);
+  const viewRef = useRef<View>(null);
   const today = getToday();
   const choices = listSheetCodes(sheets)
     .flatMap((code) => findDisplaySheet(sheets, code, today) ?? [])
     .map(({ code, details }) => ({ code, title: localize(details.title) }));
 
+  function pickCard(code: string) {
+    onPick(code);
+    if (viewRef.current) scrollToView(viewRef.current);
+  }
+
   return (
-    <Section title={t('sections.sheet')}>
-      <SelectField<string>
-        name="sheetCode"
-        label={t('fields.sheetCode')}
-        placeholder={t('fields.sheetPlaceholder')}
-        options={choices.map(({ code, title }) => ({ value: code, label: `${code} · ${title}` }))}
-        isSearchable
-        onChange={(code) => code && onPick(code)}
-      />
-      {!sheetCode && (
-        <Grid minColumnWidth={240} gap="md">
-          {choices.map(({ code, title }) => (
-            <SheetCard key={code} code={code} title={title} onPress={() => onPick(code)} />
-          ))}
-        </Grid>
-      )}
-      {version && <VersionSummary version={version} />}
-    </Section>
+    <View ref={viewRef} collapsable={false}>
+      <Section title={t('sections.sheet')}>
+        <SelectField<string>
+          name="sheetCode"
+          label={t('fields.sheetCode')}
+          placeholder={t('fields.sheetPlaceholder')}
+          options={choices.map(({ code, title }) => ({ value: code, label: `${code} · ${title}` }))}
+          isSearchable
+          onChange={(code) => code && onPick(code)}
+        />
+        {!sheetCode && (
+          <Grid minColumnWidth={240} gap="md">
+            {choices.map(({ code, title }) => (
+              <SheetCard key={code} code={code} title={title} onPress={() => pickCard(code)} />
+            ))}
+          </Grid>
+        )}
+        {version && <VersionSummary version={version} />}
+      </Section>
+    </View>
   );
 }
 
