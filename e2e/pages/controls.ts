@@ -54,3 +54,9 @@ export async function openSection(page: Page, name: string) {
   if (isPhone) await page.getByRole('button', { name: /^(Open menu|Ouvrir le menu)$/ }).click();
   await page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
 }
+
+/** Picks an action from the menu of a card or a row. */
+export async function chooseRowAction(page: Page, menuLabel: string | RegExp, action: string) {
+  await page.getByRole('button', { name: menuLabel }).first().click();
+  await page.getByRole('menuitem', { name: action }).click();
+}

@@ -1,17 +1,13 @@
-import type { Page } from '@playwright/test';
-
-import { chooseMenuAction, fillFields, getButton, getVisibleText } from '../pages/controls';
+import {
+  chooseMenuAction,
+  chooseRowAction,
+  confirmDialog,
+  fillFields,
+  getButton,
+  getVisibleText,
+} from '../pages/controls';
 import { expect, openApp, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
-
-async function chooseRowAction(page: Page, row: RegExp, action: string) {
-  await page.getByRole('button', { name: row }).first().click();
-  await page.getByRole('menuitem', { name: action }).click();
-}
-
-async function closeDialog(page: Page) {
-  await getButton(page.getByRole('dialog').last(), 'Annuler').click();
-}
 
 test('library', async ({ page, account }) => {
   await openApp(page, account, '/sheets');
@@ -40,7 +36,7 @@ test('version', async ({ page, account }) => {
 
   await getButton(page, 'Ouvrir le calendrier').first().click();
   await captureScreen(page, 'shell-calendar');
-  await closeDialog(page);
+  await confirmDialog(page, 'Annuler');
 
   await chooseRowAction(page, /^Actions pour Maison/, 'Modifier la tranche');
   await fillFields(page, { 'Borne supérieure': '130' });
@@ -57,7 +53,7 @@ test('version', async ({ page, account }) => {
   await page.getByRole('combobox', { name: 'Comparaison' }).first().click();
   await captureScreen(page, 'shell-dropdown');
   await page.getByRole('option').first().click();
-  await closeDialog(page);
+  await confirmDialog(page, 'Annuler');
   await captureScreen(page, 'sheets-version-criteria');
 
   await chooseMenuAction(page, 'Nouvelle version par copie');
