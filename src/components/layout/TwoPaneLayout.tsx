@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   },
   expandedSummary: {
     flexGrow: 0,
+    flexShrink: 0,
     maxHeight: '80%',
     borderBottomWidth: 1,
     borderBottomColor: colors.borderStrong,

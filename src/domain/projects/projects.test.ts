@@ -2,12 +2,11 @@ import type { Project } from '@/api/generated/schema';
 
 import { buildSearchIndex, searchProjects, sumProjectCumac } from '.';
 
-const index = buildSearchIndex(
-  [
-    { clientName: 'Lefèvre', clientFirstName: 'Éloïse', postcode: '42000', city: 'Saint-Étienne' },
-    { clientName: 'D’Œuvre', postcode: '06000', city: 'Nice', phone: '06 39 98 12 34' },
-  ].map((fields) => fields as Project),
-);
+const PROJECTS: Partial<Project>[] = [
+  { clientName: 'Lefèvre', clientFirstName: 'Éloïse', postcode: '42000', city: 'Saint-Étienne' },
+  { clientName: 'D’Œuvre', postcode: '06000', city: 'Nice', phone: '06 39 98 12 34' },
+];
+const index = buildSearchIndex(PROJECTS as Project[]);
 
 describe('searchProjects', () => {
   it.each([
