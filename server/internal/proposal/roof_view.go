@@ -18,7 +18,7 @@ const (
 	figureGapMM       = 4
 	minFigureHeightMM = 72
 	maxFigureHeightMM = 110
-	sidePlanWidthMM   = 104
+	sideWidthMM       = (contentWidthMM - figureGapMM) / 2
 	tableFrameMM      = 28
 	faceRowMM         = 7.5
 	nameLineMM        = 4.2
@@ -76,15 +76,17 @@ func newRoofView(content api.ProposalContent) roofView {
 	return view
 }
 
-// arrangeFigures stacks the two views or puts them side by side, whichever draws the plan larger.
+// arrangeFigures stacks the two views or puts them side by side, whichever draws them larger.
 func arrangeFigures(content api.ProposalContent, freeHeight float64) (plan, perspective figure) {
 	stackedHeight, sideHeight := (freeHeight-figureGapMM)/2, min(freeHeight, maxFigureHeightMM)
 	stackedPlan := newFigure("plan", content.PlanView, contentWidthMM, stackedHeight)
-	sidePlan := newFigure("plan", content.PlanView, sidePlanWidthMM, sideHeight)
-	if stackedHeight >= minFigureHeightMM || stackedPlan.Scale > sidePlan.Scale {
-		return stackedPlan, newFigure("perspective", content.PerspectiveView, contentWidthMM, stackedHeight)
+	stackedPerspective := newFigure("perspective", content.PerspectiveView, contentWidthMM, stackedHeight)
+	sidePlan := newFigure("plan", content.PlanView, sideWidthMM, sideHeight)
+	sidePerspective := newFigure("perspective", content.PerspectiveView, sideWidthMM, sideHeight)
+	if stackedHeight >= minFigureHeightMM || stackedPlan.Scale+stackedPerspective.Scale > sidePlan.Scale+sidePerspective.Scale {
+		return stackedPlan, stackedPerspective
 	}
-	return sidePlan, newFigure("perspective", content.PerspectiveView, contentWidthMM-sidePlanWidthMM-figureGapMM, sideHeight)
+	return sidePlan, sidePerspective
 }
 
 func newFaceRow(face api.ProposalFace, number int) faceRow {

@@ -75,7 +75,8 @@ function computeSelfConsumedKW(
   if (productionKW === 0) return 0;
   let totalKW = 0;
   for (const factor of dayTypeFactors) {
-    for (const levelKW of levelsKW) totalKW += Math.min(levelKW, productionKW * factor);
+    const availableKW = productionKW * factor;
+    for (const levelKW of levelsKW) totalKW += levelKW < availableKW ? levelKW : availableKW;
   }
   return totalKW / (dayTypeFactors.length * levelsKW.length);
 }

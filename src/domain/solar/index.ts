@@ -12,7 +12,7 @@ export type { SolarSite } from './site';
 export { computeInputsHash } from './inputsHash';
 export { buildProposalFields } from './proposalFields';
 export { buildSimulationFields } from './simulationFields';
-export { computeStudy, countUnplacedPanels, getSimulationInputs } from './study';
+export { computeRoofStudy, computeStudy, countUnplacedPanels, getSimulationInputs } from './study';
 export type { BlockedReason, ReadyStudy, SimulationInputs, Study, StudyRecords } from './study';
 export { ROI_YEAR_COUNT, type InvestmentReturn } from './finance';
 export { getDaytimeShareSource, type SelfConsumption } from './selfConsumption';

@@ -7,7 +7,7 @@ import type {
 } from '@/api/generated/schema';
 
 import { assembleRoof, evaluateRoof, type FaceModel } from '../roof/roofModel';
-import type { FaceFields, ZoneFields } from '../roof/types';
+import type { FaceFields, Roof, ZoneFields } from '../roof/types';
 import { isValidTilt, type FaceYieldInput, type SystemSettings } from './faceYield';
 import {
   computeInvestmentReturn,
@@ -78,14 +78,24 @@ export function computeStudy(
   { project, faces, shadeZones }: StudyRecords,
   inputs: SimulationInputs,
 ): Study {
+  return computeRoofStudy(solar, project, assembleRoof(faces, shadeZones), inputs);
+}
+
+/** Like `computeStudy`. Called again with the same `roof`, it reuses the shade and panel layout. */
+export function computeRoofStudy(
+  solar: SolarReferenceData,
+  project: StudyRecords['project'],
+  roof: Roof,
+  inputs: SimulationInputs,
+): Study {
   const site = findSolarSite(solar, project.departement);
   if (!site) return { status: 'blocked', reason: 'no_yield_table' };
-  if (!faces.some((face) => face.panelCount > 0)) return { status: 'blocked', reason: 'no_panels' };
-  if (!faces.every((face) => isValidTilt(face.tilt))) {
+  if (!roof.some((face) => face.panelCount > 0)) return { status: 'blocked', reason: 'no_panels' };
+  if (!roof.every((face) => isValidTilt(face.tilt))) {
     return { status: 'blocked', reason: 'invalid_tilt' };
   }
 
-  const faceInputs = evaluateRoof(assembleRoof(faces, shadeZones), inputs.panelWp).map((model) => {
+  const faceInputs = evaluateRoof(roof, inputs.panelWp).map((model) => {
     const { tilt, azimuth, panelCount } = model.face;
     return { tilt, azimuth, panelCount, shadeLossPct: model.shadeLossPct, model };
   });

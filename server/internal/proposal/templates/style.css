@@ -112,4 +112,6 @@ table + .heading { margin-top: 7mm; }
 .contact h3, .contact strong { color: #FFF; }
 .long-name .party { font-size: 11pt; }
 .long-text, .long-text .party { font-size: 7.5pt; line-height: 1.25; }
+.contact.long-text { gap: 4mm; padding: 4mm; }
+.contact.long-text div:first-child { flex: 5; }
 .credit { font-size: 7.5pt; color: var(--muted); }

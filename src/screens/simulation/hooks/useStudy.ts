@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import type { Project } from '@/api/generated/schema';
+import { assembleRoof } from '@/domain/roof/roofModel';
 import {
-  computeStudy,
+  computeRoofStudy,
   getSimulationInputs,
   type SimulationInputs,
   type Study,
@@ -29,9 +30,10 @@ export function useStudy(project: Project, inputs: SimulationInputs): Study {
   const { solar } = useReferenceData();
   const faces = useRecords('roofFace', { projectId: project.id });
   const shadeZones = useRecords('shadeZone', { projectId: project.id });
+  const roof = useMemo(() => assembleRoof(faces, shadeZones), [faces, shadeZones]);
   return useMemo(
-    () => computeStudy(solar, { project, faces, shadeZones }, inputs),
-    [solar, project, faces, shadeZones, inputs],
+    () => computeRoofStudy(solar, project, roof, inputs),
+    [solar, project, roof, inputs],
   );
 }
 
