@@ -193,3 +193,20 @@ func TestKnownMutationsAreThoseWithAResult(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, []uuid.UUID{rename.ID}, knownIDs)
 }
+
+func TestVolumeIsRecomputedOncePerPush(t *testing.T) {
+	f := newConflictFixture(t)
+	setArea := func(areaM2 int) api.Mutation {
+		return f.online.newUpdate(api.EntityNameOperation, f.operationID, Fields{"signedAt": "2026-12-01", "params": Fields{"insulatedAreaM2": areaM2}})
+	}
+
+	f.online.pushAccepted(setArea(50), setArea(100))
+
+	var auditedVolumes []string
+	for _, entry := range f.online.listAuditEntries(f.operationID) {
+		if getValueOr(entry.Field, "") == "finalCumac" {
+			auditedVolumes = append(auditedVolumes, *entry.NewValue)
+		}
+	}
+	assert.Equal(t, []string{`"170000"`}, auditedVolumes)
+}
