@@ -51,6 +51,8 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   const context = page.context();
   await context.unrouteAll({ behavior: 'wait' });
   if (isOffline) {
+    // A document reloaded through the route below no longer counts as coming from loopback.
+    await context.grantPermissions(['local-network-access'], { origin: previewUrl });
     await context.route(
       ({ origin }) => origin === previewUrl || origin === printerUrl,
       async (route) => route.fulfill({ response: await route.fetch() }),
