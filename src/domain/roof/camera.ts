@@ -34,6 +34,7 @@ export interface Projection extends Axes {
 const PLAN_ANGLES: CameraAngles = { heading: 0, elevation: 90, fieldOfView: 1 };
 const PERSPECTIVE_ANGLES: CameraAngles = { heading: -32, elevation: 27, fieldOfView: 24 };
 const FIT_ITERATION_COUNT = 4;
+const MIN_VIEW_COSINE = 0.3;
 const MIN_DEPTH_M = 0.1;
 
 /** A perspective looks obliquely at the face with the most panels, or else the most southern. */
@@ -62,6 +63,11 @@ export function createProjection(camera: Camera, viewport: Size): Projection {
 /** Returns the distance of `point` in front of the eye, along the view direction. */
 export function getDepth(projection: Projection, point: Point3): number {
   return dot3(subtract3(projection.eye, point), projection.normal);
+}
+
+/** Tells whether a surface with this `normal` is seen squarely enough to be read and edited. */
+export function isClearlyVisible(projection: Projection, normal: Point3): boolean {
+  return dot3(projection.normal, normal) >= MIN_VIEW_COSINE;
 }
 
 /** Returns the position of `point` in the viewport, in pixels from its top left corner. */

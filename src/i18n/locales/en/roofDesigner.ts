@@ -90,7 +90,13 @@ export const roofDesigner = {
     noYield: 'No yield table for this département',
     unavailable: 'Unavailable',
     excess: '{{excessCount}} too many',
-    panelModel: '{{power}} Wp panels, {{length}} × {{width}} m',
+  },
+  figures: {
+    panel: 'Panel',
+    panelModel: '{{power}} Wp · {{length}} × {{width}} m',
+    area: 'Panel area',
+    specificYield: 'Yield',
+    maximum: 'Maximum power',
   },
   preset: {
     title: 'Add a building',

@@ -68,7 +68,7 @@ export const roofDesigner: typeof english = {
   },
   start: {
     title: 'Partez de la forme de la maison',
-    message: 'Choisissez une toiture, puis ajustez-la du doigt.',
+    message: 'Choisissez un modèle, puis ajustez-le.',
     draw: 'Dessiner plutôt un pan',
     viewerTitle: 'Pas encore de toiture',
     viewerMessage: 'Un éditeur de votre organisation peut la dessiner.',
@@ -96,7 +96,13 @@ export const roofDesigner: typeof english = {
     noYield: 'Pas de table de productible pour ce département',
     unavailable: 'Indisponible',
     excess: '{{excessCount}} en trop',
-    panelModel: 'Panneaux de {{power}} Wc, {{length}} × {{width}} m',
+  },
+  figures: {
+    panel: 'Panneau',
+    panelModel: '{{power}} Wc · {{length}} × {{width}} m',
+    area: 'Surface posée',
+    specificYield: 'Productible',
+    maximum: 'Puissance maximale',
   },
   preset: {
     title: 'Ajouter un bâtiment',

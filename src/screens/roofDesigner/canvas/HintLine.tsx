@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Row, Text } from '@/components';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { colors, spacing, textColors } from '@/theme';
 
 import { deleteSelectedVertex, finishSketch } from '../commands';
@@ -35,7 +36,13 @@ function getHintKey({
 export function HintLine({ designer }: DesignerProps) {
   const { t } = useTranslation(['roofDesigner', 'common']);
   const { editor, tool, sketch, selected, vertexIndex } = designer;
-  const error = editor.error ?? (editor.hasWriteFailed ? 'draftNotWritten' : null);
+  const { isPhone } = useBreakpoint();
+  // Above an open sheet, a phone has room for a hint or for the roof, and not for both.
+  const isCrowded = isPhone && designer.isSheetOpen;
+  const errorKey = editor.error ?? (editor.hasWriteFailed ? 'draftNotWritten' : null);
+  // The message under a field can be below the edge of the sheet.
+  const inputError = isCrowded ? editor.activeInput?.message : undefined;
+  const error = errorKey ? t(`errors.${errorKey}`) : inputError;
   const canDeleteVertex =
     vertexIndex !== null &&
     !!selected &&
@@ -44,20 +51,22 @@ export function HintLine({ designer }: DesignerProps) {
 
   return (
     <View style={styles.container}>
-      <View
-        role={error ? 'alert' : undefined}
-        aria-live="polite"
-        style={[styles.hint, error && styles.error]}
-      >
-        <Icon
-          name={error ? 'alert-circle-outline' : 'gesture-tap'}
-          size={18}
-          tone={error ? 'error' : 'accent'}
-        />
-        <Text testID="roof-hint" variant="detail" tone={error ? 'error' : 'primary'}>
-          {error ? t(`errors.${error}`) : t(`hints.${getHintKey(designer)}`)}
-        </Text>
-      </View>
+      {(!!error || !isCrowded) && (
+        <View
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          style={[styles.hint, !!error && styles.error]}
+        >
+          <Icon
+            name={error ? 'alert-circle-outline' : 'gesture-tap'}
+            size={18}
+            tone={error ? 'error' : 'accent'}
+          />
+          <Text testID="roof-hint" variant="detail" tone={error ? 'error' : 'primary'}>
+            {error ?? t(`hints.${getHintKey(designer)}`)}
+          </Text>
+        </View>
+      )}
       <Row gap="sm" style={styles.actions}>
         {tool !== 'select' && (
           <Button

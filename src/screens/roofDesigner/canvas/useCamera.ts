@@ -5,13 +5,13 @@ import {
   createProjection,
   fitCamera,
   getDefaultAngles,
+  isClearlyVisible,
   listExtentPoints,
   type Camera,
 } from '@/domain/roof/camera';
 import { interpolateCamera } from '@/domain/roof/cameraMoves';
 import { listCorners } from '@/domain/roof/polygon';
 import type { Size } from '@/domain/roof/types';
-import { dot3 } from '@/domain/roof/vector';
 import { durations } from '@/theme';
 
 import type { Designer } from '../hooks/useDesigner';
@@ -23,9 +23,6 @@ const EMPTY_SITE = listCorners({ x: -6, y: -5, width: 12, height: 10 }).map((cor
 
 /** How much of the view the roof covers. The rest is for handles, lengths and drawing. */
 const FILL_RATIOS = { perspective: 0.74, plan: 0.64, drawing: 0.5 };
-
-/** The cosine under which a face is seen too obliquely to be edited. */
-const MIN_VISIBLE_INCIDENCE = 0.3;
 
 /** The sheet covers the bottom of the canvas, which slides up to stay centred in what is left. */
 function createFittedCamera(
@@ -72,8 +69,7 @@ export function useCamera(designer: Designer, viewport: Size, visibleHeight: num
     designer.selected?.kind === 'building' ? undefined : designer.selected?.model;
   const revealSelection = useEffectEvent(() => {
     if (!selectedModel || designer.view.mode === 'plan' || isAnimating) return;
-    const { normal } = createProjection(camera, viewport);
-    if (dot3(normal, selectedModel.frame.normal) >= MIN_VISIBLE_INCIDENCE) return;
+    if (isClearlyVisible(createProjection(camera, viewport), selectedModel.frame.normal)) return;
     animateTo({ ...camera, ...getDefaultAngles('perspective', [selectedModel]) });
   });
   const selectedFaceId = selectedModel?.face.id;

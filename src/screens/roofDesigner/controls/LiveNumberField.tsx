@@ -46,8 +46,11 @@ export function LiveNumberField({
     const groupId = typing?.groupId ?? createId();
     const result = rule.parse(text);
     setLastTyping({ text, groupId });
-    if ('value' in result) editor.editRoof((roof) => setValue(roof, result.value), groupId);
-    else editor.rejectInput(groupId);
+    if ('value' in result) {
+      editor.editRoof((roof) => setValue(roof, result.value), groupId);
+    } else {
+      editor.rejectInput(groupId, /\d/.test(text) ? describeError(text) : undefined);
+    }
   }
 
   function describeError(text: string): string | undefined {

@@ -19,6 +19,8 @@ interface RoofEditorOptions {
 interface ActiveInput {
   groupId: string;
   isValid: boolean;
+  /** Why the typed text is not valid. */
+  message?: string;
 }
 
 export type RoofEditor = ReturnType<typeof useRoofEditor>;
@@ -66,9 +68,9 @@ export function useRoofEditor({ projectId, storedRoof, initialDraft, canEdit }: 
     undo: () => travel(undoEdit),
     redo: () => travel(redoEdit),
     /** Takes back what a field applied while its text was still valid: "27" on the way to "270". */
-    rejectInput(groupId: string) {
+    rejectInput(groupId: string, message: string | undefined) {
       editRoof((unchanged) => unchanged, groupId);
-      setActiveInput({ groupId, isValid: false });
+      setActiveInput({ groupId, isValid: false, message });
     },
     setError(error: RoofError | null) {
       setHistory((current) => (current.error === error ? current : { ...current, error }));

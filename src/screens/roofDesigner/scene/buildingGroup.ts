@@ -21,7 +21,7 @@ function createFaceSurface({ frame }: FaceModel, color: string): Surface {
   return { plane: frame, outline: frame.outline, color };
 }
 
-/** Builds at most five meshes for `building`, whatever its number of faces and panels. */
+/** Builds at most six meshes for `building`, whatever its number of faces and panels. */
 export function createBuildingGroup(
   building: readonly FaceModel[],
   { materials, cube }: SceneResources,
@@ -53,7 +53,8 @@ export function createBuildingGroup(
     tiledModels.map((model) => createFaceSurface(model, roofColors.tiles)),
     materials.tiles,
   );
-  addSurfaces([...plainSurfaces, ...walls.map(createWallSurface)], materials.plain);
+  addSurfaces(plainSurfaces, materials.plain);
+  addSurfaces(walls.map(createWallSurface), materials.wall);
   addSurfaces(building.flatMap(listZoneSurfaces), materials.zone);
   addBoxes([...edgeBoxes, ...walls.flatMap(listWallBoxes)], materials.trim);
   addBoxes(building.flatMap(listPanelBoxes), materials.panel);

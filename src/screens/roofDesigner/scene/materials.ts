@@ -47,6 +47,12 @@ const TILES_PATTERN = /* glsl */ `
   diffuseColor.rgb *= 1.0 - 0.5 * getLines(course, 0.16);
 `;
 
+// Ambient occlusion. x is the distance under the roof and y the height above the ground.
+const WALL_PATTERN = /* glsl */ `
+  diffuseColor.rgb *= mix(0.5, 1.0, smoothstep(0.1, 1.0, vSurface.x));
+  diffuseColor.rgb *= mix(0.82, 1.0, smoothstep(0.0, 1.5, vSurface.y));
+`;
+
 const PANEL_PATTERN = /* glsl */ `
   vec2 cell = (vSurface - 0.5) * vec2(6.2, 10.2);
   float busbars = max(getLines(cell.x, 0.05), getLines(cell.y, 0.05));
@@ -113,6 +119,7 @@ export function createMaterials(groundUniforms: Record<string, IUniform>) {
   return {
     plain: new MeshLambertMaterial(surface),
     trim: new MeshLambertMaterial(),
+    wall: addPattern(new MeshLambertMaterial(surface), WALL_PATTERN),
     tiles: addPattern(new MeshLambertMaterial(surface), TILES_PATTERN),
     panel: addPattern(new MeshLambertMaterial({ color: roofColors.panelCell }), PANEL_PATTERN, {
       sheenColor: createColorUniform(roofColors.panelSheen),

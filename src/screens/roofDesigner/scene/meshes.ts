@@ -20,6 +20,8 @@ export interface Surface {
   outline: readonly Point2[];
   color: string;
   opacity?: number;
+  /** The coordinates that the pattern of the material reads. Defaults to those of the plane. */
+  getUv?(point: Point2): Point2;
 }
 
 /** A rectangle of `plane`, extruded along its normal from `bottom` to `top`. */
@@ -38,13 +40,12 @@ function getColor(color: string): Color {
   return parsed;
 }
 
-/** Merges `surfaces` into one mesh, whose uv coordinates are metres in each plane. */
 export function createSurfaceMesh(surfaces: readonly Surface[], material: Material): Mesh {
   const positions: number[] = [];
   const normals: number[] = [];
   const colors: number[] = [];
   const uvs: number[] = [];
-  for (const { plane, outline, color, opacity = 1 } of surfaces) {
+  for (const { plane, outline, color, opacity = 1, getUv } of surfaces) {
     const { r, g, b } = getColor(color);
     const contour = outline.map(({ x, y }) => new Vector2(x, y));
     for (const index of ShapeUtils.triangulateShape(contour, []).flat()) {
@@ -53,7 +54,8 @@ export function createSurfaceMesh(surfaces: readonly Surface[], material: Materi
       positions.push(x, y, z);
       normals.push(plane.normal.x, plane.normal.y, plane.normal.z);
       colors.push(r, g, b, opacity);
-      uvs.push(point.x, point.y);
+      const uv = getUv?.(point) ?? point;
+      uvs.push(uv.x, uv.y);
     }
   }
   const geometry = new BufferGeometry()

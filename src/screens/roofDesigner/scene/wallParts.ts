@@ -15,7 +15,13 @@ const SHUTTER_WIDTH_M = 0.42;
 
 export function createWallSurface(wall: Wall): Surface {
   const outline = wall.outline.map(({ x, y }) => ({ x, y: Math.max(0, y - ROOF_CLEARANCE_M) }));
-  return { plane: wall, outline, color: roofColors.wall };
+  const getTop = (x: number) => Math.max(...outline.map((point) => (point.x === x ? point.y : 0)));
+  return {
+    plane: wall,
+    outline,
+    color: roofColors.wall,
+    getUv: ({ x, y }) => ({ x: getTop(x) - y, y }),
+  };
 }
 
 function createRelief(wall: Wall, rectangle: Rectangle, depth: number, color: string): Box {

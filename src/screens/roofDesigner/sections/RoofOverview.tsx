@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, IconBadge, Row, Stack, Text } from '@/components';
 import { listBuildings } from '@/domain/roof/buildings';
-import { getPanelSize } from '@/domain/roof/panelSize';
 import type { FaceModel } from '@/domain/roof/roofModel';
-import { useFormat } from '@/i18n';
 import { spacing } from '@/theme';
 
 import type { DesignerProps } from '../hooks/useDesigner';
+import { ArrayFigures } from './ArrayFigures';
 import { FaceRow, ObjectRow, ZoneRows } from './ObjectRows';
 import { PropertyGroups } from './PropertyGroup';
 import { useObjectLabels } from './useObjectLabels';
@@ -67,11 +66,9 @@ function BuildingRows({ designer, building }: DesignerProps & { building: FaceMo
 /** The object list, which also selects what is hidden behind the house or hard to touch. */
 export function RoofOverview({ designer }: DesignerProps) {
   const { t } = useTranslation('roofDesigner');
-  const format = useFormat();
   const { models, settings, canEdit } = designer;
   if (models.length === 0) return canEdit && <FirstSteps />;
 
-  const panel = getPanelSize(settings.panelWp, 'portrait');
   return (
     <PropertyGroups>
       <View style={styles.list}>
@@ -88,13 +85,7 @@ export function RoofOverview({ designer }: DesignerProps) {
             onPress={() => designer.setDialog({ kind: 'power' })}
           />
         )}
-        <Text variant="caption" tone="muted" align="center">
-          {t('status.panelModel', {
-            power: settings.panelWp,
-            length: format.number(panel.height, 2),
-            width: format.number(panel.width, 2),
-          })}
-        </Text>
+        <ArrayFigures designer={designer} />
         {!settings.site && <Banner message={t('status.noYield')} />}
       </Stack>
     </PropertyGroups>
