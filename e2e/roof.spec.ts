@@ -6,6 +6,22 @@ import { createProject } from './records/projects';
 import { createRoof } from './records/roofs';
 import { expect, openApp, setOffline, test } from './support/fixtures';
 
+/** expo-gl's native source throws for these, or implements only part of the last two. */
+const NATIVELY_UNSUPPORTED_GL_FUNCTIONS = [
+  'clientWaitSync',
+  'compressedTexImage2D',
+  'fenceSync',
+  'getBufferSubData',
+  'getFramebufferAttachmentParameter',
+  'getRenderbufferParameter',
+  'getTexParameter',
+  'getUniform',
+  'getVertexAttrib',
+  'renderbufferStorageMultisample',
+  'bufferSubData',
+  'pixelStorei',
+];
+
 async function openEmptyRoof(page: Page, account: DevAccount) {
   const project = await createProject(account);
   await openApp(page, account, `/projects/${project.id}/roof`);
@@ -287,4 +303,29 @@ test('a viewer selects a face and gets no handle', async ({ page, account }) => 
 
   await expect(designer.getEdgeLabel(0)).toHaveText('12.00 m');
   await expect(designer.getHandle('vertex', 0)).toHaveCount(0);
+});
+
+test('the scene calls no GL function that expo-gl lacks on a device', async ({ page, account }) => {
+  const calledNames = new Set<string>();
+  await page.exposeFunction('recordGlCall', (name: string) => calledNames.add(name));
+  await page.addInitScript(
+    (names) => {
+      const prototype = WebGL2RenderingContext.prototype;
+      for (const name of names) {
+        const original = Reflect.get(prototype, name);
+        Reflect.set(prototype, name, function (this: unknown, ...parameters: unknown[]) {
+          Reflect.get(window, 'recordGlCall')(name);
+          return original.apply(this, parameters);
+        });
+      }
+    },
+    [...NATIVELY_UNSUPPORTED_GL_FUNCTIONS, 'drawElementsInstanced'],
+  );
+
+  const designer = await openSouthFace(page, account);
+  await designer.tapButton('Cover whole face');
+  await designer.tapButton('Colour faces by yield');
+  await designer.save();
+
+  expect([...calledNames]).toEqual(['drawElementsInstanced']);
 });

@@ -15,6 +15,7 @@ import {
   listEdges,
 } from './polygon';
 import { evaluateFace } from './roofModel';
+import { projectRoof } from './roofView';
 import { computeShadeLossPct } from './shade';
 import type { Point2, Rectangle } from './types';
 import { getDistance2, getDistance3, roundPoint } from './vector';
@@ -154,4 +155,23 @@ test('the loss agrees with a point sampling of the face', () => {
     return Math.abs((lossSum * step * step) / getArea(frame.outline) - shadeLossPct) < 1;
   });
   fc.assert(property, { ...PARAMETERS, numRuns: 15 });
+});
+
+test('any vertices that the API accepts can be measured and drawn', () => {
+  const coordinate = fc.integer({ min: -3, max: 3 });
+  const points = fc.array(fc.record({ x: coordinate, y: coordinate, z: coordinate }), {
+    minLength: 3,
+    maxLength: 6,
+  });
+  const property = fc.property(points, points, pose, (vertices, zoneVertices, angles) => {
+    const zones = [createSampleZone(zoneVertices, 100)];
+    const model = evaluateFace(
+      createSampleFace({ vertices, zones, panelCount: 2, ...angles }),
+      400,
+    );
+    const { polygons } = projectRoof([model], 'perspective', { width: 72, height: 72 });
+    const coordinates = polygons.flatMap((polygon) => polygon.points.flatMap(({ x, y }) => [x, y]));
+    return [model.areaM2, model.shadeLossPct, ...coordinates].every(Number.isFinite);
+  });
+  fc.assert(property, { ...PARAMETERS, numRuns: 300 });
 });

@@ -1,7 +1,7 @@
 import polygonClipping, { type MultiPolygon, type Polygon } from 'polygon-clipping';
 
-import { getArea } from './polygon';
-import type { Point2, Zone } from './types';
+import { getArea, getBounds } from './polygon';
+import type { Point2, Rectangle, Zone } from './types';
 import { add2, clamp } from './vector';
 
 const PERTURBATION_M = 1e-7;
@@ -46,6 +46,7 @@ function intersectZones(
 }
 
 function getCoveredArea(outline: readonly Point2[], zones: readonly ZoneShape[]): number {
+  if (zones.length === 0) return 0;
   return intersectZones(outline, zones)
     .flatMap((rings) => rings.map((ring, index) => (index === 0 ? 1 : -1) * getArea(ring)))
     .reduce((sum, area) => sum + area, 0);
@@ -56,9 +57,13 @@ export function clipZone(outline: readonly Point2[], zone: ZoneShape): Point2[][
   return intersectZones(outline, [zone]).flatMap((rings) => rings.slice(0, 1));
 }
 
+function intersectsRectangle(a: Rectangle, b: Rectangle): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
 /**
  * Returns the area-weighted loss of a face, from 0 to 100. Where zones overlap the highest loss
- * counts, so each step between two loss levels applies to the union of the zones that reach it.
+ * counts, so each zone counts only for the area that it adds to the darker zones around it.
  */
 export function computeShadeLossPct(
   outline: readonly Point2[],
@@ -66,11 +71,16 @@ export function computeShadeLossPct(
 ): number {
   const faceArea = getArea(outline);
   if (faceArea === 0) return 0;
-  const levels = [...new Set(zones.map((zone) => zone.lossPct))].sort((a, b) => a - b);
-  const weightedArea = levels.reduce((sum, level, index) => {
-    const step = level - (levels[index - 1] ?? 0);
-    const reachingZones = zones.filter((zone) => zone.lossPct >= level);
-    return sum + step * getCoveredArea(outline, reachingZones);
+  const darkestFirst = zones
+    .map((zone) => ({ ...zone, bounds: getBounds(zone.vertices) }))
+    .sort((a, b) => b.lossPct - a.lossPct);
+  const weightedArea = darkestFirst.reduce((sum, zone, index) => {
+    const darkerZones = darkestFirst
+      .slice(0, index)
+      .filter(({ bounds }) => intersectsRectangle(bounds, zone.bounds));
+    const addedArea =
+      getCoveredArea(outline, [...darkerZones, zone]) - getCoveredArea(outline, darkerZones);
+    return sum + zone.lossPct * addedArea;
   }, 0);
   return clamp(Math.round((weightedArea / faceArea) * LOSS_PRECISION) / LOSS_PRECISION, 0, 100);
 }
