@@ -13,7 +13,12 @@ import {
   openSection,
   selectOption,
 } from './pages/controls';
-import { createClientOperations, createClosedBatch, createObligatedParty, createOpenBatch } from './records/batches';
+import {
+  createClientOperations,
+  createClosedBatch,
+  createObligatedParty,
+  createOpenBatch,
+} from './records/batches';
 import { expect, openApp, setOffline, test } from './support/fixtures';
 
 // Each operation is a heat pump of 545,400 kWh cumac, of the precarity class.
@@ -62,7 +67,10 @@ test('membership edited offline is sent before closing', async ({ page, account 
   await batches.closeBatch();
 
   const { lot } = new XMLParser().parse(await batches.exportXml());
-  expect(lot.operations.operation).toMatchObject([{ nomBeneficiaire: 'Martin' }, { nomBeneficiaire: 'Roux' }]);
+  expect(lot.operations.operation).toMatchObject([
+    { nomBeneficiaire: 'Martin' },
+    { nomBeneficiaire: 'Roux' },
+  ]);
 });
 
 test('voiding a settlement takes a batch back from paid', async ({ page, account }) => {
@@ -81,7 +89,10 @@ test('voiding a settlement takes a batch back from paid', async ({ page, account
   await expect(getVisibleText(page, 'Voided: Wrong batch')).toBeVisible();
 });
 
-test('a rejection by pasted reference lowers the expected amount until it is undone', async ({ page, account }) => {
+test('a rejection by pasted reference lowers the expected amount until it is undone', async ({
+  page,
+  account,
+}) => {
   const { batch, operations } = await createClosedBatch(account);
   await openApp(page, account, `/batches/${batch.id}`);
   const batches = new BatchesPage(page);
@@ -102,7 +113,10 @@ test('a rejection by pasted reference lowers the expected amount until it is und
 test('a rejected operation is resubmitted as a linked draft', async ({ page, account }) => {
   const { batch, operations } = await createClosedBatch(account);
   const rejectedId = operations[0]!.id;
-  await account.updateRecord('operation', rejectedId, { isRejected: true, rejectionReason: 'Wrong invoice' });
+  await account.updateRecord('operation', rejectedId, {
+    isRejected: true,
+    rejectionReason: 'Wrong invoice',
+  });
   await openApp(page, account, `/batches/${batch.id}`);
 
   await new BatchesPage(page).chooseOperationAction('Dupont', 'Correct and resubmit');
@@ -110,7 +124,9 @@ test('a rejected operation is resubmitted as a linked draft', async ({ page, acc
   await expect(getVisibleText(page, 'Rejected operation that it replaces')).toBeVisible();
   await expect
     .poll(() => account.listRecords('operation'))
-    .toContainEqual(expect.objectContaining({ resubmittedFromId: rejectedId, status: 'draft', batchId: null }));
+    .toContainEqual(
+      expect.objectContaining({ resubmittedFromId: rejectedId, status: 'draft', batchId: null }),
+    );
 });
 
 test('the pipeline files an operation, and filters by party', async ({ page, account }) => {

@@ -12,7 +12,10 @@ export function addClientOperation(
 ) {
   const address = `1 rue ${clientName}`;
   const projectId = server.createRecord('project', { ...PROJECT_FIELDS, clientName, address });
-  const operationId = server.createRecord('operation', { ...createHeatPumpFields(projectId), ...fields });
+  const operationId = server.createRecord('operation', {
+    ...createHeatPumpFields(projectId),
+    ...fields,
+  });
   return { projectId, operationId };
 }
 

@@ -26,7 +26,12 @@ function getDaysAgo(dayCount: number): string {
 }
 
 async function createOperations(account: DevAccount) {
-  const qualification = { number: 'QPAC/48213', categories: [5, 14], validFrom: '2025-01-01', validTo: getDaysAgo(-40) };
+  const qualification = {
+    number: 'QPAC/48213',
+    categories: [5, 14],
+    validFrom: '2025-01-01',
+    validTo: getDaysAgo(-40),
+  };
   const contractor = await createContractor(account, { qualifications: [qualification] });
   const fieldsByClient: Record<string, Partial<CreateFields<'operation'>>> = {
     Fontaine: { incentiveOfferedAt: null },
@@ -41,7 +46,13 @@ async function createOperations(account: DevAccount) {
   };
   const operations = [];
   for (const [clientFirstName, clientName, postcode, city, incomeBracket] of CLIENTS) {
-    const project = await createProject(account, { clientFirstName, clientName, postcode, city, incomeBracket });
+    const project = await createProject(account, {
+      clientFirstName,
+      clientName,
+      postcode,
+      city,
+      incomeBracket,
+    });
     const amounts = { costAmount: '14500', incentiveAmount: '3800' };
     const fields = { contractorId: contractor.id, ...amounts, ...fieldsByClient[clientName] };
     operations.push(await createHeatPumpOperation(account, project.id, fields));
@@ -61,15 +72,21 @@ export async function createPortfolio(account: DevAccount) {
   });
   const operations = await createOperations(account);
   const ids = operations.map(({ id }) => id);
-  const createBatch = async (obligatedPartyId: string, name: string | null, addOperationIds: string[]) =>
-    (await account.createRecord('batch', { obligatedPartyId, name, addOperationIds })).id;
+  const createBatch = async (
+    obligatedPartyId: string,
+    name: string | null,
+    addOperationIds: string[],
+  ) => (await account.createRecord('batch', { obligatedPartyId, name, addOperationIds })).id;
   const settle = (batchId: string, amount: string, reference: string) =>
     account.createRecord('settlement', { batchId, amount, reference, paidAt: getToday() });
 
   const exportedBatchId = await createBatch(south.id, 'Chantiers de décembre', ids.slice(0, 3));
   await closeBatch(account, exportedBatchId);
   await account.sendRequest('POST', `/batches/${exportedBatchId}/export`);
-  await account.updateRecord('operation', ids[1]!, { isRejected: true, rejectionReason: 'Devis et facture discordants' });
+  await account.updateRecord('operation', ids[1]!, {
+    isRejected: true,
+    rejectionReason: 'Devis et facture discordants',
+  });
   await settle(exportedBatchId, '5000', 'VIR 2027-0114');
   const mistake = await settle(exportedBatchId, '600', 'VIR 2027-0121');
   await account.updateRecord('settlement', mistake.id, { voidReason: 'Concerne un autre lot' });

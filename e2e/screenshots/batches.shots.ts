@@ -16,12 +16,20 @@ async function chooseRowAction(page: Page, clientName: string, action: string) {
   await page.getByRole('menuitem', { name: action }).click();
 }
 
+async function captureWhenVisible(page: Page, testId: string, name: string) {
+  await expect(page.getByTestId(testId).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
 async function scrollTo(page: Page, text: string | RegExp) {
-  await getVisibleText(page, text).first().evaluate((element) => element.scrollIntoView());
+  await getVisibleText(page, text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
 }
 
 test('empty states', async ({ page, account }) => {
   await openApp(page, account, '/batches');
+  await expect(getButton(page, 'Créer un lot')).toBeVisible();
   await captureScreen(page, 'batches-list-empty');
   await getButton(page, 'Créer un lot').click();
   await captureScreen(page, 'batches-new-no-party');
@@ -36,7 +44,7 @@ test('empty states', async ({ page, account }) => {
 test('lists and open batch', async ({ page, account }) => {
   await createPortfolio(account);
   await openApp(page, account, '/batches');
-  await captureScreen(page, 'batches-list');
+  await captureWhenVisible(page, 'batch-card', 'batches-list');
 
   await getButton(page, 'Nouveau lot').click();
   await page.getByRole('combobox', { name: 'Obligé' }).last().click();
@@ -60,14 +68,13 @@ test('lists and open batch', async ({ page, account }) => {
 test('closed batch', async ({ page, account }) => {
   const { exportedBatchId } = await createPortfolio(account);
   await openApp(page, account, `/batches/${exportedBatchId}`);
-  await captureScreen(page, 'batches-detail-exported');
+  await captureWhenVisible(page, 'batch-status', 'batches-detail-exported');
   await getButton(page, 'Saisir un règlement').click();
   await captureDialog(page, 'batches-settlement');
   await getButton(page, 'Marquer comme validé').click();
   await captureDialog(page, 'batches-validation');
   await page.getByRole('button', { name: /^Annuler le règlement/ }).click();
   await captureDialog(page, 'batches-void');
-  await captureScreen(page, 'batches-detail-exports');
 
   await scrollTo(page, /Figées depuis/);
   await captureScreen(page, 'batches-detail-operations');
@@ -75,14 +82,17 @@ test('closed batch', async ({ page, account }) => {
   await captureDialog(page, 'batches-snapshot', 'Terminé');
   await getButton(page, 'Autres actions').click();
   await page.getByRole('menuitem', { name: 'Rejeter par référence' }).click();
-  await fillFields(page, { 'Références des opérations': 'OP-000001\nOP-000099', 'Motif du rejet': 'Doublon' });
+  await fillFields(page, {
+    'Références des opérations': 'OP-000001\nOP-000099',
+    'Motif du rejet': 'Doublon',
+  });
   await captureScreen(page, 'batches-reject-references');
 });
 
 test('viewer', async ({ page, account }) => {
   const { exportedBatchId } = await createPortfolio(account);
   await openApp(page, await account.createColleague('viewer'), `/batches/${exportedBatchId}`);
-  await captureScreen(page, 'batches-detail-viewer');
+  await captureWhenVisible(page, 'batch-status', 'batches-detail-viewer');
 });
 
 test('pipeline, payments and parties', async ({ page, account }) => {
@@ -95,6 +105,11 @@ test('pipeline, payments and parties', async ({ page, account }) => {
   await chooseRowAction(page, 'Fontaine', 'rejetée');
   await captureDialog(page, 'pipeline-rejection');
 
+  await getVisibleText(page, 'Yanis Chevalier').click();
+  await scrollTo(page, 'Dossier CEE');
+  await captureScreen(page, 'pipeline-operation-case');
+  await getButton(page, 'Retour').click();
+
   for (const kind of ['deadlines', 'qualifications', 'balances', 'grants']) {
     await page.getByTestId(`pipeline-action-${kind}`).click();
     await captureScreen(page, `pipeline-${kind}`);
@@ -102,14 +117,12 @@ test('pipeline, payments and parties', async ({ page, account }) => {
   }
 
   await page.goto(`/projects/${paymentsProjectId}/payments`);
-  await expect(page.getByTestId('payment-card').first()).toBeVisible();
-  await captureScreen(page, 'payments-tab');
+  await captureWhenVisible(page, 'payment-card', 'payments-tab');
   await scrollTo(page, 'Côté ménage');
   await captureScreen(page, 'payments-card');
 
   await page.goto('/settings/obligated-parties');
-  await expect(page.getByTestId('party-card').first()).toBeVisible();
-  await captureScreen(page, 'parties-list');
+  await captureWhenVisible(page, 'party-card', 'parties-list');
   await page.getByTestId('party-card').first().click();
   await captureScreen(page, 'parties-form');
 });

@@ -72,7 +72,7 @@ describe('summarizePipeline', () => {
 
     expect(summarizePipeline([operation], lookups).eligible).toMatchObject({
       totalCumac: 100_000,
-      amount: '0',
+      amount: null,
       unpricedCount: 1,
     });
   });

@@ -44,8 +44,8 @@ export interface PipelineLookups {
 export interface ColumnSummary<Member> {
   operations: Member[];
   totalCumac: number;
-  /** Euros, over the operations that have an obligated party. */
-  amount: string;
+  /** Euros, over the operations that have an obligated party. Null when only others have a volume. */
+  amount: string | null;
   /** The operations that have a volume but no party, and so no price. */
   unpricedCount: number;
 }
@@ -114,7 +114,8 @@ function summarizeColumn<Member extends PipelineOperation>(
     (sum, [price, cumac]) => sum.plus(getVolumeValue(cumac, price)),
     Big(0),
   );
-  return { operations, totalCumac, amount: roundAmount(amount), unpricedCount };
+  const isUnknown = unpricedCount > 0 && cumacByPrice.size === 0;
+  return { operations, totalCumac, amount: isUnknown ? null : roundAmount(amount), unpricedCount };
 }
 
 function mapColumns<Value>(getValue: (column: PipelineColumn) => Value) {

@@ -10,8 +10,15 @@ import { settle } from '../../../dev/testing/renderSignedIn';
 
 type BatchRecords = ReturnType<typeof createServerWithBatch>;
 
-async function renderBatch(records: BatchRecords, options: { role?: Role; isOnline?: boolean } = {}) {
-  const app = await renderApp({ server: records.server, path: `/batches/${records.batchId}`, ...options });
+async function renderBatch(
+  records: BatchRecords,
+  options: { role?: Role; isOnline?: boolean } = {},
+) {
+  const app = await renderApp({
+    server: records.server,
+    path: `/batches/${records.batchId}`,
+    ...options,
+  });
   await screen.findByTestId('batch-status');
   return app;
 }
@@ -81,11 +88,15 @@ describe('an open batch', () => {
 
   it('names the operation that blocks closing, and can remove it', async () => {
     const records = createServerWithBatch('open');
-    records.server.updateRecord('operation', records.martin.operationId, { completedAt: addDays(getToday(), 3) });
+    records.server.updateRecord('operation', records.martin.operationId, {
+      completedAt: addDays(getToday(), 3),
+    });
     await renderBatch(records);
 
     await pressButton('Close batch');
-    expect(screen.getByRole('button', { name: /Martin · OP-000002.*in the future/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Martin · OP-000002.*in the future/ }),
+    ).toBeOnTheScreen();
     await pressButton('Remove from batch (1)');
 
     await expectText('batch-total', /545,400/);
@@ -131,7 +142,9 @@ describe('a closed batch', () => {
     await pressButton('Export annex 6 (XLSX)');
     await pressButton('Share');
 
-    expect(services.shareSheet.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'LOT-0001.xlsx' }));
+    expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'LOT-0001.xlsx' }),
+    );
   });
 
   it('asks for a connection to export', async () => {
@@ -178,6 +191,8 @@ describe('a closed batch', () => {
     await pressButton('Export XML');
 
     await waitFor(() => expect(services.fileSaver.saveFile).toHaveBeenCalled());
-    expect(screen.queryByRole('button', { name: /Record settlement|Mark validated|actions/i })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Record settlement|Mark validated|actions/i }),
+    ).toBeNull();
   });
 });

@@ -86,6 +86,7 @@ function BatchDetail({ batch }: { batch: Batch }) {
           <BatchOperations
             batch={batch}
             operations={operations}
+            hasAside={hasAside}
             header={
               <>
                 <RefusedEditBanner entity="batch" id={batch.id} />

@@ -23,7 +23,9 @@ it('selects all that the search shows, and totals it', async () => {
 
   await pressControl('checkbox', 'Select all (1)');
 
-  expect(screen.getByTestId('running-total')).toHaveTextContent(/1 operation selected.*545,400.*4,635\.90/);
+  expect(screen.getByTestId('running-total')).toHaveTextContent(
+    /1 operation selected.*545,400.*4,635\.90/,
+  );
 });
 
 it('drops from the selection an operation that a colleague batches', async () => {
@@ -31,7 +33,10 @@ it('drops from the selection an operation that a colleague batches', async () =>
   const { engine } = await renderApp({ server, path });
   await pressControl('checkbox', 'Select all (2)');
 
-  server.createRecord('batch', { obligatedPartyId: partyId, addOperationIds: [dupont.operationId] });
+  server.createRecord('batch', {
+    obligatedPartyId: partyId,
+    addOperationIds: [dupont.operationId],
+  });
   await settle(() => engine.synchronise());
 
   expect(await screen.findByText('1 operation selected')).toBeOnTheScreen();
@@ -49,5 +54,7 @@ it('creates a batch offline', async () => {
 it('tells an editor that an admin must add the first party', async () => {
   await renderApp({ path, role: 'editor' });
 
-  expect(await screen.findByText('Only an admin can add or change obligated parties.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Only an admin can add or change obligated parties.'),
+  ).toBeOnTheScreen();
 });

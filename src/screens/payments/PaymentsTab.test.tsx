@@ -7,7 +7,12 @@ import { renderApp } from '../../../dev/testing/renderApp';
 
 it("shows an operation's share of its batch's settlements", async () => {
   const { server, batchId, dupont } = createServerWithBatch('closed');
-  server.createRecord('settlement', { batchId, amount: '1000', paidAt: getToday(), reference: 'VIR' });
+  server.createRecord('settlement', {
+    batchId,
+    amount: '1000',
+    paidAt: getToday(),
+    reference: 'VIR',
+  });
 
   await renderApp({ server, path: `/projects/${dupont.projectId}/payments` });
 
@@ -16,7 +21,10 @@ it("shows an operation's share of its batch's settlements", async () => {
 
 it('shows what is left for the household after the premium and the grant', async () => {
   const { server } = createServerWithBatch('open');
-  const { projectId, operationId } = addClientOperation(server, 'Roux', { costAmount: '14500', incentiveAmount: '3800' });
+  const { projectId, operationId } = addClientOperation(server, 'Roux', {
+    costAmount: '14500',
+    incentiveAmount: '3800',
+  });
   server.createRecord('grantApplication', { operationId, status: 'granted', amount: '5000' });
 
   await renderApp({ server, path: `/projects/${projectId}/payments` });

@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createServerWithBatch, createServerWithOperations } from '../../../dev/testing/batchFixtures';
+import {
+  createServerWithBatch,
+  createServerWithOperations,
+} from '../../../dev/testing/batchFixtures';
 import { pressButton, pressControl } from '../../../dev/testing/pressControls';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -15,7 +18,9 @@ async function openFilingDialog() {
 it('shows the count, volume and value of a column', async () => {
   await renderApp({ server: createServerWithBatch('closed').server, path });
 
-  expect(await screen.findByTestId('pipeline-column-batched')).toHaveTextContent(/2\s*1,091\sMWhc.*9,272/);
+  expect(await screen.findByTestId('pipeline-column-batched')).toHaveTextContent(
+    /2\s*1,091\sMWhc.*9,272/,
+  );
 });
 
 it('does not file an operation before its warnings are confirmed', async () => {
@@ -32,7 +37,9 @@ it('moves a filed operation to the filed column', async () => {
 
   await pressButton('File');
 
-  await waitFor(() => expect(screen.getByTestId('pipeline-column-filed')).toHaveTextContent(/^Filed1/));
+  await waitFor(() =>
+    expect(screen.getByTestId('pipeline-column-filed')).toHaveTextContent(/^Filed1/),
+  );
 });
 
 it('lists the batches that have a balance due', async () => {
@@ -40,7 +47,9 @@ it('lists the batches that have a balance due', async () => {
 
   await pressButton(/Balances due/);
 
-  expect(await screen.findByTestId('batch-card')).toHaveTextContent(/LOT-0001.*Balance due.*9,271\.80/);
+  expect(await screen.findByTestId('batch-card')).toHaveTextContent(
+    /LOT-0001.*Balance due.*9,271\.80/,
+  );
 });
 
 it('gives a viewer no action on an operation', async () => {

@@ -22,7 +22,10 @@ describe('an open batch', () => {
 
     server.deleteRecord('batch', batchId);
 
-    expect(server.getRecord('operation', dupont.operationId)).toMatchObject({ batchId: null, status: 'eligible' });
+    expect(server.getRecord('operation', dupont.operationId)).toMatchObject({
+      batchId: null,
+      status: 'eligible',
+    });
   });
 
   it('loses a rejected operation', () => {
@@ -30,7 +33,10 @@ describe('an open batch', () => {
 
     server.updateRecord('operation', dupont.operationId, { isRejected: true });
 
-    expect(server.getRecord('batch', batchId)).toMatchObject({ operationCount: 1, totalCumac: '545400' });
+    expect(server.getRecord('batch', batchId)).toMatchObject({
+      operationCount: 1,
+      totalCumac: '545400',
+    });
   });
 
   it("follows its party's price", () => {
@@ -45,7 +51,10 @@ describe('an open batch', () => {
     const { server, dupont } = createServerWithBatch('open');
     const obligatedPartyId = server.createRecord('obligatedParty', OBLIGATED_PARTY_FIELDS);
 
-    expectRefusal(() => server.updateRecord('operation', dupont.operationId, { obligatedPartyId }), 'party_mismatch');
+    expectRefusal(
+      () => server.updateRecord('operation', dupont.operationId, { obligatedPartyId }),
+      'party_mismatch',
+    );
   });
 
   it('takes no settlement', () => {
@@ -62,13 +71,19 @@ describe('a closed batch', () => {
 
     server.updateRecord('operation', dupont.operationId, { isRejected: true });
 
-    expect(server.getRecord('batch', batchId)).toMatchObject({ totalCumac: '1090800', expectedAmount: '4635.9' });
+    expect(server.getRecord('batch', batchId)).toMatchObject({
+      totalCumac: '1090800',
+      expectedAmount: '4635.9',
+    });
   });
 
   it('cannot be validated before it is exported', () => {
     const { server, batchId } = createServerWithBatch('closed');
 
-    expectRefusal(() => server.updateRecord('batch', batchId, { validatedAt: getToday() }), 'batch_not_exported');
+    expectRefusal(
+      () => server.updateRecord('batch', batchId, { validatedAt: getToday() }),
+      'batch_not_exported',
+    );
   });
 
   it('takes its operations back from paid when a settlement is voided', () => {
@@ -88,5 +103,8 @@ it('refuses a filing whose warnings are not acknowledged', () => {
   const { operationId } = addClientOperation(server, 'Roux', { obligatedPartyId: partyId });
   const filedAt = addDays(getToday(), -1);
 
-  expectRefusal(() => server.updateRecord('operation', operationId, { filedAt }), 'operation_not_fileable');
+  expectRefusal(
+    () => server.updateRecord('operation', operationId, { filedAt }),
+    'operation_not_fileable',
+  );
 });

@@ -33,6 +33,7 @@ interface BatchOperationsProps {
   operations: readonly OperationSummary[];
   /** Scrolls with the list, above it. */
   header: ReactNode;
+  hasAside: boolean;
 }
 
 const MIN_SEARCHABLE_COUNT = 6;
@@ -88,7 +89,7 @@ function NoMembers({ batch }: { batch: Batch }) {
   );
 }
 
-export function BatchOperations({ batch, operations, header }: BatchOperationsProps) {
+export function BatchOperations({ batch, operations, header, hasAside }: BatchOperationsProps) {
   const { t } = useTranslation('batches');
   const navigation = useNavigation();
   const engine = useSyncEngine();
@@ -120,6 +121,7 @@ export function BatchOperations({ batch, operations, header }: BatchOperationsPr
           <OperationCard
             operation={operation}
             readsSnapshot={!isOpen}
+            hasAside={hasAside}
             actions={listActions(operation)}
             tags={<MemberTag operation={operation} isOpen={isOpen} />}
             onPress={() => openOperation(operation)}

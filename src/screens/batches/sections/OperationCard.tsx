@@ -16,6 +16,7 @@ interface OperationCardProps {
   onPress(): void;
   actions: readonly MenuAction[];
   readsSnapshot?: boolean;
+  hasAside?: boolean;
   tags?: ReactNode;
 }
 
@@ -24,7 +25,7 @@ export function OperationCard({
   onPress,
   actions,
   readsSnapshot,
-  tags,
+  ...rowProps
 }: OperationCardProps) {
   const { t } = useTranslation('batches');
   const client = useOperationClient(operation, readsSnapshot);
@@ -39,7 +40,7 @@ export function OperationCard({
       testID="operation-row"
     >
       <Touchable onPress={onPress} style={[styles.body, actions.length === 0 && styles.bodyAlone]}>
-        <OperationSummaryRow operation={operation} client={client} prices={prices} tags={tags} />
+        <OperationSummaryRow operation={operation} client={client} prices={prices} {...rowProps} />
       </Touchable>
       {actions.length > 0 && (
         // The key closes the menu when the list recycles this row for another operation.

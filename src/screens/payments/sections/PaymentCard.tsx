@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
@@ -24,7 +24,7 @@ import { useFormat, useLanguage } from '@/i18n';
 import { BatchLink } from '@/screens/batches/sections/BatchLink';
 import { GrantSummary } from '@/screens/grants/sections/GrantSummary';
 import { useReferenceData } from '@/sync';
-import { colors, statusColors } from '@/theme';
+import { colors, spacing, statusColors } from '@/theme';
 
 import type { PaymentEntry } from '../hooks/useProjectPayments';
 
@@ -67,7 +67,8 @@ function HouseholdSide({ operation, amounts, grant }: PaymentEntry) {
       />
       {amounts.costAmount === null && <Note>{t('noCost')}</Note>}
       {amounts.costAmount !== null && isGrantProvisional && <Note>{t('provisionalGrant')}</Note>}
-      <GrantSummary operation={operation} />
+      <View style={styles.grant}>
+<GrantSummary operation={operation} /></View>
     </Side>
   );
 }
@@ -137,5 +138,6 @@ export function PaymentCard({ entry }: { entry: PaymentEntry }) {
 }
 
 const styles = StyleSheet.create({
+  grant: { marginTop: spacing.sm },
   batch: { backgroundColor: colors.elevated },
 });
