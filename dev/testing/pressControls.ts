@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { settle } from './renderSignedIn';
 
-/** Presses the last match, which is the one in a dialog when the screen has the same control. */
+/** Presses the first match. A screen's dialogs come before its footer, which can repeat a button. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  const controls = await screen.findAllByRole(role, { name });
-  await settle(() => fireEvent.press(controls[controls.length - 1]!));
+  const [control] = await screen.findAllByRole(role, { name });
+  await settle(() => fireEvent.press(control!));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

@@ -100,7 +100,13 @@ function Tags({ operation, tags }: Pick<OperationSummaryRowProps, 'operation' | 
 }
 
 /** Who, what and how much: the content of an operation's row in every list. */
-export function OperationSummaryRow({ operation, client, prices, tags, hasAside }: OperationSummaryRowProps) {
+export function OperationSummaryRow({
+  operation,
+  client,
+  prices,
+  tags,
+  hasAside,
+}: OperationSummaryRowProps) {
   const { t } = useTranslation('batches');
   const format = useFormat();
   const { contentWidth } = useBreakpoint();

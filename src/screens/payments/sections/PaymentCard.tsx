@@ -68,7 +68,8 @@ function HouseholdSide({ operation, amounts, grant }: PaymentEntry) {
       {amounts.costAmount === null && <Note>{t('noCost')}</Note>}
       {amounts.costAmount !== null && isGrantProvisional && <Note>{t('provisionalGrant')}</Note>}
       <View style={styles.grant}>
-<GrantSummary operation={operation} /></View>
+        <GrantSummary operation={operation} />
+      </View>
     </Side>
   );
 }
