@@ -2,6 +2,12 @@ import type { SyncService } from '@/api/services/syncService';
 
 import { getBackoffDelayMs, type BackoffPolicy } from './backoff';
 
+interface LiveUpdatesListener {
+  onSyncRequired(): void;
+  /** The server was lost and is back, perhaps as a new release. */
+  onReconnect(): void;
+}
+
 /** Keeps the change notification socket connected while it is enabled. */
 export class LiveUpdates {
   private isEnabled = false;
@@ -12,7 +18,7 @@ export class LiveUpdates {
   constructor(
     private readonly service: SyncService,
     private readonly backoff: BackoffPolicy,
-    private readonly requestSync: () => void,
+    private readonly listener: LiveUpdatesListener,
   ) {}
 
   setEnabled(isEnabled: boolean): void {
@@ -28,8 +34,9 @@ export class LiveUpdates {
   private connect(): void {
     this.closeSocket = this.service.watchChanges({
       onSyncRequired: () => {
+        if (this.failureCount > 0) this.listener.onReconnect();
         this.failureCount = 0;
-        this.requestSync();
+        this.listener.onSyncRequired();
       },
       onDisconnect: () => {
         this.closeSocket = null;
@@ -37,7 +44,7 @@ export class LiveUpdates {
         const delayMs = getBackoffDelayMs(this.backoff, this.failureCount);
         this.reconnectTimer = setTimeout(() => this.connect(), delayMs);
         // The pull refreshes an expired token, and acts as polling where sockets are blocked.
-        this.requestSync();
+        this.listener.onSyncRequired();
       },
     });
   }

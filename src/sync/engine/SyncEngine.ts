@@ -74,7 +74,10 @@ export class SyncEngine {
     this.drafts = new DraftStorage(storage);
     this.syncJob = new RetryingJob(() => this.exchangeChanges(), backoff, reportError);
     this.auditJob = new RetryingJob(() => this.downloadAuditEntries(), backoff, reportError);
-    this.liveUpdates = new LiveUpdates(service, backoff, () => this.syncJob.schedule());
+    this.liveUpdates = new LiveUpdates(service, backoff, {
+      onSyncRequired: () => this.syncJob.schedule(),
+      onReconnect: () => this.replica.referenceData.markStale(),
+    });
 
     queue.changes.subscribe(() => this.stateChanges.emit());
     this.syncJob.completions.subscribe(() => {

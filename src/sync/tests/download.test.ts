@@ -163,11 +163,15 @@ describe('the reference data', () => {
     await expect(requestSpy.mock.results[0]?.value).resolves.toBeNull();
   });
 
-  it('follows a release of the server', async () => {
+  it('follows a release of the server, which drops the socket', async () => {
     const { server, device } = await createSyncTestContext();
-    server.referenceData = { ...server.referenceData, sheets: [] };
+    const watchSpy = jest.spyOn(device.apiClient.sync, 'watchChanges');
+    device.engine.setForeground(true);
+    await device.settle();
 
-    await device.restart();
+    server.referenceData = { ...server.referenceData, sheets: [] };
+    watchSpy.mock.calls[0]?.[0].onDisconnect();
+    await jest.advanceTimersByTimeAsync(1000);
 
     expect(device.engine.getReferenceData().sheets).toEqual([]);
   });
