@@ -7,7 +7,7 @@ import { ProjectsPage } from './pages/projects';
 import { RoofDesignerPage } from './pages/roofDesigner';
 import { SolarTabPage } from './pages/solar';
 import { SyncPage } from './pages/sync';
-import { closeBatch, createBatch, createObligatedParty } from './records/batches';
+import { closeBatch, createOpenBatch } from './records/batches';
 import { createHeatPumpOperation } from './records/operations';
 import { createProject } from './records/projects';
 import { expect, openApp, setOffline, test } from './support/fixtures';
@@ -139,11 +139,8 @@ test('an offline edit to a batch that closed meanwhile is undone and flagged', a
   page,
   account,
 }) => {
-  const project = await createProject(account);
-  const operation = await createHeatPumpOperation(account, project.id);
-  const party = await createObligatedParty(account);
-  const batch = await createBatch(account, party.id, [operation.id]);
-  const sync = await openAppAndGoOffline(page, account, getOperationPath(operation));
+  const { batch, operations } = await createOpenBatch(account, ['Dupont']);
+  const sync = await openAppAndGoOffline(page, account, getOperationPath(operations[0]!));
   await getField(page, 'Heated area').fill('80');
   await new OperationsPage(page).save();
   await closeBatch(account, batch.id);

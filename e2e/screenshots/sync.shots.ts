@@ -4,7 +4,7 @@ import type { PullPage } from '@/api/generated/schema';
 
 import { confirmDialog, getButton, getField, getVisibleText } from '../pages/controls';
 import { getOperationPath } from '../pages/operations';
-import { closeBatch, createBatch, createObligatedParty } from '../records/batches';
+import { closeBatch, createOpenBatch } from '../records/batches';
 import { createHeatPumpOperation } from '../records/operations';
 import { createProject } from '../records/projects';
 import { expect, openApp, setOffline, test } from '../support/fixtures';
@@ -51,17 +51,14 @@ test('background download', async ({ page, account }) => {
 });
 
 test('pending and refused edits', async ({ page, account }) => {
-  const project = await createProject(account, { clientName: 'Lefèvre', clientFirstName: 'Hélène' });
+  const { batch, operations } = await createOpenBatch(account, ['Lefèvre']);
   const otherProject = await createProject(account, { clientName: 'Guérin' });
-  const operation = await createHeatPumpOperation(account, project.id);
-  const party = await createObligatedParty(account);
-  const batch = await createBatch(account, party.id, [operation.id]);
   await openApp(page, account, '/sync');
   await expect(page.getByTestId('sync-status')).toContainText('À jour');
   await captureScreen(page, 'sync-up-to-date');
 
   await setOffline(page, true);
-  await saveFields(page, getOperationPath(operation), { 'Surface chauffée': '85' });
+  await saveFields(page, getOperationPath(operations[0]!), { 'Surface chauffée': '85' });
   await saveFields(page, `/project-form/${otherProject.id}`, { Adresse: '4 place Bellecour' });
   await page.goto('/');
   await expect(page.getByRole('img', { name: 'Pas encore envoyé' })).toHaveCount(2);
