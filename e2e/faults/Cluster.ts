@@ -13,11 +13,11 @@ export class Cluster {
     readonly database: TemporaryDatabase,
   ) {}
 
-  static async run<Result>(binaryPath: string, use: (cluster: Cluster) => Promise<Result>) {
+  static async run<Result>(binaryPath: string, runScenario: (cluster: Cluster) => Promise<Result>) {
     const cluster = new Cluster(binaryPath, await createTemporaryDatabase());
     try {
       for (let i = 0; i < SERVER_COUNT; i++) cluster.servers.push(await cluster.startInstance());
-      return await use(cluster);
+      return await runScenario(cluster);
     } finally {
       await Promise.all(cluster.servers.map((server) => server.stop('SIGKILL')));
       await cluster.database.drop();

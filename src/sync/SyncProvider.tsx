@@ -41,6 +41,7 @@ export function SyncProvider({ account, children }: SyncProviderProps) {
   });
 
   useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- A stopped engine cannot restart, so each run of the effect creates its own.
     const { engine, queryClient } = startSession();
     engine.setForeground(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (appState) =>

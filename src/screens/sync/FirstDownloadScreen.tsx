@@ -42,8 +42,11 @@ export function FirstDownloadScreen({ onSignOut }: FirstDownloadScreenProps) {
               {t('download.message')}
             </Text>
           </Stack>
-          {isLoaded && downloadProgress && <DownloadProgressBar progress={downloadProgress} />}
-          {!lastError && <Spinner />}
+          {downloadProgress && downloadProgress.totalCount !== null ? (
+            <DownloadProgressBar progress={downloadProgress} />
+          ) : (
+            !lastError && <Spinner />
+          )}
           {lastError?.isTransient && (
             <Banner
               tone="warning"

@@ -36,7 +36,7 @@ export const sync = {
     title: 'Preparing this device',
     message:
       'Your organisation’s projects are being downloaded, so that you can work without a connection.',
-    essential: 'Projects',
+    essential: 'Projects and settings',
     remaining: 'Operations, roofs and batches',
     count: '{{received}} of {{total}}',
     pausedTitle: 'Download paused',

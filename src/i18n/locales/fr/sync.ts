@@ -39,7 +39,7 @@ export const sync: typeof english = {
     title: 'Préparation de l’appareil',
     message:
       'Les chantiers de votre organisation sont téléchargés pour vous permettre de travailler sans réseau.',
-    essential: 'Chantiers',
+    essential: 'Chantiers et réglages',
     remaining: 'Opérations, toitures et lots',
     count: '{{received}} sur {{total}}',
     pausedTitle: 'Téléchargement en pause',
