@@ -22,7 +22,10 @@ async function openAppAndGoOffline(page: Page, account: DevAccount, path?: strin
   return sync;
 }
 
-test('an offline edit survives a reload, and is sent on reconnection', async ({ page, account }) => {
+test('an offline edit survives a reload, and is sent on reconnection', async ({
+  page,
+  account,
+}) => {
   const { id } = await createProject(account);
   const sync = await openAppAndGoOffline(page, account, `/projects/${id}`);
   const projects = new ProjectsPage(page);
@@ -79,7 +82,9 @@ test('an operation edited offline shows the volume that the server then stores',
   await expect(operations.cards).toContainText('381,780');
   await setOffline(page, false);
   await sync.waitUntilUpToDate();
-  expect(await account.getRecord('operation', operation.id)).toMatchObject({ finalCumac: '381780' });
+  expect(await account.getRecord('operation', operation.id)).toMatchObject({
+    finalCumac: '381780',
+  });
 });
 
 test('two browsers in conflict keep the later edit of each field', async ({

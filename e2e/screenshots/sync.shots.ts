@@ -22,7 +22,8 @@ async function stallDownload(page: Page, entity: string) {
 
 async function saveFields(page: Page, path: string, valuesByLabel: Record<string, string>) {
   await page.goto(path);
-  for (const [label, value] of Object.entries(valuesByLabel)) await getField(page, label).fill(value);
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await getField(page, label).fill(value);
   await getButton(page, 'Enregistrer').click();
   await expect(getField(page, Object.keys(valuesByLabel)[0] ?? '')).toBeHidden();
 }

@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
 import type { SyncEngine } from '../engine/SyncEngine';
 import { hasSameItems } from '../store/collections';
@@ -7,6 +7,12 @@ import { queryKeys, type RecordQueryKey } from './queryKeys';
 
 /** Reading again from the engine is cheap, and an unused query still costs its updates. */
 const UNUSED_QUERY_LIFETIME_MS = 5000;
+
+/** Invalidation alone lets a query's first read finish, and that read may predate the change. */
+async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
 
 /** Sets new data only on a query whose result changed, so that no other component renders. */
 function updateQuery(
@@ -25,7 +31,7 @@ function updateQuery(
   } else if (queryKey[0] === 'record' && ids.has(queryKey[2])) {
     query.setData(engine.records.get(queryKey[1], queryKey[2]) ?? null);
   } else if (queryKey[0] === 'fullRecord' && ids.has(queryKey[2])) {
-    void queryClient.invalidateQueries({ queryKey });
+    void restartQueries(queryClient, queryKey);
   }
 }
 
@@ -43,7 +49,7 @@ export function createSyncQueryClient(engine: SyncEngine): QueryClient {
     }
   });
   engine.auditLog.changes.subscribe(() => {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.auditEntries({}) });
+    void restartQueries(queryClient, queryKeys.auditEntries({}));
   });
   return queryClient;
 }

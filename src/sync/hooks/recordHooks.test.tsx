@@ -6,6 +6,7 @@ import { settle } from '../../../dev/testing/renderSignedIn';
 import { renderWithSync } from '../../../dev/testing/renderWithSync';
 import { createHeatPumpFields, PROJECT_FIELDS } from '../../../dev/testing/sampleFields';
 import { useAuditEntries, useFullRecord, useRecord, useRecords } from '..';
+import { AuditLog } from '../audit/AuditLog';
 
 interface ProbeProps {
   id: string;
@@ -91,6 +92,16 @@ describe('record hooks', () => {
     await settle(() => server.updateRecord('operation', id, { completedAt: null }));
 
     expect(await screen.findByText('1 failed')).toBeOnTheScreen();
+  });
+
+  it('add an audit entry that arrives during their first read', async () => {
+    const { server, id } = createServer();
+    jest.spyOn(AuditLog.prototype, 'readPage').mockReturnValueOnce(new Promise(() => undefined));
+    await renderWithSync(<LatestAuditValue id={id} />, { server });
+
+    await settle(() => server.updateRecord('project', id, { clientName: 'Durand' }));
+
+    expect(await screen.findByText('"Durand"')).toBeOnTheScreen();
   });
 
   it('add an audit entry as it arrives', async () => {
