@@ -7,7 +7,7 @@ import { PillGroup, type PillGroupProps } from '../inputs/PillGroup';
 import { Select, type SelectProps } from '../inputs/Select';
 import { TextInput, type TextInputProps } from '../inputs/TextInput';
 import { Checkbox, SwitchRow, type ToggleProps } from '../inputs/Toggles';
-import { ScrollToViewContext } from '../layout/ScrollContent';
+import { ScrollToViewContext } from '../layout/useScrollToView';
 import { useFormContext } from './Form';
 
 interface BindingProps<Value> {
@@ -26,15 +26,22 @@ interface BoundInputProps<Value> {
   disabled: boolean;
 }
 
-type FieldProps<Props, Value> = Omit<Props, 'value' | 'onChange'> & BindingProps<Value>;
+type FieldProps<Props, Value> = Omit<Props, 'value' | 'onChange' | 'children'> &
+  BindingProps<Value>;
 
 /** Binds any input to the field `name`, and scrolls to it when it is the first to block a submit. */
-export function Field<Value>({
+export function Field<Value, OtherProps = unknown>({
   name,
   disabled,
   onChange,
   children,
-}: BindingProps<Value> & { children(inputProps: BoundInputProps<Value>): ReactNode }) {
+  ...otherProps
+}: BindingProps<Value> &
+  OtherProps & {
+    children(
+      inputProps: NoInfer<BoundInputProps<Value> & Omit<OtherProps, keyof BindingProps<Value>>>,
+    ): ReactNode;
+  }) {
   const { form, disabled: isFormDisabled } = useFormContext();
   const scrollToView = useContext(ScrollToViewContext);
   const viewRef = useRef<View>(null);
@@ -60,96 +67,36 @@ export function Field<Value>({
         error: form.getVisibleError(name),
         isOptional: !isDisabled && form.rules[name]?.isRequired === false,
         disabled: isDisabled,
+        ...(otherProps as OtherProps),
       })}
     </View>
   );
 }
 
-export function TextField({
-  name,
-  disabled,
-  onChange,
-  ...props
-}: FieldProps<TextInputProps, string>) {
-  return (
-    <Field {...{ name, disabled, onChange }}>
-      {(input) => <TextInput {...input} {...props} />}
-    </Field>
-  );
-}
+export const TextField = (props: FieldProps<TextInputProps, string>) => (
+  <Field<string, typeof props> {...props}>{(input) => <TextInput {...input} />}</Field>
+);
 
-export function NumberField({
-  name,
-  disabled,
-  onChange,
-  ...props
-}: FieldProps<NumberInputProps, string>) {
-  return (
-    <Field {...{ name, disabled, onChange }}>
-      {(input) => <NumberInput {...input} {...props} />}
-    </Field>
-  );
-}
+export const NumberField = (props: FieldProps<NumberInputProps, string>) => (
+  <Field<string, typeof props> {...props}>{(input) => <NumberInput {...input} />}</Field>
+);
 
-export function DateField({
-  name,
-  disabled,
-  onChange,
-  ...props
-}: FieldProps<TextInputProps, string>) {
-  return (
-    <Field {...{ name, disabled, onChange }}>
-      {(input) => <DateInput {...input} {...props} />}
-    </Field>
-  );
-}
+export const DateField = (props: FieldProps<TextInputProps, string>) => (
+  <Field<string, typeof props> {...props}>{(input) => <DateInput {...input} />}</Field>
+);
 
-export function SelectField<Value>({
-  name,
-  disabled,
-  onChange,
-  ...props
-}: FieldProps<SelectProps<Value>, Value | null>) {
-  return (
-    <Field {...{ name, disabled, onChange }}>{(input) => <Select {...input} {...props} />}</Field>
-  );
-}
+export const SwitchField = (props: FieldProps<ToggleProps, boolean>) => (
+  <Field<boolean, typeof props> {...props}>{(input) => <SwitchRow {...input} />}</Field>
+);
 
-export function PillField<Value>({
-  name,
-  disabled,
-  onChange,
-  ...props
-}: FieldProps<PillGroupProps<Value>, Value>) {
-  return (
-    <Field {...{ name, disabled, onChange }}>
-      {(input) => <PillGroup {...input} {...props} />}
-    </Field>
-  );
-}
+export const CheckboxField = (props: FieldProps<ToggleProps, boolean>) => (
+  <Field<boolean, typeof props> {...props}>{(input) => <Checkbox {...input} />}</Field>
+);
 
-export function SwitchField({
-  name,
-  disabled,
-  onChange,
-  ...props
-}: FieldProps<ToggleProps, boolean>) {
-  return (
-    <Field {...{ name, disabled, onChange }}>
-      {(input) => <SwitchRow {...input} {...props} value={input.value === true} />}
-    </Field>
-  );
-}
+export const SelectField = <Value,>(props: FieldProps<SelectProps<Value>, Value | null>) => (
+  <Field<Value | null, typeof props> {...props}>{(input) => <Select {...input} />}</Field>
+);
 
-export function CheckboxField({
-  name,
-  disabled,
-  onChange,
-  ...props
-}: FieldProps<ToggleProps, boolean>) {
-  return (
-    <Field {...{ name, disabled, onChange }}>
-      {(input) => <Checkbox {...input} {...props} value={input.value === true} />}
-    </Field>
-  );
-}
+export const PillField = <Value,>(props: FieldProps<PillGroupProps<Value>, Value>) => (
+  <Field<Value, typeof props> {...props}>{(input) => <PillGroup {...input} />}</Field>
+);

@@ -50,7 +50,6 @@ export function DateInput({ value, onChange, onBlur, ...props }: TextInputProps)
         value={getText()}
         placeholder={props.disabled ? undefined : t('form.datePlaceholder')}
         inputMode="numeric"
-        returnKeyType="done"
         onChange={changeText}
         onBlur={() => {
           setTypedText(null);

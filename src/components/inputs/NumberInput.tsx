@@ -18,7 +18,6 @@ export function NumberInput({ isInteger, allowsNegative, ...props }: NumberInput
   return (
     <TextInput
       inputMode={isInteger ? 'numeric' : 'decimal'}
-      returnKeyType="done"
       trailing={
         allowsNegative &&
         !disabled && (

@@ -1,14 +1,16 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { colors, CONTROL_HEIGHT, fonts, spacing, textColors, typography } from '@/theme';
 
 import { Text } from '../basics/Text';
+import { FocusedInputContext } from '../overlays/PanelScroll';
 import { getControlStyle, InputFrame, type InputProps } from './InputFrame';
 
 export interface TextInputProps
@@ -16,6 +18,8 @@ export interface TextInputProps
   value: string;
   onChange(text: string): void;
   onBlur?(): void;
+  /** The return key moves to the next input instead of closing the keyboard. */
+  hasNextInput?: boolean;
   unit?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -40,6 +44,12 @@ export const themedInputProps = {
   },
 } as const satisfies NativeTextInputProps;
 
+const NEXT_INPUT_PROPS: NativeTextInputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
 export function TextInput({
   label,
   isLabelHidden,
@@ -50,15 +60,18 @@ export function TextInput({
   onChange,
   onFocus,
   onBlur,
+  hasNextInput,
   unit,
   leading,
   trailing,
   ...props
 }: TextInputProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const controlRef = useRef<View>(null);
+  const reportFocus = useContext(FocusedInputContext);
   return (
     <InputFrame {...{ label, isLabelHidden, isOptional, hint, error }}>
-      <View style={[getControlStyle({ isFocused, error, disabled }), styles.row]}>
+      <View ref={controlRef} style={[getControlStyle({ isFocused, error, disabled }), styles.row]}>
         {leading}
         <NativeTextInput
           {...themedInputProps}
@@ -67,13 +80,18 @@ export function TextInput({
           aria-disabled={disabled}
           readOnly={disabled}
           autoCorrect={false}
+          // An iOS number keypad gets a return key only when its type is set.
+          returnKeyType={props.multiline ? undefined : 'done'}
+          {...(hasNextInput && NEXT_INPUT_PROPS)}
           onChangeText={onChange}
           onFocus={(event) => {
             setIsFocused(!disabled);
+            reportFocus(controlRef.current);
             onFocus?.(event);
           }}
           onBlur={() => {
             setIsFocused(false);
+            reportFocus(null);
             onBlur?.();
           }}
           style={[

@@ -9,7 +9,8 @@ import { Touchable } from '../basics/Touchable';
 import { InputFrame, type InputProps } from './InputFrame';
 
 export interface ToggleProps extends InputProps {
-  value: boolean;
+  /** Null, for a field that was never set, shows as off. */
+  value: boolean | null;
   onChange(value: boolean): void;
 }
 
@@ -27,7 +28,7 @@ function ToggleRow({ role, leading, trailing, value, onChange, hint, ...props }:
         role={role}
         accessibilityLabel={props.label}
         accessibilityHint={hint}
-        aria-checked={value}
+        aria-checked={value === true}
         disabled={props.disabled}
         testID={props.testID}
         onPress={() => onChange(!value)}
@@ -71,7 +72,13 @@ export function CheckMark({ isChecked }: { isChecked: boolean }) {
 }
 
 export function Checkbox(props: ToggleProps) {
-  return <ToggleRow role="checkbox" leading={<CheckMark isChecked={props.value} />} {...props} />;
+  return (
+    <ToggleRow
+      role="checkbox"
+      leading={<CheckMark isChecked={props.value === true} />}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

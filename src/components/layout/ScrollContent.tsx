@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,16 +8,14 @@ import {
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { spacing } from '@/theme';
 
+import { ScrollToViewContext, useScrollToView } from './useScrollToView';
+
+export { ScrollToViewContext };
+
 const MAX_WIDTHS = { narrow: 640, medium: 880, full: undefined };
 
 /** Leaves room under the focused field for its error message. */
 const KEYBOARD_OFFSET = 56;
-
-/** Keeps the section title above a revealed field in view. */
-const REVEAL_OFFSET = 80;
-
-/** Scrolls a descendant of the nearest `ScrollContent` into view. */
-export const ScrollToViewContext = createContext<(view: View) => void>(() => {});
 
 interface ScrollContentProps {
   width?: keyof typeof MAX_WIDTHS;
@@ -27,15 +25,7 @@ interface ScrollContentProps {
 /** A padded scrolling body that keeps the focused field above the keyboard. */
 export function ScrollContent({ width = 'full', children }: ScrollContentProps) {
   const { gutter } = useBreakpoint();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-
-  const scrollToView = useCallback((view: View) => {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - REVEAL_OFFSET) }),
-    );
-  }, []);
+  const { scrollRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>();
 
   return (
     <KeyboardAwareScrollView
@@ -48,6 +38,7 @@ export function ScrollContent({ width = 'full', children }: ScrollContentProps) 
     >
       <View
         ref={contentRef}
+        collapsable={false}
         style={[styles.content, { padding: gutter, maxWidth: MAX_WIDTHS[width] }]}
       >
         <ScrollToViewContext.Provider value={scrollToView}>{children}</ScrollToViewContext.Provider>

@@ -1,14 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { ButtonBar } from '../layout/ButtonBar';
 import { OverlayFrame } from './OverlayFrame';
+import { PanelScroll } from './PanelScroll';
 
 const MAX_WIDTHS = { narrow: 420, medium: 540, wide: 760 };
 
@@ -34,9 +35,6 @@ export function Panel({
 }: PanelProps & { placement: 'center' | 'bottom' }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [bodyHeight, setBodyHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = contentHeight > bodyHeight + 1;
   const isSheet = placement === 'bottom';
 
   return (
@@ -61,20 +59,12 @@ export function Panel({
         {!actions && <IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
       </View>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.body}
-          contentContainerStyle={styles.content}
-          onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
-        >
-          {children}
-        </ScrollView>
+        <PanelScroll>{children}</PanelScroll>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
       {!!actions && (
-        <View style={[styles.actions, isOverflowing && styles.separated]}>
+        <View style={styles.actions}>
           <ButtonBar>{actions}</ButtonBar>
         </View>
       )}
@@ -96,17 +86,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.sm },
   body: { flexGrow: 0, flexShrink: 1 },
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-  actions: {
-    padding: spacing.xl,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.transparent,
-  },
-  separated: { borderTopColor: colors.border },
+  actions: { padding: spacing.xl, paddingTop: spacing.md },
 });

@@ -1,18 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  Card,
-  Form,
-  MissingRecordScreen,
-  Screen,
-  showToast,
-  TwoPaneLayout,
-} from '@/components';
+import { Banner, Card, Form, MissingRecordScreen, Screen, TwoPaneLayout } from '@/components';
 import { getClientFullName } from '@/domain/projects';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { usePermissions, useRecord } from '@/sync';
 
@@ -20,20 +10,16 @@ import { useProjectForm } from './hooks/useProjectForm';
 import { ClimateZoneSummary, IncomeCeilingsCard } from './sections/ProjectFactsPane';
 import { ClientFields, DwellingFields, HouseholdFields } from './sections/ProjectFields';
 
-export function ProjectFormScreen({ navigation, route }: ScreenProps<'ProjectForm'>) {
-  const { t } = useTranslation(['projects', 'common']);
+export function ProjectFormScreen({ route }: ScreenProps<'ProjectForm'>) {
+  const { t } = useTranslation('projects');
   const { isWide } = useBreakpoint();
   const { canEdit } = usePermissions();
   const projectId = route.params?.projectId;
   const project = useRecord('project', projectId);
   const isMissing = projectId !== undefined && !project;
 
-  const state = useProjectForm(project, (savedId) => {
-    showToast(project ? t('common:saved') : t('form.created'));
-    leave(project ? undefined : () => navigation.replace('ProjectDetail', { projectId: savedId }));
-  });
+  const state = useProjectForm(project, isMissing);
   const { form, facts } = state;
-  const leave = useUnsavedChangesGuard(form.isDirty && !isMissing);
 
   if (isMissing) return <MissingRecordScreen title={t('form.editTitle')} />;
   const zoneSummary = <ClimateZoneSummary departement={facts.departement} />;
@@ -41,21 +27,12 @@ export function ProjectFormScreen({ navigation, route }: ScreenProps<'ProjectFor
     <Screen
       title={t(project ? 'form.editTitle' : 'form.createTitle')}
       subtitle={project && getClientFullName(project)}
-      footer={
-        canEdit && (
-          <>
-            <Button
-              variant="secondary"
-              label={t('common:actions.cancel')}
-              onPress={navigation.goBack}
-            />
-            <Button
-              label={project ? t('common:actions.save') : t('form.create')}
-              isLoading={form.isSubmitting}
-              onPress={form.submit}
-            />
-          </>
-        )
+      submitAction={
+        canEdit && {
+          label: project ? undefined : t('form.create'),
+          isLoading: form.isSubmitting,
+          onPress: form.submit,
+        }
       }
     >
       <TwoPaneLayout

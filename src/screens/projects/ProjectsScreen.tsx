@@ -4,6 +4,7 @@ import {
   EmptyState,
   FilterChips,
   getStatusColor,
+  NoMatchState,
   Screen,
   ScrollContent,
   SearchBar,
@@ -52,18 +53,7 @@ function ProjectList({ list }: { list: ReturnType<typeof useProjectList> }) {
           />
         </>
       }
-      empty={
-        <EmptyState
-          illustration="search"
-          title={t('list.noMatchTitle')}
-          message={t('list.noMatchMessage')}
-          action={{
-            label: t('common:actions.clearFilters'),
-            variant: 'secondary',
-            onPress: list.clearFilters,
-          }}
-        />
-      }
+      empty={<NoMatchState title={t('list.noMatchTitle')} onClearFilters={list.clearFilters} />}
     />
   );
 }

@@ -26,6 +26,7 @@ export const common = {
   no: 'No',
   loading: 'Loading',
   saved: 'Changes saved',
+  noMatchHint: 'Check the spelling or widen the filters.',
   noResults: 'No results',
   sections: {
     Projects: 'Projects',

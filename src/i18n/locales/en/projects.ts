@@ -12,7 +12,6 @@ export const projects = {
     viewerEmptyTitle: 'No projects yet',
     viewerEmptyMessage: 'The projects that your colleagues create will appear here.',
     noMatchTitle: 'No project matches',
-    noMatchMessage: 'Check the spelling or widen the filter.',
   },
   fields: {
     clientName: 'Client name',

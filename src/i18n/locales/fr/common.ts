@@ -28,6 +28,7 @@ export const common: typeof english = {
   no: 'Non',
   loading: 'Chargement',
   saved: 'Modifications enregistrées',
+  noMatchHint: 'Vérifiez l’orthographe ou élargissez les filtres.',
   noResults: 'Aucun résultat',
   sections: {
     Projects: 'Chantiers',

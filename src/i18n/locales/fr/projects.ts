@@ -15,7 +15,6 @@ export const projects: typeof english = {
     viewerEmptyTitle: 'Aucun chantier pour le moment',
     viewerEmptyMessage: 'Les chantiers créés par vos collègues apparaîtront ici.',
     noMatchTitle: 'Aucun chantier ne correspond',
-    noMatchMessage: 'Vérifiez l’orthographe ou élargissez le filtre.',
   },
   fields: {
     clientName: 'Nom du client',

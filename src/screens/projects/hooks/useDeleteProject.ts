@@ -40,9 +40,10 @@ export function useDeleteProject(project: Project) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    // Leaving first keeps the screen from announcing that its project is missing.
+    navigation.goBack();
     try {
       await submitMutations([{ action: 'delete', entity: 'project', id: project.id }]);
-      navigation.goBack();
       showToast(t('delete.done'));
     } catch (error) {
       showToast(describeError(error), 'error');

@@ -1,7 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IncomeBracket, Project } from '@/api/generated/schema';
+import { showToast } from '@/components';
 import { getToday } from '@/domain/dates';
 import { parseInputs, type FormInputs } from '@/domain/input';
 import {
@@ -11,10 +13,13 @@ import {
 } from '@/domain/projects/projectForm';
 import { useForm } from '@/hooks/useForm';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useReferenceData } from '@/sync';
 
-export function useProjectForm(project: Project | undefined, onSaved: (projectId: string) => void) {
-  const { t } = useTranslation('projects');
+/** `isMissing` means that the project to edit no longer exists, so there is nothing left to save. */
+export function useProjectForm(project: Project | undefined, isMissing: boolean) {
+  const { t } = useTranslation(['projects', 'common']);
+  const navigation = useNavigation();
   const referenceData = useReferenceData();
   const saveProject = useSaveRecord('project');
   const today = getToday();
@@ -46,15 +51,18 @@ export function useProjectForm(project: Project | undefined, onSaved: (projectId
       };
       const hasMoved =
         location.postcode !== project?.postcode || location.departement !== project.departement;
-      onSaved(
-        await saveProject(
-          project?.id,
-          { ...values, ...location },
-          { ...changes, ...(hasMoved && location) },
-        ),
+      const projectId = await saveProject(
+        project?.id,
+        { ...values, ...location },
+        { ...changes, ...(hasMoved && location) },
       );
+      showToast(project ? t('common:saved') : t('form.created'));
+      const openProject = () =>
+        navigation.dispatch(StackActions.replace('ProjectDetail', { projectId }));
+      leave(project ? undefined : openProject);
     },
   });
+  const leave = useUnsavedChangesGuard(form.isDirty && !isMissing);
   const facts = deriveFacts(form.parsed);
 
   /** `changedInputs` are not yet in `form.inputs` when a field reports its change. */

@@ -23,19 +23,28 @@ export function ClientFields() {
       <Grid maxColumnCount={2}>
         <TextField
           name="clientName"
+          hasNextInput
           label={t('fields.clientName')}
           autoCapitalize="words"
           autoComplete="off"
         />
         <TextField
           name="clientFirstName"
+          hasNextInput
           label={t('fields.clientFirstName')}
           autoCapitalize="words"
           autoComplete="off"
         />
-        <TextField name="phone" label={t('fields.phone')} inputMode="tel" autoComplete="off" />
+        <TextField
+          name="phone"
+          hasNextInput
+          label={t('fields.phone')}
+          inputMode="tel"
+          autoComplete="off"
+        />
         <TextField
           name="email"
+          hasNextInput
           label={t('fields.email')}
           inputMode="email"
           autoCapitalize="none"
@@ -53,10 +62,11 @@ export function DwellingFields({ facts, proposeBracket }: ProjectFormState) {
 
   return (
     <Section title={t('form.dwelling')}>
-      <TextField name="address" label={t('fields.address')} autoComplete="off" />
+      <TextField name="address" hasNextInput label={t('fields.address')} autoComplete="off" />
       <Grid minColumnWidth={140}>
         <TextField
           name="postcode"
+          hasNextInput
           label={t('fields.postcode')}
           inputMode="numeric"
           autoComplete="off"
@@ -111,6 +121,7 @@ export function HouseholdFields({ form, facts, proposeBracket, chooseBracket }: 
       <Grid>
         <NumberField
           name="householdSize"
+          hasNextInput
           label={t('fields.householdSize')}
           isInteger
           onChange={(householdSize) => proposeBracket({ householdSize })}

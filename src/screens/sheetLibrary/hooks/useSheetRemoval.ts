@@ -17,10 +17,7 @@ import { useChangedOperationCounter } from '../../operations/hooks/useChangedOpe
 import { useDataIssueMessage } from '../../operations/hooks/useDataIssueMessage';
 
 /** The action that removes the organisation's own record of `sheet`, if it has one. */
-export function useSheetRemoval(
-  sheet: SheetDefinition,
-  onRemoved: () => void,
-): MenuAction | undefined {
+export function useSheetRemoval(sheet: SheetDefinition, leave: () => void): MenuAction | undefined {
   const { t } = useTranslation(['sheetLibrary', 'common']);
   const { sheets } = useReferenceData();
   const bundledSheets = useBundledReferenceData().sheets;
@@ -48,10 +45,10 @@ export function useSheetRemoval(
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    leave();
     try {
       await submitMutations([{ action: 'delete', entity: 'sheet', id: own.id }]);
       showToast(t(`version.${kind}d`));
-      onRemoved();
     } catch (error) {
       showToast(describeError(error), 'error');
     }

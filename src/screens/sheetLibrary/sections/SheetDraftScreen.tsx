@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetDefinition } from '@/api/generated/schema';
 import {
   Banner,
-  Button,
   IconBadge,
   Row,
   Screen,
@@ -31,8 +29,7 @@ interface SheetDraftScreenProps {
 
 /** The frame of a sheet being edited: its sections beside the calculator, above the save button. */
 export function SheetDraftScreen({ sheet, state, menuActions, children }: SheetDraftScreenProps) {
-  const { t } = useTranslation(['sheetLibrary', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('sheetLibrary');
   const language = useLanguage();
   const { isWide } = useBreakpoint();
   const heading = (
@@ -52,20 +49,7 @@ export function SheetDraftScreen({ sheet, state, menuActions, children }: SheetD
       title={`${sheet.code} · ${sheet.version}`}
       subtitle={sheet.details.title[language]}
       menuActions={menuActions}
-      footer={
-        <>
-          <Button
-            variant="secondary"
-            label={t('common:actions.cancel')}
-            onPress={navigation.goBack}
-          />
-          <Button
-            label={t('common:actions.save')}
-            isLoading={state.isSaving}
-            onPress={state.save}
-          />
-        </>
-      }
+      submitAction={{ isLoading: state.isSaving, onPress: state.save }}
     >
       <TwoPaneLayout
         summary={heading}
