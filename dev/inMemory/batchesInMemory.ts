@@ -1,5 +1,11 @@
 import { ApiError, type ApiErrorCode } from '@/api/ApiError';
-import type { Batch, CloseBatchRequest, ExportFormat, FieldError } from '@/api/generated/schema';
+import type {
+  Batch,
+  CloseBatchRequest,
+  ExportFormat,
+  FieldError,
+  MutationAction,
+} from '@/api/generated/schema';
 import type { BatchesService } from '@/api/services/batchesService';
 import { createCloseRequest, getCloseObstacle } from '@/domain/batch/closeChecks';
 import { getRole, requirePermission } from '@/sync/rules/permissions';
@@ -61,16 +67,21 @@ function createFileContent(batch: Batch, kind: ExportFormat | 'history') {
   return new TextEncoder().encode(`${kind} of ${batch.reference}`);
 }
 
+function assignReference(entity: 'batch' | 'operation', prefix: string, digitCount: number) {
+  return ({ id, action }: { id: string; action: MutationAction }, { records }: RuleContext) => {
+    if (action !== 'create') return;
+    const numbers = records
+      .list(entity)
+      .map(({ reference }) => Number(reference?.slice(prefix.length) ?? 0));
+    const digits = String(Math.max(...numbers) + 1).padStart(digitCount, '0');
+    records.patch(entity, id, { reference: prefix + digits });
+  };
+}
+
 export const batchesServerRules: AreaRules = {
   afterWrite: {
-    batch({ id, action }, { records }) {
-      if (action !== 'create') return;
-      const numbers = records
-        .list('batch')
-        .map(({ reference }) => Number(reference?.slice(4) ?? 0));
-      const reference = `LOT-${String(Math.max(...numbers) + 1).padStart(4, '0')}`;
-      records.patch('batch', id, { reference });
-    },
+    batch: assignReference('batch', 'LOT-', 4),
+    operation: assignReference('operation', 'OP-', 6),
   },
 };
 
