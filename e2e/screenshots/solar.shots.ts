@@ -7,6 +7,9 @@ import { createLoadCurveFile, createSimulation } from '../records/simulations';
 import { expect, openApp, setOffline, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
+/** Chromium's PDF viewer gives no sign that it has drawn a page. */
+const PDF_VIEWER_START_MS = 3000;
+
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 async function scrollToHeading(page: Page, name: string) {
@@ -68,7 +71,7 @@ test('a Linky import', async ({ page, account }) => {
   await openApp(page, account, `/projects/${project.id}/simulation`);
   const importFile = async (file: ReturnType<typeof createLoadCurveFile>) => {
     const chooser = page.waitForEvent('filechooser');
-    await getButton(page, 'Importer des relevés Linky').click();
+    await getButton(page, 'Importer depuis Linky').click();
     await (await chooser).setFiles(file);
   };
 
@@ -89,6 +92,7 @@ test('proposals', async ({ page, account }) => {
   await openApp(page, account, `/projects/${project.id}`);
   await getButton(page, 'Générer le PDF').click();
   await expect(page.getByTitle('Aperçu de la version 1')).toBeVisible();
+  await page.waitForTimeout(PDF_VIEWER_START_MS);
   await captureScreen(page, 'proposal');
 
   await account.updateRecord('simulation', project.id, { systemCost: '7400' });

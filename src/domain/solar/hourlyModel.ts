@@ -9,7 +9,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const SHAPE_TILT_SINE = Math.sin(30 * RADIANS_PER_DEGREE);
 
 /** The mean day of a month, and the energy that the home uses directly over that month. */
-export interface ModelledMonth {
+interface ModelledMonth {
   day: TypicalDay;
   selfConsumedKWh: number;
 }

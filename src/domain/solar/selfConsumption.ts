@@ -8,7 +8,7 @@ import type { SolarSite } from './site';
 const JULY_INDEX = 6;
 const JANUARY_INDEX = 0;
 
-export interface ConsumptionInputs {
+interface ConsumptionInputs {
   consumptionKWh: number;
   /** The share that the user typed, or null to take it from the hourly model. */
   manualSharePct: number | null;

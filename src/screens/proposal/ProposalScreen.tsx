@@ -24,6 +24,9 @@ import { ProposalPreview } from './sections/ProposalPreview';
 import { VersionList } from './sections/VersionList';
 import { VersionPicker } from './sections/VersionPicker';
 
+/** Below this width, a pane would leave an A4 page too small to read. */
+const MIN_WIDTH_FOR_VERSION_PANE = 900;
+
 export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   const { t } = useTranslation('proposal');
   const project = useRecord('project', route.params.projectId);
@@ -46,7 +49,7 @@ interface ProjectProposalProps {
 function ProjectProposal({ project, selectedId, onSelect }: ProjectProposalProps) {
   const { t } = useTranslation(['proposal', 'solar']);
   const navigation = useNavigation();
-  const { isWide } = useBreakpoint();
+  const isWide = useBreakpoint().contentWidth >= MIN_WIDTH_FOR_VERSION_PANE;
   const study = useSavedStudy(project);
   const versions = useProposalVersions(project.id, study);
   const { generate, isGenerating } = useGenerateProposal(study, onSelect);

@@ -72,7 +72,7 @@ export const simulation: typeof english = {
   },
   linky: {
     title: 'Relevés Linky',
-    import: 'Importer des relevés Linky',
+    import: 'Importer depuis Linky',
     replace: 'Remplacer les fichiers',
     remove: 'Retirer les relevés Linky',
     hint: 'Consommation horaire du compte Enedis du client : un ou plusieurs fichiers CSV ou XLSX.',
@@ -84,7 +84,7 @@ export const simulation: typeof english = {
     measured_one: 'Mesuré sur {{count}} jour',
     measured_other: 'Mesuré sur {{count}} jours',
     annual: 'Ramené à un an',
-    useAnnualEnergy: 'Reprendre cette consommation',
+    useAnnualEnergy: 'Reprendre ce total annuel',
     filledMonths: 'Complétés par le profil national : {{months}}',
     allMonthsMeasured: 'Les douze mois sont mesurés.',
   },

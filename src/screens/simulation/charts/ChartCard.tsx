@@ -36,7 +36,7 @@ export function ChartCard({ title, description, children }: ChartCardProps) {
   );
 }
 
-export interface LegendItem {
+interface LegendItem {
   color: string;
   label: string;
   value?: string;

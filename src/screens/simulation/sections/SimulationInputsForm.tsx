@@ -41,16 +41,24 @@ export function SimulationInputsForm({ form, study }: SimulationInputsFormProps)
         <LinkyImport form={form} />
       </Section>
       <Section title={t('inputs.financeTitle')}>
-        <NumberField name="systemCost" label={t('inputs.cost')} unit="€" isOptional={false} />
+        <NumberField
+          name="systemCost"
+          hasNextInput
+          label={t('inputs.cost')}
+          unit="€"
+          isOptional={false}
+        />
         <Grid minColumnWidth={145} gap="md">
           <NumberField
             name="buyPrice"
+            hasNextInput
             label={t('inputs.buyPrice')}
             unit="€/kWh"
             hint={describeTariff('buyPrice')}
           />
           <NumberField
             name="sellPrice"
+            hasNextInput
             label={t('inputs.sellPrice')}
             unit="€/kWh"
             hint={describeTariff('sellPrice')}
@@ -59,7 +67,13 @@ export function SimulationInputsForm({ form, study }: SimulationInputsFormProps)
       </Section>
       <Section title={t('inputs.systemTitle')}>
         <Grid minColumnWidth={145} gap="md">
-          <NumberField name="panelWp" label={t('inputs.panelWp')} unit={t('units.wp')} isInteger />
+          <NumberField
+            name="panelWp"
+            hasNextInput
+            label={t('inputs.panelWp')}
+            unit={t('units.wp')}
+            isInteger
+          />
           <NumberField name="systemLossPct" label={t('inputs.systemLoss')} unit="%" />
         </Grid>
       </Section>
