@@ -136,5 +136,10 @@ export function createAccountsInMemoryService(
       await setLogo(`data:${formPart.type};base64,${content}`);
     },
     deleteLogo: () => setLogo(null),
+    getBackupStatus: async () => ({
+      state: 'not_configured',
+      lastArchivedAt: null,
+      lastBackupAt: null,
+    }),
   };
 }

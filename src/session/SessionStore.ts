@@ -11,9 +11,9 @@ import { clearAccountData } from '@/sync/storage/clearAccountData';
 const EXPIRED_USER_KEY = 'session.expiredUser';
 const KNOWN_USER_KEY_PREFIX = 'session.knownUser.';
 
-export type SessionUser = Omit<AccessTokenClaims, 'exp'>;
+type SessionUser = Omit<AccessTokenClaims, 'exp'>;
 
-export type SignOutReason = SessionEndReason | 'account_deleted' | 'requested';
+type SignOutReason = SessionEndReason | 'account_deleted' | 'requested';
 
 export type SessionState =
   | { status: 'loading' }

@@ -13,12 +13,24 @@ export function useAccountAction<Result, Input = void>(
   return useMutation({ ...REQUEST_OPTIONS, ...options, mutationFn: action });
 }
 
-/** The user's passkeys and received invitations, which are not synchronised. */
-export function useAccountQuery() {
-  const { apiClient } = useServices();
+/** Data that is read from the server each time its screen opens, instead of being synchronised. */
+function useServerQuery<Data>(name: string, fetchData: () => Promise<Data>, isEnabled = true) {
   return useQuery({
     ...REQUEST_OPTIONS,
-    queryKey: ['account'],
-    queryFn: () => apiClient.accounts.getAccount(),
+    staleTime: 0,
+    queryKey: [name],
+    queryFn: fetchData,
+    enabled: isEnabled,
   });
+}
+
+/** The user's passkeys and received invitations. */
+export function useAccountQuery() {
+  const { accounts } = useServices().apiClient;
+  return useServerQuery('account', () => accounts.getAccount());
+}
+
+export function useBackupStatusQuery(isEnabled: boolean) {
+  const { accounts } = useServices().apiClient;
+  return useServerQuery('backupStatus', () => accounts.getBackupStatus(), isEnabled);
 }

@@ -1,4 +1,3 @@
-export { useAccountAction, useAccountQuery } from './accountRequests';
+export { useAccountAction, useAccountQuery, useBackupStatusQuery } from './accountRequests';
 export { assertPasskey, registerPasskey } from './passkeyCeremonies';
 export { SessionProvider, useSession, useSessionState } from './SessionProvider';
-export type { SignOutReason } from './SessionStore';

@@ -3,6 +3,7 @@ import type { PickedFile } from '@/platform/types';
 import type {
   Account,
   AuthTokens,
+  BackupStatus,
   CodeRequest,
   CodeVerification,
   Membership,
@@ -30,6 +31,7 @@ export interface AccountsService {
   acceptInvitation(id: string): Promise<Membership>;
   uploadLogo(file: PickedFile): Promise<void>;
   deleteLogo(): Promise<void>;
+  getBackupStatus(): Promise<BackupStatus>;
 }
 
 async function readBody<Body>(request: Promise<{ data: Body }>): Promise<Body> {
@@ -58,6 +60,7 @@ export function createAccountsService({ anonymous, authenticated }: HttpClient):
         authenticated.putForm('/organisation-logo', form, { timeout: UPLOAD_TIMEOUT_MS }),
       );
     },
+    getBackupStatus: () => readBody(authenticated.get('/backup-status')),
     deleteLogo: () => readBody(authenticated.delete('/organisation-logo')),
   };
 }

@@ -1,8 +1,19 @@
-import type { Invitation, Member } from '@/api/generated/schema';
+import type { Invitation, Member, Role } from '@/api/generated/schema';
 
 export const INVITATION_LIFETIME_DAYS = 14;
 
+export const ROLES: readonly Role[] = ['admin', 'editor', 'viewer'];
+
 const MS_PER_DAY = 86_400_000;
+
+/** Orders members or invitations by role, then by email. */
+export function sortPeople<Person extends Pick<Member, 'email' | 'role'>>(
+  people: readonly Person[],
+): Person[] {
+  return [...people].sort(
+    (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.email.localeCompare(b.email),
+  );
+}
 
 export function isLastAdmin(
   members: readonly Pick<Member, 'userId' | 'role'>[],

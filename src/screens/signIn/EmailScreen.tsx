@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Form, Stack, Text, TextField } from '@/components';
-import { EMAIL_INPUT_PROPS } from '@/screens/settings/inputProps';
 import { SIGN_IN_RULES } from '@/domain/accounts';
 import { useForm } from '@/hooks/useForm';
 import { useLanguage } from '@/i18n';
@@ -50,7 +49,8 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
             name="email"
             label={t('email.label')}
             placeholder={t('email.placeholder')}
-            {...EMAIL_INPUT_PROPS}
+            inputMode="email"
+            autoCapitalize="none"
             autoComplete="email"
             enterKeyHint="send"
             onChange={codeRequest.clearFailure}

@@ -25,6 +25,7 @@ export const settings = {
     device: 'Same as device',
     hint: 'Proposals and exports are always in French.',
   },
+  notSet: 'Not set',
   adminOnly: 'Only an admin can change these settings.',
   organisation: {
     title: 'Organisation details',
@@ -45,7 +46,6 @@ export const settings = {
     title: 'Logo',
     description: 'A PNG or JPEG image, printed on a white page.',
     offline: 'Connect to change the logo.',
-    none: 'No logo yet',
     imageLabel: 'Logo of {{name}}',
     choose: 'Choose an image',
     remove: 'Remove logo',
@@ -171,5 +171,23 @@ export const settings = {
   },
   credits: {
     title: 'Data credits',
+    checkedUntil: 'The rules are those published up to {{date}}. The official texts prevail.',
+    solar: { title: 'Solar yield and consumption' },
+    certificates: {
+      title: 'CEE sheets and bonuses',
+      text: 'Standardised operation sheets and orders of the French energy ministry, the Code de l’énergie, and public transcriptions of their latest versions.',
+    },
+    grants: {
+      title: 'MaPrimeRénov’ and income ceilings',
+      text: 'ANAH’s Mes Aides Réno simulator, and public transcriptions of ANAH’s guide.',
+    },
+    geography: {
+      title: 'Départements and postcodes',
+      text: 'Official commune and postcode data, as published by Etalab.',
+    },
+    design: {
+      title: 'Typeface and icons',
+      text: 'Lato, by Łukasz Dziedzic (SIL Open Font License). Material Design Icons, by Pictogrammers (Apache 2.0).',
+    },
   },
 };

@@ -11,7 +11,7 @@ export const settings: typeof english = {
     memberCount_other: '{{count}} membres',
     invitationCount_one: '{{count}} invitation',
     invitationCount_other: '{{count}} invitations',
-    defaultsSummary: 'Achat {{buyPrice}} · revente {{sellPrice}}',
+    defaultsSummary: 'Achat {{buyPrice}} · vente {{sellPrice}}',
     obligatedParties: 'Obligés',
     obligatedPartiesSummary: 'Comptes au registre et prix du MWh cumac',
     contractors: 'Professionnels',
@@ -27,6 +27,7 @@ export const settings: typeof english = {
     device: 'Celle de l’appareil',
     hint: 'Les propositions et les exports restent en français.',
   },
+  notSet: 'Non renseigné',
   adminOnly: 'Seul un administrateur peut modifier ces réglages.',
   organisation: {
     title: 'Fiche de l’organisation',
@@ -47,7 +48,6 @@ export const settings: typeof english = {
     title: 'Logo',
     description: 'Une image PNG ou JPEG, imprimée sur fond blanc.',
     offline: 'Connectez-vous à Internet pour changer le logo.',
-    none: 'Aucun logo pour le moment',
     imageLabel: 'Logo de {{name}}',
     choose: 'Choisir une image',
     remove: 'Retirer le logo',
@@ -69,8 +69,8 @@ export const settings: typeof english = {
       'Les nouvelles simulations partent de ces valeurs. Les simulations existantes gardent les leurs.',
     buyPrice: 'Prix d’achat',
     buyPriceDate: 'Date du prix d’achat',
-    sellPrice: 'Prix de revente',
-    sellPriceDate: 'Date du prix de revente',
+    sellPrice: 'Prix de vente',
+    sellPriceDate: 'Date du prix de vente',
     panel: 'Panneau par défaut',
     panelWp: 'Puissance du panneau',
     wattPeak: 'Wc',
@@ -181,5 +181,24 @@ export const settings: typeof english = {
   },
   credits: {
     title: 'Sources des données',
+    checkedUntil:
+      'Les règles sont celles publiées jusqu’au {{date}}. Seuls les textes officiels font foi.',
+    solar: { title: 'Productible solaire et consommation' },
+    certificates: {
+      title: 'Fiches et bonifications CEE',
+      text: 'Fiches d’opérations standardisées et arrêtés du ministère chargé de l’énergie, Code de l’énergie, et transcriptions publiques de leurs dernières versions.',
+    },
+    grants: {
+      title: 'MaPrimeRénov’ et plafonds de ressources',
+      text: 'Simulateur Mes Aides Réno de l’ANAH, et transcriptions publiques du guide de l’ANAH.',
+    },
+    geography: {
+      title: 'Départements et codes postaux',
+      text: 'Découpage administratif et codes postaux officiels, publiés par Etalab.',
+    },
+    design: {
+      title: 'Police et icônes',
+      text: 'Lato, de Łukasz Dziedzic (SIL Open Font License). Material Design Icons, de Pictogrammers (Apache 2.0).',
+    },
   },
 };

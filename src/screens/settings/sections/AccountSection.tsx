@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, PillGroup, Row, Section, Stack, Text } from '@/components';
+import { ListRow, PillGroup, Row, Section } from '@/components';
 import { useLanguagePreference } from '@/i18n';
 import { usePermissions, useSyncEngine } from '@/sync';
 import { spacing } from '@/theme';
 
 import { useSignOut } from '../hooks/useSignOut';
+import { DetailRow } from './DetailRow';
 import { MemberAvatar } from './MemberAvatar';
 import { RoleTag } from './RoleTag';
 import { RowGroup } from './RowGroup';
@@ -16,6 +18,7 @@ export function AccountSection() {
   const { email } = useSyncEngine().account;
   const { role } = usePermissions();
   const { preference, setPreference } = useLanguagePreference();
+  const navigation = useNavigation();
   const signOut = useSignOut();
   // A language is named in itself, so that it can be found from the other one.
   const languageOptions = [
@@ -27,13 +30,11 @@ export function AccountSection() {
   return (
     <Section title={t('hub.accountSection')}>
       <RowGroup>
-        <Row style={styles.row}>
-          <MemberAvatar email={email} />
-          <Stack gap="xs" align="flex-start" fill>
-            <Text variant="strong">{email}</Text>
+        <DetailRow leading={<MemberAvatar email={email} />} title={email}>
+          <Row>
             <RoleTag role={role} />
-          </Stack>
-        </Row>
+          </Row>
+        </DetailRow>
         <View style={styles.row}>
           <PillGroup
             label={t('language.label')}
@@ -43,6 +44,11 @@ export function AccountSection() {
             onChange={setPreference}
           />
         </View>
+        <ListRow
+          icon="fingerprint"
+          title={t('account.title')}
+          onPress={() => navigation.navigate('AccountSettings')}
+        />
         <ListRow icon="logout" iconTone="secondary" title={t('signOut.action')} onPress={signOut} />
       </RowGroup>
     </Section>

@@ -1,1 +1,0 @@
-export const EMAIL_INPUT_PROPS = { inputMode: 'email', autoCapitalize: 'none' } as const;
