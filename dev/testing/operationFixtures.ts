@@ -22,6 +22,17 @@ export const ATTIC_PARAMS: OperationParams = {
   thermalResistance: 7,
 };
 
+/** An eligible attic of 100 m². Its dates are fixed, because its sheet ends on 2027-04-30. */
+export const ATTIC_FIELDS = {
+  sheetCode: 'BAR-EN-101',
+  params: ATTIC_PARAMS,
+  visitedAt: '2026-11-24',
+  incentiveOfferedAt: '2026-11-30',
+  signedAt: '2026-12-01',
+  worksStartedAt: '2026-12-14',
+  completedAt: '2026-12-18',
+};
+
 export interface PartialInput extends Partial<Omit<EvaluationInput, 'operation' | 'project'>> {
   operation?: Partial<OperationInput>;
   project?: Partial<ProjectInput>;

@@ -2,7 +2,7 @@ import type { CreateFields } from '@/api/records';
 import { addDays, getToday } from '@/domain/dates';
 
 import type { DevAccount } from '../../dev/stack/DevAccount';
-import { ATTIC_PARAMS, HEAT_PUMP_PARAMS } from '../../dev/testing/operationFixtures';
+import { ATTIC_FIELDS, HEAT_PUMP_PARAMS } from '../../dev/testing/operationFixtures';
 
 type OperationFields = Partial<CreateFields<'operation'>>;
 
@@ -25,23 +25,12 @@ export function createHeatPumpOperation(
   });
 }
 
-/** An eligible attic of 100 m². Its dates are fixed, because its sheet ends on 2027-04-30. */
 export function createAtticOperation(
   account: DevAccount,
   projectId: string,
   fields: OperationFields = {},
 ) {
-  return account.createRecord('operation', {
-    projectId,
-    sheetCode: 'BAR-EN-101',
-    params: ATTIC_PARAMS,
-    visitedAt: '2026-11-24',
-    incentiveOfferedAt: '2026-11-30',
-    signedAt: '2026-12-01',
-    worksStartedAt: '2026-12-14',
-    completedAt: '2026-12-18',
-    ...fields,
-  });
+  return account.createRecord('operation', { projectId, ...ATTIC_FIELDS, ...fields });
 }
 
 /** A firm that is qualified for heat pumps and attics from 2026 until next year. */

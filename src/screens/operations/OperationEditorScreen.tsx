@@ -18,6 +18,7 @@ import { RefusedEditBanner } from '@/components/sync/RefusedEditBanner';
 import { getClientFullName } from '@/domain/projects';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/types';
+import { OperationCaseSection } from '@/screens/pipeline/sections/OperationCaseSection';
 import { usePermissions, useRecord, useSyncStatus } from '@/sync';
 
 import { useDeleteRecord } from './hooks/useDeleteRecord';
@@ -35,9 +36,12 @@ export function OperationEditorScreen({ route }: ScreenProps<'OperationEditor'>)
   const { isDownloading } = useSyncStatus();
   const project = useRecord('project', projectId);
   const operation = useRecord('operation', operationId);
+  const isLocked = useIsLocked(operation);
 
   if (project && (operation || !operationId)) {
-    return <OperationEditor key={operationId} project={project} operation={operation} />;
+    // A closure remounts the form, so that it shows the frozen values rather than unsaved ones.
+    const key = `${operationId} ${isLocked}`;
+    return <OperationEditor key={key} {...{ project, operation, isLocked }} />;
   }
   if (!isDownloading) return <MissingRecordScreen title={t('editor.title')} />;
   return (
@@ -52,14 +56,14 @@ export function OperationEditorScreen({ route }: ScreenProps<'OperationEditor'>)
 interface OperationEditorProps {
   project: Project;
   operation: OperationSummary | undefined;
+  isLocked: boolean;
 }
 
-function OperationEditor({ project, operation }: OperationEditorProps) {
+function OperationEditor({ project, operation, isLocked }: OperationEditorProps) {
   const { t } = useTranslation(['operations', 'common']);
   const navigation = useNavigation();
   const deleteOperation = useDeleteRecord('operation');
   const batch = useRecord('batch', operation?.batchId);
-  const isLocked = useIsLocked(operation);
   const isEditable = usePermissions().canEdit && !isLocked;
   const editor = useOperationForm({
     project,
@@ -123,6 +127,9 @@ function OperationEditor({ project, operation }: OperationEditorProps) {
         <Form form={form} disabled={!isEditable}>
           <OperationFields {...{ editor, operation, party, isEditable }} />
         </Form>
+        {operation && (
+          <OperationCaseSection operationId={operation.id} hasUnsavedChanges={form.isDirty} />
+        )}
       </TwoPaneLayout>
     </Screen>
   );

@@ -50,6 +50,16 @@ function checkContractor({ action, id, fields }: RecordWrite<'contractor'>, cont
   }
 }
 
+function releaseDefaultContractor(
+  { action, id }: RecordWrite<'contractor'>,
+  { records }: RuleContext,
+) {
+  if (action !== 'delete') return;
+  for (const organisation of records.list('organisation', { defaultContractorId: id })) {
+    records.patch('organisation', organisation.id, { defaultContractorId: null });
+  }
+}
+
 function checkSheet({ before, after }: RecordWrite<'sheet'>, context: RuleContext): void {
   const { sheets, bundled } = context.getReferenceData();
   if (after) refuseIssues(validateSheet(after, sheets));
@@ -64,6 +74,6 @@ function checkSheet({ before, after }: RecordWrite<'sheet'>, context: RuleContex
 
 export const ceeRules: AreaRules = {
   beforeWrite: { operation: checkSheetCode, contractor: checkContractor, sheet: checkSheet },
-  afterWrite: { project: deriveClimateZone },
+  afterWrite: { project: deriveClimateZone, contractor: releaseDefaultContractor },
   afterMutation: reevaluateOperations,
 };
