@@ -47,8 +47,8 @@ export class LocalReplica {
       this.replayMutation(mutation, records),
     );
 
-    this.cache.changes.subscribe((changedIds) => this.view.rebase(changedIds));
-    this.referenceData.changes.subscribe(() => this.view.rebase(new Map()));
+    this.cache.changes.subscribe((changedIds) => this.view.markStale(changedIds));
+    this.referenceData.changes.subscribe(() => this.view.markStale());
     this.queue.changes.subscribe(() =>
       this.view.setMutations(listUnconfirmedMutations(this.queue.state)),
     );

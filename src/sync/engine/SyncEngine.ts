@@ -81,6 +81,7 @@ export class SyncEngine {
 
     queue.changes.subscribe(() => this.stateChanges.emit());
     this.syncJob.completions.subscribe(() => {
+      this.records.replayIfStale();
       this.isCatchingUp = false;
       this.stateChanges.emit();
     });

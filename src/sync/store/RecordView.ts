@@ -15,6 +15,7 @@ export class RecordView implements RecordReader {
   readonly changes = new Emitter<RecordIdsByEntity>();
   private overlay: RecordDraft;
   private appliedMutations: readonly Mutation[] = [];
+  private isStale = false;
 
   constructor(
     private readonly serverRecords: RecordReader,
@@ -37,11 +38,25 @@ export class RecordView implements RecordReader {
     const newMutations = mutations.slice(this.appliedMutations.length);
     this.appliedMutations = mutations;
     if (isExtension) this.emitChanges(this.applyMutations(newMutations));
-    else this.rebase(new Map());
+    else this.replayMutations();
   }
 
-  /** Replays the mutations after the server's records `changedIds`, or a rule's input, changed. */
-  rebase(changedIds: RecordIdsByEntity): void {
+  /**
+   * Shows the new server records `changedIds`, except those under the overlay, which wait for
+   * `replayIfStale`. One mutation can re-evaluate thousands of operations, too many for each page.
+   */
+  markStale(changedIds: RecordIdsByEntity = new Map()): void {
+    this.isStale = true;
+    this.emitChanges(changedIds);
+  }
+
+  replayIfStale(): void {
+    if (this.isStale) this.replayMutations();
+  }
+
+  private replayMutations(): void {
+    this.isStale = false;
+    const changedIds: RecordIdsByEntity = new Map();
     const previousOverlay = this.overlay;
     this.overlay = new RecordDraft(this.serverRecords);
     const overlaidIds = this.applyMutations(this.appliedMutations);

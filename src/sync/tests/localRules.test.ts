@@ -3,8 +3,10 @@ import {
   createHeatPumpFields,
   PROJECT_FIELDS,
 } from '../../../dev/testing/sampleFields';
-import { createSyncTestContext, startEditorDevice } from '../../../dev/testing/syncTestContext';
+import { createSyncTestContext, insertProjects, startEditorDevice } from '../../../dev/testing/syncTestContext';
 import { listChangedFields } from '../listChangedFields';
+import { ceeRules } from '../rules/ceeRules';
+import type { WriteHooks } from '../rules/types';
 
 describe('a pending edit', () => {
   it('has the derived fields that the server will give it', async () => {
@@ -78,6 +80,19 @@ describe('a pending edit', () => {
 
     expect(device.engine.records.list('project')).toHaveLength(2);
     expect(device.engine.records.get('project', projectId)).toBe(expected);
+  });
+
+  it('is not replayed for each page of a long pull', async () => {
+    const { server, device, projectId } = await createSyncTestContext();
+    await device.setOnline(false);
+    await device.updateRecord('project', projectId, { city: 'Lyon' });
+    insertProjects(server, 2500);
+    const ruleSpy = jest.spyOn(ceeRules.afterWrite as Required<WriteHooks>, 'project');
+
+    await device.setOnline(true);
+
+    // The in-memory server runs the same rule, once.
+    expect(ruleSpy).toHaveBeenCalledTimes(1);
   });
 
   it('is refused at once after a demotion, whatever the token says', async () => {
