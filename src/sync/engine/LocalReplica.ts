@@ -34,6 +34,8 @@ export class LocalReplica {
   readonly referenceData: ReferenceDataCache;
   readonly queue: MutationQueue;
   readonly view: RecordView;
+  /** What checking a new mutation computed. The view reuses it unless a record changes first. */
+  private readonly checkedEffects = new Map<Mutation, RecordDraft>();
   private readonly resolveReferenceData = createReferenceDataResolver(() =>
     this.referenceData.getData(),
   );
@@ -47,6 +49,7 @@ export class LocalReplica {
       this.replayMutation(mutation, records),
     );
 
+    this.view.changes.subscribe(() => this.checkedEffects.clear());
     this.cache.changes.subscribe((changedIds) => this.view.markStale(changedIds));
     this.referenceData.changes.subscribe(() => this.view.markStale());
     this.queue.changes.subscribe(() =>
@@ -81,6 +84,7 @@ export class LocalReplica {
       const queued = mutations.map((mutation) => {
         const effects = this.applyMutation(mutation, records);
         const description = describeMutation(mutation, records, effects);
+        this.checkedEffects.set(mutation, effects);
         records.merge(effects);
         return description;
       });
@@ -121,7 +125,7 @@ export class LocalReplica {
   /** A mutation that the rules now refuse shows no effect, and waits for the server's answer. */
   private replayMutation(mutation: Mutation, records: RecordReader): RecordDraft | null {
     try {
-      return this.applyMutation(mutation, records);
+      return this.checkedEffects.get(mutation) ?? this.applyMutation(mutation, records);
     } catch (error) {
       if (!(error instanceof ApiError)) this.options.reportError(error);
       return null;

@@ -3,10 +3,18 @@ import {
   createHeatPumpFields,
   PROJECT_FIELDS,
 } from '../../../dev/testing/sampleFields';
-import { createSyncTestContext, insertProjects, startEditorDevice } from '../../../dev/testing/syncTestContext';
+import {
+  createSyncTestContext,
+  insertProjects,
+  startEditorDevice,
+} from '../../../dev/testing/syncTestContext';
 import { listChangedFields } from '../listChangedFields';
 import { ceeRules } from '../rules/ceeRules';
 import type { WriteHooks } from '../rules/types';
+
+function spyOnProjectRule() {
+  return jest.spyOn(ceeRules.afterWrite as Required<WriteHooks>, 'project').mockClear();
+}
 
 describe('a pending edit', () => {
   it('has the derived fields that the server will give it', async () => {
@@ -82,12 +90,22 @@ describe('a pending edit', () => {
     expect(device.engine.records.get('project', projectId)).toBe(expected);
   });
 
+  it('runs the rules once when it is saved', async () => {
+    const { device, projectId } = await createSyncTestContext();
+    await device.setOnline(false);
+    const ruleSpy = spyOnProjectRule();
+
+    await device.updateRecord('project', projectId, { city: 'Lyon' });
+
+    expect(ruleSpy).toHaveBeenCalledTimes(1);
+  });
+
   it('is not replayed for each page of a long pull', async () => {
     const { server, device, projectId } = await createSyncTestContext();
     await device.setOnline(false);
     await device.updateRecord('project', projectId, { city: 'Lyon' });
     insertProjects(server, 2500);
-    const ruleSpy = jest.spyOn(ceeRules.afterWrite as Required<WriteHooks>, 'project');
+    const ruleSpy = spyOnProjectRule();
 
     await device.setOnline(true);
 
