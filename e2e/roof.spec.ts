@@ -6,7 +6,7 @@ import { createProject } from './records/projects';
 import { createRoof } from './records/roofs';
 import { expect, openApp, setOffline, test } from './support/fixtures';
 
-/** expo-gl's native source throws for these, or implements only part of the last two. */
+/** expo-gl's native source throws for these, or implements only part of the last one. */
 const NATIVELY_UNSUPPORTED_GL_FUNCTIONS = [
   'clientWaitSync',
   'compressedTexImage2D',
@@ -19,7 +19,6 @@ const NATIVELY_UNSUPPORTED_GL_FUNCTIONS = [
   'getVertexAttrib',
   'renderbufferStorageMultisample',
   'bufferSubData',
-  'pixelStorei',
 ];
 
 async function openEmptyRoof(page: Page, account: DevAccount) {

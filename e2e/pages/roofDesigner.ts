@@ -3,7 +3,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Point2 } from '@/domain/roof/types';
 import { interpolate2 } from '@/domain/roof/vector';
 
-const DRAG_STEP_COUNT = 6;
+/** A finger slows down before it lifts. */
+const DRAG_PROGRESS = [0, 0.17, 0.4, 0.7, 0.97, 1];
 
 type TouchPath = [from: Point2, to: Point2];
 
@@ -111,12 +112,12 @@ export class RoofDesignerPage {
   /** Moves one finger along each path, and calls `beforeRelease` while they are still down. */
   async dragFingers(paths: TouchPath[], beforeRelease?: () => Promise<void>): Promise<void> {
     const session = await this.page.context().newCDPSession(this.page);
-    for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+    for (const progress of DRAG_PROGRESS) {
       await session.send('Input.dispatchTouchEvent', {
-        type: step === 0 ? 'touchStart' : 'touchMove',
+        type: progress === 0 ? 'touchStart' : 'touchMove',
         touchPoints: paths.map(([from, to], id) => ({
           id,
-          ...interpolate2(from, to, step / DRAG_STEP_COUNT),
+          ...interpolate2(from, to, progress),
         })),
       });
     }

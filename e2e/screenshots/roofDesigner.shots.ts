@@ -9,7 +9,7 @@ import { captureScreen } from './captureScreen';
 
 const CLIENT = { clientName: 'Marchand', clientFirstName: 'Élodie' };
 
-/** A two-storey house with a hip roof, a tree's shade on one corner, and a garage. */
+/** A two-storey house with a hip roof and a tree's shade on one corner. */
 async function createHouse(account: DevAccount): Promise<string> {
   const { id } = await createProject(account, CLIENT);
   const house = { shape: 'hip', lengthM: 15, widthM: 10, tilt: 35, eaveHeightM: 5.6 } as const;
@@ -54,7 +54,7 @@ test('a new roof', async ({ page, account }) => {
   await captureScreen(page, 'roof-designer-gable');
 
   await designer.tapButton('Pan');
-  await designer.tapCanvas([-90, 150], [90, 150], [90, 230]);
+  await designer.tapCanvas([-90, 170], [90, 170], [90, 120]);
   await captureScreen(page, 'roof-designer-drawing');
 });
 
@@ -82,6 +82,16 @@ test('an existing roof', async ({ page, account }) => {
   await captureScreen(page, 'roof-designer-zone');
   await designer.tapButton(/^Côté 1/);
   await captureScreen(page, 'roof-designer-edge');
+});
+
+test('several buildings', async ({ page, account }) => {
+  const projectId = await createHouse(account);
+  const garage = { shape: 'flat', lengthM: 7, widthM: 7, center: { x: 10.7, y: 0 } } as const;
+  await createRoof(account, projectId, { ...garage, panelCount: 6 });
+  const designer = new RoofDesignerPage(page);
+  await openApp(page, account, `/projects/${projectId}/roof`);
+  await showList(page, designer);
+  await captureScreen(page, 'roof-designer-buildings');
 });
 
 test('a viewer', async ({ page, account }) => {

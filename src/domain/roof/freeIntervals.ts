@@ -16,45 +16,77 @@ export interface UsableRegion {
   obstacles: readonly (readonly Point2[])[];
 }
 
-/** Returns the x coordinates of the ends of the part of an edge that lies within `band` in y. */
-function clipEdge([start, end]: Edge, band: Interval): number[] {
-  const lowY = Math.max(band.start, Math.min(start.y, end.y));
-  const highY = Math.min(band.end, Math.max(start.y, end.y));
-  if (lowY > highY) return [];
-  if (Math.abs(end.y - start.y) < FIT_TOLERANCE_M) return [start.x, end.x];
-  const slope = (end.x - start.x) / (end.y - start.y);
-  return [start.x + (lowY - start.y) * slope, start.x + (highY - start.y) * slope];
+/** The points closer than `margin` to an edge: two parallel sides, and a disc at each end. */
+interface Barrier {
+  ends: Edge;
+  sides: Edge[];
+  margin: number;
+  lowY: number;
+  highY: number;
 }
 
-/** Returns the x extent, within `band`, of the points closer than `margin` to `edge`. */
-function getBlockedInterval(edge: Edge, margin: number, band: Interval): Interval | null {
-  const [start, end] = edge;
-  const isBelow = Math.max(start.y, end.y) + margin < band.start;
-  if (isBelow || Math.min(start.y, end.y) - margin > band.end) return null;
-
+function createBarrier(ends: Edge, margin: number): Barrier {
+  const [start, end] = ends;
   const direction = getDirection2(start, end);
   const normal = { x: -direction.y, y: direction.x };
-  const xValues = [
-    ...clipEdge([add2(start, normal, margin), add2(end, normal, margin)], band),
-    ...clipEdge([add2(start, normal, -margin), add2(end, normal, -margin)], band),
-  ];
-  for (const { x, y } of edge) {
+  const sides = (margin === 0 ? [0] : [margin, -margin]).map((offset): Edge => [
+    add2(start, normal, offset),
+    add2(end, normal, offset),
+  ]);
+  const lowY = Math.min(start.y, end.y) - margin;
+  return { ends, sides, margin, lowY, highY: Math.max(start.y, end.y) + margin };
+}
+
+function extendInterval(interval: Interval, x: number): void {
+  if (x < interval.start) interval.start = x;
+  if (x > interval.end) interval.end = x;
+}
+
+/** Extends `interval` over the part of an edge that lies within `band` in y. */
+function coverEdge(interval: Interval, edge: Edge, band: Interval): void {
+  const start = edge[0];
+  const end = edge[1];
+  const lowY = Math.max(band.start, Math.min(start.y, end.y));
+  const highY = Math.min(band.end, Math.max(start.y, end.y));
+  if (lowY > highY) return;
+  const isLevel = Math.abs(end.y - start.y) < FIT_TOLERANCE_M;
+  const slope = (end.x - start.x) / (end.y - start.y);
+  extendInterval(interval, isLevel ? start.x : start.x + (lowY - start.y) * slope);
+  extendInterval(interval, isLevel ? end.x : start.x + (highY - start.y) * slope);
+}
+
+/** Returns the x extent of `barrier` within `band`. */
+function getBlockedInterval({ ends, sides, margin }: Barrier, band: Interval): Interval {
+  const interval = { start: Infinity, end: -Infinity };
+  for (const side of sides) coverEdge(interval, side, band);
+  for (const { x, y } of ends) {
     const distance = Math.max(0, band.start - y, y - band.end);
     if (distance > margin) continue;
     const halfChord = Math.sqrt(margin * margin - distance * distance);
-    xValues.push(x - halfChord, x + halfChord);
+    extendInterval(interval, x - halfChord);
+    extendInterval(interval, x + halfChord);
   }
-  return { start: Math.min(...xValues), end: Math.max(...xValues) };
+  return interval;
+}
+
+export function listBarriers(region: UsableRegion): Barrier[] {
+  return [
+    ...listEdges(region.outline).map((edge) => createBarrier(edge, region.setbackM)),
+    ...region.obstacles.flatMap(listEdges).map((edge) => createBarrier(edge, 0)),
+  ];
 }
 
 /** Returns the x intervals, left to right, over which a row from `y` to `y + height` is usable. */
-export function listFreeIntervals(region: UsableRegion, y: number, height: number): Interval[] {
+export function listFreeIntervals(
+  region: UsableRegion,
+  barriers: readonly Barrier[],
+  y: number,
+  height: number,
+): Interval[] {
   const band = { start: y + FIT_TOLERANCE_M, end: y + height - FIT_TOLERANCE_M };
-  const blockedIntervals = [
-    ...listEdges(region.outline).map((edge) => getBlockedInterval(edge, region.setbackM, band)),
-    ...region.obstacles.flatMap(listEdges).map((edge) => getBlockedInterval(edge, 0, band)),
-  ]
-    .filter((interval) => interval !== null)
+  const blockedIntervals = barriers
+    .filter((barrier) => barrier.highY >= band.start && barrier.lowY <= band.end)
+    .map((barrier) => getBlockedInterval(barrier, band))
     .sort((a, b) => a.start - b.start);
 
   // No edge crosses a gap between blocked intervals, so one point decides for the whole gap.

@@ -1,5 +1,6 @@
 import {
   FIT_TOLERANCE_M,
+  listBarriers,
   listFreeIntervals,
   type Interval,
   type UsableRegion,
@@ -47,12 +48,13 @@ function listGrids(region: UsableRegion, panel: Size): Grid[] {
   const usableHeight = bounds.height - 2 * region.setbackM + PANEL_GAP_M;
   const rowCount = Math.max(0, Math.floor((usableHeight + FIT_TOLERANCE_M) / pitch));
   const slack = usableHeight - rowCount * pitch;
+  const barriers = listBarriers(region);
   const centerX = bounds.x + bounds.width / 2;
 
   return [slack / 2, 0, slack].flatMap((rowOffset) => {
     const rows = Array.from({ length: rowCount }, (_, index) => {
       const y = bounds.y + region.setbackM + rowOffset + index * pitch;
-      return { y, intervals: listFreeIntervals(region, y, panel.height) };
+      return { y, intervals: listFreeIntervals(region, barriers, y, panel.height) };
     });
     const columnOffsets = new Set([
       centerX + PANEL_GAP_M / 2,

@@ -16,7 +16,7 @@ import {
 } from './polygon';
 import { evaluateFace } from './roofModel';
 import { projectRoof } from './roofView';
-import { computeShadeLossPct } from './shade';
+import { clipZone, computeShadeLossPct } from './shade';
 import type { Point2, Rectangle } from './types';
 import { getDistance2, getDistance3, roundPoint } from './vector';
 
@@ -174,4 +174,20 @@ test('any vertices that the API accepts can be measured and drawn', () => {
     return [model.areaM2, model.shadeLossPct, ...coordinates].every(Number.isFinite);
   });
   fc.assert(property, { ...PARAMETERS, numRuns: 300 });
+});
+
+test('the drawn part of a zone has the area that its loss counts, also on a shared grid', () => {
+  const coordinate = fc.integer({ min: 0, max: 6 }).map((step) => step * 0.7);
+  const gridPolygon = fc
+    .array(fc.record({ x: coordinate, y: coordinate }), { minLength: 3, maxLength: 5 })
+    .filter((polygon) => findPolygonError(polygon) === null);
+  const property = fc.property(gridPolygon, gridPolygon, (outline, vertices) => {
+    const obstacle = { vertices, lossPct: 100 };
+    const drawnArea = clipZone(outline, obstacle).reduce((sum, part) => sum + getArea(part), 0);
+    expect(computeShadeLossPct(outline, [obstacle])).toBeCloseTo(
+      (100 * drawnArea) / getArea(outline),
+      1,
+    );
+  });
+  fc.assert(property, { ...PARAMETERS, numRuns: 500 });
 });

@@ -76,7 +76,7 @@ test('zones whose edges and vertices lie exactly on other edges are measured', (
   expect(computeShadeLossPct(outline, zones)).toBeCloseTo(8.89);
 });
 
-test('zones that defeat the first clipping attempt are still measured', () => {
+test('the losses of zones that only touch inside the face add up', () => {
   const outline = toPoints([5, 1.1], [6, 1.1], [1, 2.2]);
   const zones = [
     toPoints([0, 4.4], [6, 6.6], [4, 4.4]),
@@ -87,6 +87,5 @@ test('zones that defeat the first clipping attempt are still measured', () => {
   ].map((vertices) => createSampleZone(vertices, 100));
   const sumOfLosses = zones.reduce((sum, zone) => sum + computeShadeLossPct(outline, [zone]), 0);
 
-  // The zones do not overlap inside the outline, so their losses add up.
   expect(computeShadeLossPct(outline, zones)).toBeCloseTo(sumOfLosses);
 });

@@ -32,12 +32,7 @@ export function useTrackingGesture({ isHorizontal, isEnabled, onTrack }: Trackin
       .maxDistance(2 * ACTIVATION_DISTANCE)
       .onBegin(startGroup)
       .onStart(track);
-    const pan = Gesture.Pan()
-      .runOnJS(true)
-      .enabled(isEnabled)
-      .onStart(track)
-      .onUpdate(track)
-      .onEnd(track);
+    const pan = Gesture.Pan().runOnJS(true).enabled(isEnabled).onStart(track).onUpdate(track);
     if (isHorizontal) {
       pan
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
