@@ -6,6 +6,7 @@ import type { DevAccount } from '../../dev/stack/DevAccount';
 import { HEAT_PUMP_PARAMS } from '../../dev/testing/operationFixtures';
 import { fillFields, getButton, getVisibleText } from '../pages/controls';
 import { getOperationPath } from '../pages/operations';
+import { createClosedBatch, createObligatedParty } from '../records/batches';
 import {
   createAtticOperation,
   createContractor,
@@ -22,11 +23,7 @@ async function createCase(account: DevAccount) {
     incomeBracket: 'very_modest',
   });
   const contractor = await createContractor(account);
-  const party = await account.createRecord('obligatedParty', {
-    name: 'Énergies du Levant',
-    siren: '123456782',
-    registryAccountId: 'EMMY-20481',
-    pricePerMWhc: '7.5',
+  const party = await createObligatedParty(account, {
     precarityPricePerMWhc: '12',
     incentivePricePerMWhc: '9',
   });
@@ -36,7 +33,7 @@ async function createCase(account: DevAccount) {
     costAmount: '14000',
     incentiveAmount: '6500',
   });
-  return { project, contractor, heatPump };
+  return { project, heatPump };
 }
 
 async function scrollToText(page: Page, text: string | RegExp) {
@@ -111,6 +108,15 @@ test('an operation as a viewer', async ({ page, account }) => {
   await openApp(page, await account.createColleague('viewer'), getOperationPath(heatPump));
   await expect(getVisibleText(page, 'Version A82-5')).toBeVisible();
   await captureScreen(page, 'operations-editor-viewer');
+});
+
+test('an operation in a closed batch', async ({ page, account }) => {
+  const { operations } = await createClosedBatch(account, ['Dupont']);
+  await openApp(page, account, getOperationPath(operations[0]!));
+  await expect(getVisibleText(page, 'Cette opération est dans un lot clôturé')).toBeVisible();
+  await captureScreen(page, 'operations-editor-locked');
+  await scrollToText(page, /^MaPrimeRénov’$/);
+  await captureScreen(page, 'operations-editor-case');
 });
 
 test('contractors', async ({ page, account }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, SearchBar, SkeletonList, VirtualList } from '@/components';
 import { matchesSearch } from '@/domain/input';
-import { usePermissions, useRecord, useRecords, useSyncStatus } from '@/sync';
+import { usePermissions, useRecord, useRecords, useSyncStatusField } from '@/sync';
 
 import { ContractorCard } from './sections/ContractorCard';
 import { ContractorDialog } from './sections/ContractorDialog';
@@ -11,7 +11,7 @@ import { ContractorDialog } from './sections/ContractorDialog';
 export function ContractorsScreen() {
   const { t } = useTranslation(['contractors', 'common']);
   const { canEdit } = usePermissions();
-  const { isDownloading } = useSyncStatus();
+  const isDownloading = useSyncStatusField('isDownloading');
   const contractors = useRecords('contractor');
   const [query, setQuery] = useState('');
   const [dialog, setDialog] = useState<{ contractorId?: string } | null>(null);

@@ -19,7 +19,7 @@ import { getClientFullName } from '@/domain/projects';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { OperationCaseSection } from '@/screens/pipeline/sections/OperationCaseSection';
-import { usePermissions, useRecord, useSyncStatus } from '@/sync';
+import { usePermissions, useRecord, useSyncStatusField } from '@/sync';
 
 import { useDeleteRecord } from './hooks/useDeleteRecord';
 import { useDisplayedResult, useIsLocked } from './hooks/useDisplayedResult';
@@ -33,7 +33,7 @@ import { ResultSummary } from './sections/ResultSummary';
 export function OperationEditorScreen({ route }: ScreenProps<'OperationEditor'>) {
   const { projectId, operationId } = route.params;
   const { t } = useTranslation('operations');
-  const { isDownloading } = useSyncStatus();
+  const isDownloading = useSyncStatusField('isDownloading');
   const project = useRecord('project', projectId);
   const operation = useRecord('operation', operationId);
   const isLocked = useIsLocked(operation);

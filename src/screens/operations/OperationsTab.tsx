@@ -12,17 +12,18 @@ import {
   VirtualList,
 } from '@/components';
 import { useFormat } from '@/i18n';
-import { usePermissions, useRecords, useReferenceData, useSyncStatus } from '@/sync';
+import { usePermissions, useRecords, useReferenceData, useSyncStatusField } from '@/sync';
 
 import { useOperationEvaluator } from './hooks/useOperationEvaluator';
 import { OperationCard } from './sections/OperationCard';
+import { OperationTotals } from './sections/OperationTotals';
 
 export function OperationsTab({ project }: { project: Project }) {
   const { t } = useTranslation('operations');
   const format = useFormat();
   const navigation = useNavigation();
   const { canEdit } = usePermissions();
-  const { isDownloading } = useSyncStatus();
+  const isDownloading = useSyncStatusField('isDownloading');
   const { checkedUntil } = useReferenceData();
   const operations = useRecords('operation', { projectId: project.id });
   const evaluate = useOperationEvaluator(project.id);
@@ -52,17 +53,19 @@ export function OperationsTab({ project }: { project: Project }) {
   return (
     <VirtualList
       data={[...operations].sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1))}
-      maxColumnCount={2}
       renderItem={(operation) => (
         <OperationCard operation={operation} evaluation={evaluate(operation)} />
       )}
       header={
-        <Row justify="space-between" wrap>
-          <Text variant="heading" role="heading">
-            {t('tab.count', { count: operations.length })}
-          </Text>
-          {canEdit && <Button {...addAction} />}
-        </Row>
+        <>
+          <OperationTotals operations={operations} />
+          <Row justify="space-between" wrap>
+            <Text variant="heading" role="heading">
+              {t('tab.count', { count: operations.length })}
+            </Text>
+            {canEdit && <Button {...addAction} />}
+          </Row>
+        </>
       }
       footer={
         <Text variant="caption" tone="muted">

@@ -7,8 +7,10 @@ export const operations = {
     emptyViewerMessage: 'No works have been recorded for this project.',
     count_one: '{{count}} operation',
     count_other: '{{count}} operations',
-    signedOn: 'Signed {{date}}',
-    notSigned: 'Not signed yet',
+    eligible: 'Compliant',
+    eligibleCaption: 'Every criterion passes',
+    drafts: 'Drafts',
+    draftsCaption: 'To complete or fix',
     noVolume: 'Volume to complete',
   },
   editor: {

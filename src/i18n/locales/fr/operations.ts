@@ -9,8 +9,10 @@ export const operations: typeof english = {
     emptyViewerMessage: 'Aucuns travaux ne sont enregistrés pour ce chantier.',
     count_one: '{{count}} opération',
     count_other: '{{count}} opérations',
-    signedOn: 'Signée le {{date}}',
-    notSigned: 'Pas encore signée',
+    eligible: 'Conformes',
+    eligibleCaption: 'Tous critères respectés',
+    drafts: 'Brouillons',
+    draftsCaption: 'À compléter ou corriger',
     noVolume: 'Volume à compléter',
   },
   editor: {

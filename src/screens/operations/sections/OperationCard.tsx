@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { OperationSummary } from '@/api/records';
-import { Card, getStatusColor, Row, Stack, StatusChip, Tag, Text } from '@/components';
+import { Card, Divider, getStatusColor, Row, Stack, StatusChip, Tag, Text } from '@/components';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { getOperationValue } from '@/domain/batch/amounts';
+import { isAwaitingWorks, listFailures } from '@/domain/cee/explanations';
 import { findDisplaySheet } from '@/domain/cee/sheets';
 import { getToday } from '@/domain/dates';
 import { getPipelineColumn } from '@/domain/pipeline/columns';
 import { useFormat } from '@/i18n';
 import { useRecords, useReferenceData } from '@/sync';
 
+import { useCriterionText } from '../hooks/useCriterionText';
 import { useIsLocked } from '../hooks/useDisplayedResult';
 import type { LiveEvaluation } from '../hooks/useOperationEvaluator';
 import { useOperationPrices } from '../hooks/useOperationPrices';
 import { useSheetText } from '../hooks/useSheetText';
+import { OperationFacts } from './OperationFacts';
 import { ProgressTags } from './ProgressTags';
 
 interface OperationCardProps {
@@ -33,15 +35,11 @@ export function OperationCard({ operation, evaluation }: OperationCardProps) {
   const [application] = useRecords('grantApplication', { operationId: id });
   const isSettled = useIsLocked(operation) || operation.isRejected;
   const status = getPipelineColumn(operation);
-  const signature = signedAt
-    ? t('tab.signedOn', { date: format.date(signedAt) })
-    : t('tab.notSigned');
 
   return (
     <Card
       stripColor={getStatusColor('operation', status)}
       onPress={() => navigation.navigate('OperationEditor', { projectId, operationId: id })}
-      style={styles.card}
       testID="operation-card"
     >
       <Row align="flex-start">
@@ -52,13 +50,17 @@ export function OperationCard({ operation, evaluation }: OperationCardProps) {
             </Text>
             <PendingMark entity="operation" id={id} />
           </Row>
-          <Text variant="strong">{sheet ? localize(sheet.details.title) : sheetCode}</Text>
-          <Text variant="detail" tone="muted">
-            {reference ? `${reference} · ${signature}` : signature}
-          </Text>
+          <Text variant="heading">{sheet ? localize(sheet.details.title) : sheetCode}</Text>
+          {!!reference && (
+            <Text variant="detail" tone="muted">
+              {reference}
+            </Text>
+          )}
         </Stack>
         <OperationFigures operation={operation} />
       </Row>
+      <OperationFacts operation={operation} />
+      <Divider />
       <Row gap="sm" wrap>
         <StatusChip kind="operation" status={status} />
         {evaluation && !isSettled && (
@@ -71,7 +73,21 @@ export function OperationCard({ operation, evaluation }: OperationCardProps) {
           <Tag label={`${t('grants:title')} · ${t(`common:status.grant.${application.status}`)}`} />
         )}
       </Row>
+      {evaluation && !isSettled && <FirstFailure evaluation={evaluation} />}
     </Card>
+  );
+}
+
+function FirstFailure({ evaluation }: { evaluation: LiveEvaluation }) {
+  const describeCriterion = useCriterionText(evaluation);
+  const [failure] = listFailures(evaluation.result);
+  if (!failure || isAwaitingWorks(evaluation.result)) return null;
+  const { title, reason } = describeCriterion(failure);
+  return (
+    <Text variant="detail" tone="secondary">
+      <Text variant="label">{title}</Text>
+      {` · ${reason}`}
+    </Text>
   );
 }
 
@@ -97,7 +113,3 @@ function OperationFigures({ operation }: { operation: OperationSummary }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
-});
