@@ -5173,6 +5173,7 @@ components:
         - wall
         - opening
         - face
+        - terrace
         - panel
         - zone
     ProposalShape:

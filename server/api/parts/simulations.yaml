@@ -119,7 +119,7 @@ components:
         annualKWh: { type: number, format: double, minimum: 0, maximum: 200000000 }
     ProposalShapeKind:
       type: string
-      enum: [ shadow, wall, opening, face, panel, zone ]
+      enum: [ shadow, wall, opening, face, terrace, panel, zone ]
     ProposalShape:
       description: Polygons that share a fill.
       type: object

@@ -26,6 +26,7 @@ var shapeStyles = map[api.ProposalShapeKind]shapeStyle{
 	api.ProposalShapeKindWall:    {rgbColor{185, 178, 166}, rgbColor{251, 247, 239}, "#B8AC9A"},
 	api.ProposalShapeKindOpening: {rgbColor{51, 70, 95}, rgbColor{84, 110, 143}, "#FFFFFF"},
 	api.ProposalShapeKindFace:    {rgbColor{122, 59, 40}, rgbColor{222, 128, 86}, "#8F4325"},
+	api.ProposalShapeKindTerrace: {rgbColor{140, 147, 158}, rgbColor{196, 202, 211}, "#6B7280"},
 	api.ProposalShapeKindPanel:   {rgbColor{16, 28, 54}, rgbColor{24, 48, 98}, "#9FB0C8"},
 	api.ProposalShapeKindZone:    {rgbColor{92, 72, 190}, rgbColor{92, 72, 190}, "#5C48BE"},
 }

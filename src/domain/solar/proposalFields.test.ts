@@ -38,6 +38,14 @@ describe('buildProposalFields', () => {
     expect(shapes.find((shape) => shape.kind === 'panel')?.polygons).toHaveLength(10);
   });
 
+  test('draws a flat roof as a terrace', () => {
+    const study = computeReadyStudy({}, { faces: [createSouthFace({ tilt: 0 })] });
+
+    const kinds = buildProposalFields(study)!.content.planView.shapes.map((shape) => shape.kind);
+
+    expect(kinds.slice(-2)).toEqual(['terrace', 'panel']);
+  });
+
   test('gives the plan its true scale', () => {
     const { shapes, unitsPerMetre } = buildProposalFields(computeReadyStudy())!.content.planView;
 

@@ -35,11 +35,11 @@ function limitPanelCount(models: readonly FaceModel[]): readonly FaceModel[] {
 /** The panels of a face follow each other and never overlap, so they share one shape. */
 function groupShapes(polygons: RoofPolygon[], toView: (point: Point2) => Point2): ProposalShape[] {
   const shapes: ProposalShape[] = [];
-  for (const { kind, intensity, points } of polygons) {
+  for (const { kind, isTerrace, intensity, points } of polygons) {
     const coordinates = points.map(toView).flatMap(({ x, y }) => [x, y]);
     const previous = shapes[shapes.length - 1];
     if (kind === 'panel' && previous?.kind === 'panel') previous.polygons.push(coordinates);
-    else shapes.push({ kind, intensity, polygons: [coordinates] });
+    else shapes.push({ kind: isTerrace ? 'terrace' : kind, intensity, polygons: [coordinates] });
   }
   return shapes;
 }

@@ -46,7 +46,7 @@
 </svg>
 {{end}}
 </div>
-<p class="legend"><span><i class="panel"></i>Panneaux</span><span><i class="roof"></i>Toiture</span>{{if .Roof.HasShade}}<span><i class="shade"></i>Zone d’ombre</span>{{end}}</p>
+<p class="legend"><span><i class="panel"></i>Panneaux</span>{{if .Roof.HasShade}}<span><i class="shade"></i>Zone d’ombre</span>{{end}}</p>
 {{template "faceTable" .Roof.FirstTable}}
 {{template "footer" .}}
 </section>

@@ -50,7 +50,6 @@ text.marker { font-weight: 700; text-anchor: middle; fill: var(--navy); }
 .legend { display: flex; justify-content: center; gap: 5mm; font-size: 8pt; color: var(--muted); }
 i { display: inline-block; width: 2.4mm; height: 2.4mm; margin-right: 1.5mm; border-radius: .6mm; }
 i.panel { background: #183062; }
-i.roof { background: #DE7C52; }
 i.shade { background: #A8688A; }
 i.consumption { width: 4mm; height: .6mm; vertical-align: middle; background: var(--navy); }
 .self { background: var(--orange); fill: var(--orange); }
