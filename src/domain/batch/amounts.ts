@@ -19,6 +19,15 @@ export function getVolumeValue(cumac: Big.BigSource, pricePerMWhc: string): Big 
   return Big(cumac).times(MWH_PER_KWH).times(pricePerMWhc);
 }
 
+/** In kWh cumac. */
+export type ClassVolumes = Record<Operation['certificateClass'], number>;
+
+/** Returns euros, unrounded. */
+export function getVolumesValue({ standard, precarity }: ClassVolumes, prices: PartyPrices): Big {
+  const standardValue = getVolumeValue(standard, getClassPrice('standard', prices));
+  return standardValue.plus(getVolumeValue(precarity, getClassPrice('precarity', prices)));
+}
+
 /** Rounds half up to the cent. Like the API, it writes no trailing zero. */
 export function roundAmount(amount: Big): string {
   return amount.round(2, Big.roundHalfUp).toFixed();

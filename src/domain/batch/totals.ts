@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { Batch, Operation, Settlement } from '@/api/generated/schema';
 
-import { getClassPrice, getVolumeValue, roundAmount } from './amounts';
+import { getVolumesValue, roundAmount, type ClassVolumes } from './amounts';
 import type { PartyPrices } from './types';
 import { getBatchStatus } from './status';
 
@@ -23,15 +23,12 @@ export function sumCumac(operations: readonly Member[]): number {
   return operations.reduce((sum, { finalCumac }) => sum + Number(finalCumac ?? 0), 0);
 }
 
-function getPayableValue(
-  operations: readonly Member[],
-  certificateClass: Member['certificateClass'],
-  prices: PartyPrices,
-): Big {
-  const payableOperations = operations.filter(
-    (operation) => operation.certificateClass === certificateClass && !operation.isRejected,
-  );
-  return getVolumeValue(sumCumac(payableOperations), getClassPrice(certificateClass, prices));
+function sumByClass(operations: readonly Member[]): ClassVolumes {
+  const volumes = { standard: 0, precarity: 0 };
+  for (const { certificateClass, finalCumac } of operations) {
+    volumes[certificateClass] += Number(finalCumac ?? 0);
+  }
+  return volumes;
 }
 
 /** Rejected operations count in the volumes, but not in `expectedAmount`. */
@@ -39,19 +36,15 @@ export function computeBatchTotals(
   operations: readonly Member[],
   prices: PartyPrices,
 ): BatchTotals {
-  const totalCumac = sumCumac(operations);
-  const precarityCumac = sumCumac(
-    operations.filter(({ certificateClass }) => certificateClass === 'precarity'),
-  );
-  const standardValue = getPayableValue(operations, 'standard', prices);
-  const precarityValue = getPayableValue(operations, 'precarity', prices);
+  const volumes = sumByClass(operations);
+  const payableVolumes = sumByClass(operations.filter(({ isRejected }) => !isRejected));
   return {
     operationCount: operations.length,
-    totalCumac: String(totalCumac),
-    standardCumac: String(totalCumac - precarityCumac),
-    precarityCumac: String(precarityCumac),
+    totalCumac: String(volumes.standard + volumes.precarity),
+    standardCumac: String(volumes.standard),
+    precarityCumac: String(volumes.precarity),
     rejectedCumac: String(sumCumac(operations.filter(({ isRejected }) => isRejected))),
-    expectedAmount: roundAmount(standardValue.plus(precarityValue)),
+    expectedAmount: roundAmount(getVolumesValue(payableVolumes, prices)),
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   filterOperations,
   listSignatureMonths,
+  sortBySignature,
   summarizePipeline,
   type PipelineLookups,
   type PipelineOperation,
@@ -114,4 +115,15 @@ it('lists each signature month once, newest first', () => {
     '2027-01',
     '2026-11',
   ]);
+});
+
+it('sorts by newest signature, then newest creation, with unsigned operations last', () => {
+  const expected = [
+    { signedAt: '2027-01-05', createdAt: '2026-12-01T09:00:00Z' },
+    { signedAt: '2026-11-02', createdAt: '2026-12-03T09:00:00Z' },
+    { signedAt: '2026-11-02', createdAt: '2026-12-02T09:00:00Z' },
+    { signedAt: null, createdAt: '2026-12-04T09:00:00Z' },
+  ];
+
+  expect(sortBySignature([...expected].reverse())).toEqual(expected);
 });

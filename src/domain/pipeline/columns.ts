@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import type { Batch, Operation } from '@/api/generated/schema';
-import { getClassPrice, getVolumeValue, roundAmount } from '@/domain/batch/amounts';
+import { getVolumesValue, roundAmount, type ClassVolumes } from '@/domain/batch/amounts';
 import { compareDates } from '@/domain/batch/ordering';
 import type { PartyPrices } from '@/domain/batch/types';
 
@@ -58,7 +58,7 @@ export function getPipelineColumn({
 }
 
 /** An operation without a party of its own takes that of its batch. */
-export function getOperationPartyId(
+function getOperationPartyId(
   { obligatedPartyId, batchId }: Pick<Operation, 'obligatedPartyId' | 'batchId'>,
   { batchesById }: Pick<PipelineLookups, 'batchesById'>,
 ): string | null {
@@ -81,7 +81,8 @@ export function filterOperations<Member extends PipelineOperation>(
   operations: readonly Member[],
   { obligatedPartyId, contractorId, month }: PipelineFilter,
   lookups: PipelineLookups,
-): Member[] {
+): readonly Member[] {
+  if (obligatedPartyId === null && contractorId === null && month === null) return operations;
   return operations.filter(
     (operation) =>
       (contractorId === null || operation.contractorId === contractorId) &&
@@ -94,8 +95,8 @@ function summarizeColumn<Member extends PipelineOperation>(
   operations: Member[],
   lookups: PipelineLookups,
 ): ColumnSummary<Member> {
-  // Whole kWh add up exactly as numbers, which leaves one decimal product per distinct price.
-  const cumacByPrice = new Map<string, number>();
+  // Whole kWh add up exactly as numbers, which leaves two decimal products per price list.
+  const volumesByPrices = new Map<PartyPrices, ClassVolumes>();
   let totalCumac = 0;
   let unpricedCount = 0;
   for (const operation of operations) {
@@ -103,18 +104,22 @@ function summarizeColumn<Member extends PipelineOperation>(
     const cumac = Number(operation.finalCumac);
     totalCumac += cumac;
     const prices = getOperationPrices(operation, lookups);
-    if (prices) {
-      const price = getClassPrice(operation.certificateClass, prices);
-      cumacByPrice.set(price, (cumacByPrice.get(price) ?? 0) + cumac);
-    } else {
+    if (!prices) {
       unpricedCount += 1;
+      continue;
     }
+    let volumes = volumesByPrices.get(prices);
+    if (!volumes) {
+      volumes = { standard: 0, precarity: 0 };
+      volumesByPrices.set(prices, volumes);
+    }
+    volumes[operation.certificateClass] += cumac;
   }
-  const amount = [...cumacByPrice].reduce(
-    (sum, [price, cumac]) => sum.plus(getVolumeValue(cumac, price)),
+  const amount = [...volumesByPrices].reduce(
+    (sum, [prices, volumes]) => sum.plus(getVolumesValue(volumes, prices)),
     Big(0),
   );
-  const isUnknown = unpricedCount > 0 && cumacByPrice.size === 0;
+  const isUnknown = unpricedCount > 0 && volumesByPrices.size === 0;
   return { operations, totalCumac, amount: isUnknown ? null : roundAmount(amount), unpricedCount };
 }
 
@@ -147,8 +152,18 @@ export function listSignatureMonths(operations: readonly Pick<Operation, 'signed
 export function sortBySignature<Member extends Pick<Operation, 'signedAt' | 'createdAt'>>(
   operations: readonly Member[],
 ): Member[] {
-  return [...operations].sort(
-    (left, right) =>
-      compareDates(right.signedAt, left.signedAt) || compareDates(right.createdAt, left.createdAt),
+  // Grouping by date first needs a fraction of the comparisons that one sort of the list does.
+  const operationsByDate = new Map<string, Member[]>();
+  for (const operation of operations) {
+    const date = operation.signedAt ?? '';
+    const group = operationsByDate.get(date);
+    if (group) group.push(operation);
+    else operationsByDate.set(date, [operation]);
+  }
+  const dates = [...operationsByDate.keys()].sort().reverse();
+  return dates.flatMap((date) =>
+    (operationsByDate.get(date) ?? []).sort((left, right) =>
+      compareDates(right.createdAt, left.createdAt),
+    ),
   );
 }

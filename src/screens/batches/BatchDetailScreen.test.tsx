@@ -94,9 +94,8 @@ describe('an open batch', () => {
     await renderBatch(records);
 
     await pressButton('Close batch');
-    expect(
-      screen.getByRole('button', { name: /Martin · OP-000002.*in the future/ }),
-    ).toBeOnTheScreen();
+    const blocker = screen.getByRole('button', { name: 'Martin · OP-000002' });
+    expect(blocker).toHaveTextContent(/Completion date is in the future/);
     await pressButton('Remove from batch (1)');
 
     await expectText('batch-total', /545,400/);
