@@ -36,7 +36,9 @@ interface EditContext {
 type CreateEdit = (context: EditContext) => MutationInput | undefined;
 
 const createProject: CreateEdit = ({ random, marker }) => {
-  const fields = { ...PROJECT_FIELDS, clientName: marker };
+  // Some projects share an address, so that an edit to one re-evaluates the other's operations.
+  const address = `${random.nextInteger(1, 200)} rue Paul Bert`;
+  const fields = { ...PROJECT_FIELDS, clientName: marker, address };
   return { action: 'create', entity: 'project', id: random.nextUuid(), fields };
 };
 

@@ -49,7 +49,8 @@ export const sync = {
   },
   device: {
     title: 'Available offline',
-    description: 'Everything works without a connection, except closing and exporting a batch.',
+    description:
+      'You can read and edit these without a network. Closing a batch, exporting and importing files need a connection.',
     project: 'Projects',
     operation: 'Operations',
     batch: 'Batches',

@@ -34,7 +34,7 @@ export const sync: typeof english = {
     needs_attention:
       'Certaines de vos modifications n’ont pas été appliquées. Votre saisie est conservée ci-dessous.',
   },
-  lastSynced: 'Dernière synchronisation : {{time}}',
+  lastSynced: 'Synchronisé le {{time}}',
   download: {
     title: 'Préparation de l’appareil',
     message:
@@ -53,7 +53,8 @@ export const sync: typeof english = {
   },
   device: {
     title: 'Disponible hors ligne',
-    description: 'Tout fonctionne sans réseau, sauf la clôture et l’export d’un lot.',
+    description:
+      'Ces données se consultent et se modifient sans réseau. La clôture d’un lot, les exports et l’import de fichiers demandent une connexion.',
     project: 'Chantiers',
     operation: 'Opérations',
     batch: 'Lots',
