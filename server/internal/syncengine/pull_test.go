@@ -101,7 +101,7 @@ func TestSnapshotIgnoresACommitMadeDuringAPage(t *testing.T) {
 	device := newAdminDevice(t)
 
 	err := device.database.WithTenantSnapshot(t.Context(), device.tenant, func(tx *store.Tx) error {
-		_, err := device.engine.ReadRecord(tx, api.EntityNameProject, device.insertProject())
+		_, err := device.engine.readRecord(tx, api.EntityNameProject, device.insertProject())
 		return err
 	})
 

@@ -35,7 +35,7 @@ func (e *Engine) WriteRecord(ctx context.Context, tenant store.Tenant, write Wri
 		if err := w.recomputeDerivedFields(); err != nil || write.Action == api.MutationActionDelete {
 			return err
 		}
-		record, err = e.ReadRecord(tx, write.Entity, write.ID)
+		record, err = e.readRecord(tx, write.Entity, write.ID)
 		return err
 	})
 	if err != nil {
@@ -48,14 +48,14 @@ func (e *Engine) WriteRecord(ctx context.Context, tenant store.Tenant, write Wri
 // GetRecord returns one record in the wire format.
 func (e *Engine) GetRecord(ctx context.Context, tenant store.Tenant, name api.EntityName, id uuid.UUID) (record json.RawMessage, err error) {
 	err = e.dependencies.Store.WithTenantSnapshot(ctx, tenant, func(tx *store.Tx) error {
-		record, err = e.ReadRecord(tx, name, id)
+		record, err = e.readRecord(tx, name, id)
 		return err
 	})
 	return record, err
 }
 
-// ReadRecord is GetRecord inside the caller's tenant transaction.
-func (e *Engine) ReadRecord(tx *store.Tx, name api.EntityName, id uuid.UUID) (json.RawMessage, error) {
+// readRecord is GetRecord inside the caller's tenant transaction.
+func (e *Engine) readRecord(tx *store.Tx, name api.EntityName, id uuid.UUID) (json.RawMessage, error) {
 	entity, err := e.getEntity(name)
 	if err != nil {
 		return nil, err
