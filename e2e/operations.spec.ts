@@ -27,6 +27,12 @@ async function openOperationsTab(
   return new OperationsPage(page);
 }
 
+async function openAttic(page: Page, account: DevAccount) {
+  const attic = await createAtticOperation(account, (await createProject(account)).id);
+  await openApp(page, account, getOperationPath(attic));
+  return new OperationsPage(page);
+}
+
 test('a heat pump gets the same volume in the editor and on the server', async ({
   page,
   account,
@@ -63,9 +69,7 @@ test('attic works pass from the ninth day after a signature on the first', async
   page,
   account,
 }) => {
-  const attic = await createAtticOperation(account, (await createProject(account)).id);
-  await openApp(page, account, getOperationPath(attic));
-  const operations = new OperationsPage(page);
+  const operations = await openAttic(page, account);
 
   await operations.fillDates({ worksStartedAt: '2026-12-08' });
   await expect(operations.failures).toHaveText([/Works may start on 9 Dec 2026 at the earliest/]);
@@ -77,9 +81,7 @@ test('the signature date selects the version and keeps the parameters', async ({
   page,
   account,
 }) => {
-  const attic = await createAtticOperation(account, (await createProject(account)).id);
-  await openApp(page, account, getOperationPath(attic));
-  const operations = new OperationsPage(page);
+  const operations = await openAttic(page, account);
 
   await operations.fillDates({ signedAt: '2027-05-01' });
   await expect(operations.failures).toHaveText([/No sheet version valid on this date/]);
@@ -108,8 +110,7 @@ test('a contractor added from the editor is checked on the signature date', asyn
   page,
   account,
 }) => {
-  const attic = await createAtticOperation(account, (await createProject(account)).id);
-  await openApp(page, account, getOperationPath(attic));
+  const operations = await openAttic(page, account);
 
   await getButton(page, 'New contractor').click();
   await fillFields(page, { 'Company name': 'Isolation du Rhône', SIREN: '123 456 782' });
@@ -123,7 +124,7 @@ test('a contractor added from the editor is checked on the signature date', asyn
   await getButton(page, 'Done').click();
   await getButton(page.getByRole('dialog').last(), 'Save').click();
 
-  await expect(new OperationsPage(page).failures).toHaveText([
+  await expect(operations.failures).toHaveText([
     /On 1 Dec 2026 the contractor holds no qualification/,
   ]);
 });

@@ -15,11 +15,10 @@ func (s *server) GetReferenceData(c fiber.Ctx, params api.GetReferenceDataParams
 	}
 	bundle := referencedata.GetBundle()
 	etag := `"` + bundle.Checksum + `"`
-	c.Set(fiber.HeaderETag, etag)
-	// A proxy that compresses the body prefixes the ETag with W/.
+	// The ETag is weak, because the compressed and the plain body share it.
+	c.Set(fiber.HeaderETag, "W/"+etag)
 	if params.IfNoneMatch != nil && strings.Contains(*params.IfNoneMatch, etag) {
 		return c.Status(fiber.StatusNotModified).Send(nil)
 	}
-	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSON)
-	return c.Send(bundle.JSON)
+	return sendCompressedJSON(c, bundle.JSON)
 }

@@ -29,20 +29,6 @@ type Project struct {
 	Status           api.ProjectStatus `gorm:"default:lead"`
 }
 
-// Sheet is an organisation's version of a standardised operation sheet.
-type Sheet struct {
-	Record
-	Code             string
-	Version          string
-	ValidFrom        clock.Date
-	ValidTo          *clock.Date
-	Params           JSON
-	ForfaitTable     JSON
-	Criteria         JSON
-	PrecarityFactors JSON
-	Details          JSON
-}
-
 // ReferenceOverride is an organisation's replacement for one row of a bundled table.
 type ReferenceOverride struct {
 	Record
@@ -95,16 +81,4 @@ type Operation struct {
 	RejectionReason      *string
 	ResubmittedFromID    *uuid.UUID
 	Snapshot             JSON
-}
-
-// GrantApplication is the MaPrimeRénov' application of an operation.
-type GrantApplication struct {
-	Record
-	OperationID       uuid.UUID
-	ProjectID         uuid.UUID
-	ApplicationNumber *string
-	Status            api.GrantStatus `gorm:"default:draft"`
-	SubmittedAt       *clock.Date
-	Amount            *decimal.Decimal
-	PaidAt            *clock.Date
 }

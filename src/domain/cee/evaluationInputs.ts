@@ -7,7 +7,7 @@ type RelatedOperation = Pick<Operation, 'id' | 'projectId' | 'sheetCode' | 'isRe
 export type LinkedOperation = OperationInput & RelatedOperation & Pick<Operation, 'contractorId'>;
 
 /** Must hold every project that shares an address with an evaluated one, and their operations. */
-export interface CaseRecords {
+interface CaseRecords {
   projects: readonly (ProjectInput & AddressedProject & Pick<Project, 'id'>)[];
   operations: readonly RelatedOperation[];
   contractors: readonly Pick<Contractor, 'id' | 'qualifications'>[];

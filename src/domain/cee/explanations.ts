@@ -13,7 +13,7 @@ import type { Calculation } from './evaluateOperation';
 import { isInPeriod } from './periods';
 import type { OperationResult } from './types';
 
-export interface MissedRule {
+interface MissedRule {
   rule: FactorRule;
   unmetConditions: Condition[];
 }

@@ -34,7 +34,7 @@ const MAX_OFFER_DELAY_DAYS = 14;
 /** Pass or fail, a warning when a value is missing, or undefined when the rule does not apply. */
 type Outcome = boolean | WarningCode | undefined;
 
-export interface FileChecks {
+interface FileChecks {
   results: CriterionResult[];
   warnings: OperationWarning[];
 }

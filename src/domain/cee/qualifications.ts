@@ -4,8 +4,8 @@ import { countDaysBetween } from '@/domain/dates';
 /** The categories of décret 2014-812, article 1, that the bundled sheets cite. */
 export const RGE_CATEGORIES = [2, 3, 4, 5, 6, 8, 9, 10, 11, 12, 13, 14, 15] as const;
 
-export type RgeCategory = (typeof RGE_CATEGORIES)[number];
-export type QualificationState = 'upcoming' | 'valid' | 'expiring' | 'expired';
+type RgeCategory = (typeof RGE_CATEGORIES)[number];
+type QualificationState = 'upcoming' | 'valid' | 'expiring' | 'expired';
 
 const EXPIRY_NOTICE_DAYS = 60;
 

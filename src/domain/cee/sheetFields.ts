@@ -6,7 +6,7 @@ import type {
 } from '@/api/generated/schema';
 import { INCOME_BRACKETS } from '@/domain/geography/incomeBrackets';
 
-export type FieldType = ParameterType | 'date';
+type FieldType = ParameterType | 'date';
 
 /** A field that conditions can read: a parameter, or a fact about the project or the dates. */
 export interface SheetField extends Pick<ParameterDefinition, 'unit' | 'minimum' | 'maximum'> {
@@ -26,7 +26,7 @@ export const CONTEXT_FIELDS = [
   { name: 'completedAt', type: 'date' },
 ] as const satisfies readonly SheetField[];
 
-export type ContextFieldName = (typeof CONTEXT_FIELDS)[number]['name'];
+type ContextFieldName = (typeof CONTEXT_FIELDS)[number]['name'];
 
 export function isContextField(name: string): name is ContextFieldName {
   return CONTEXT_FIELDS.some((field) => field.name === name);

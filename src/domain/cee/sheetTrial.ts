@@ -2,7 +2,7 @@ import type { Project, ReferenceData, SheetDefinition } from '@/api/generated/sc
 
 import { evaluateOperation } from './evaluateOperation';
 import { isFileCriterion } from './fileCriteria';
-import { resolveParameterForm } from './operationDraft';
+import { resolveParameterForm } from './resolveParameterForm';
 import type { EvaluationInput } from './types';
 
 /** The context of the trial, plus the form values of the sheet's parameters. */

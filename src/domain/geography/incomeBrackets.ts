@@ -16,7 +16,7 @@ export interface Household {
   referenceIncome: string;
 }
 
-export interface BracketProposal {
+interface BracketProposal {
   bracket: IncomeBracket;
   tableYear: number;
 }

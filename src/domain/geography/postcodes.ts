@@ -2,7 +2,7 @@ import type { Departement, ReferenceData } from '@/api/generated/schema';
 
 type Geography = Pick<ReferenceData, 'departements' | 'postcodeExceptions'>;
 
-export interface DepartementCandidate {
+interface DepartementCandidate {
   departement: Departement;
   /** The communes that lie in this departement although the postcode has another prefix. */
   communes: string[];
@@ -40,7 +40,7 @@ export function listPostcodeDepartements(
   return exception.isShared ? [...prefixCandidates, ...exceptionCandidates] : exceptionCandidates;
 }
 
-export type DepartementResolution =
+type DepartementResolution =
   | { departement: Departement; error?: undefined }
   | {
       departement?: undefined;

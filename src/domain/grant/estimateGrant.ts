@@ -37,7 +37,7 @@ export interface GrantFigures {
   amount: string;
 }
 
-export type GrantEstimate =
+type GrantEstimate =
   { figures: GrantFigures; refusal?: undefined } | { figures?: undefined; refusal: GrantRefusal };
 
 type GrantData = Pick<ReferenceData, 'grant' | 'grantLimits'>;

@@ -12,9 +12,9 @@ export const grants = {
     cap: 'Cap: {{rate}} × {{expense}} − {{premium}} of CEE premium',
     isCapped:
       'The grant and the CEE premium together may not exceed {{rate}} of the eligible expense, so the flat amount is reduced.',
-    isIncomplete: 'Enter the cost of works and the CEE premium: they can reduce the grant.',
+    isIncomplete: 'The cost of works or the CEE premium is missing. Either can reduce the grant.',
     rulesDate:
-      'Rules for a submission on {{date}}, checked up to {{checkedUntil}}. For owners only.',
+      'Rules for a submission on {{date}}, checked up to {{checkedUntil}}. For owners who apply before works start.',
   },
   refusals: {
     not_funded: 'MaPrimeRénov’ does not fund this measure on its own.',

@@ -14,9 +14,10 @@ export const grants: typeof english = {
     cap: 'Écrêtement : {{rate}} × {{expense}} − {{premium}} de prime CEE',
     isCapped:
       'L’aide et la prime CEE ne peuvent dépasser ensemble {{rate}} de la dépense éligible : le forfait est donc écrêté.',
-    isIncomplete: 'Renseignez le coût des travaux et la prime CEE : ils peuvent réduire l’aide.',
+    isIncomplete:
+      'Le coût des travaux ou la prime CEE manque : l’un comme l’autre peut réduire l’aide.',
     rulesDate:
-      'Règles pour un dépôt le {{date}}, vérifiées jusqu’au {{checkedUntil}}. Réservé aux propriétaires.',
+      'Règles pour un dépôt le {{date}}, vérifiées jusqu’au {{checkedUntil}}. Pour les propriétaires, sur demande déposée avant les travaux.',
   },
   refusals: {
     not_funded: 'MaPrimeRénov’ ne finance pas ce geste seul.',

@@ -10,7 +10,7 @@ import { useListText } from './useListText';
 import type { LiveEvaluation } from './useOperationEvaluator';
 import { useSheetText } from './useSheetText';
 
-export interface CriterionText {
+interface CriterionText {
   title: string;
   /** Present when the criterion fails. */
   reason?: string;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Project } from '@/api/generated/schema';
 import type { OperationSummary } from '@/api/records';
 import type { LinkedOperation } from '@/domain/cee/evaluationInputs';
-import { resolveParameterForm } from '@/domain/cee/operationDraft';
+import { resolveParameterForm } from '@/domain/cee/resolveParameterForm';
 import {
   createParameterRules,
   listUnreadableFields,

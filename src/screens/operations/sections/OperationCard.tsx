@@ -28,7 +28,6 @@ interface OperationCardProps {
 export function OperationCard({ operation, evaluation }: OperationCardProps) {
   const { id, projectId, sheetCode, sheetVersion, signedAt, reference } = operation;
   const { t } = useTranslation(['operations', 'grants', 'common']);
-  const format = useFormat();
   const navigation = useNavigation();
   const sheet = findDisplaySheet(useReferenceData().sheets, sheetCode, signedAt ?? getToday());
   const { localize } = useSheetText(sheet);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ParameterDefinition } from '@/api/generated/schema';
 import { Field, Grid, NumberInput, PillField, SelectField, Stack } from '@/components';
 import type { FieldValue } from '@/domain/cee/conditions';
-import type { ParameterForm } from '@/domain/cee/operationDraft';
+import type { ParameterForm } from '@/domain/cee/resolveParameterForm';
 import { getParameterFieldName } from '@/domain/cee/parameterForm';
 import { isNumericField } from '@/domain/cee/sheetFields';
 import { useFormat } from '@/i18n';

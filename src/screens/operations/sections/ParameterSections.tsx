@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components';
 import { isBonusParameter } from '@/domain/cee/explanations';
-import type { ParameterForm } from '@/domain/cee/operationDraft';
+import type { ParameterForm } from '@/domain/cee/resolveParameterForm';
 
 import { ParameterFields } from './ParameterFields';
 
