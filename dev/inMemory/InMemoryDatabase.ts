@@ -11,7 +11,7 @@ import type { AnyRecord } from '@/sync/store/types';
 import { createAuditEntries, type AuditOrigin } from './auditEntries';
 
 /** The latest change of a record. `record` is null after its deletion. */
-export interface RecordVersion {
+interface RecordVersion {
   entity: EntityName;
   id: string;
   version: number;
@@ -24,7 +24,7 @@ export interface FieldEdit {
   deviceId: string;
 }
 
-export interface DatabaseState {
+interface DatabaseState {
   version: number;
   /** By `getRecordKey`, in version order. */
   recordVersions: Map<string, RecordVersion>;

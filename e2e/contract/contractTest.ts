@@ -1,5 +1,4 @@
 import { test as baseTest } from '@playwright/test';
-import { WebSocket as NodeWebSocket } from 'ws';
 
 import { createHttpApiClient } from '@/api/createHttpApiClient';
 import type { Role } from '@/api/generated/schema';
@@ -7,6 +6,7 @@ import type { Role } from '@/api/generated/schema';
 import { InMemoryApiClient } from '../../dev/inMemory/InMemoryApiClient';
 import { InMemoryServer } from '../../dev/inMemory/InMemoryServer';
 import { createInMemoryTokens } from '../../dev/inMemory/inMemoryTokens';
+import { createNodeSocket } from '../../dev/stack/createNodeSocket';
 import { DevAccount } from '../../dev/stack/DevAccount';
 import { createMemoryTokenStorage } from '../../dev/standIns/createMemoryTokenStorage';
 import { getStackAddresses } from '../support/stackAddresses';
@@ -32,7 +32,7 @@ async function createGoOrganisation(): Promise<AddMember> {
     const apiClient = createHttpApiClient({
       baseUrl: apiUrl,
       tokenStorage: createMemoryTokenStorage(tokens),
-      createSocket: (url) => new NodeWebSocket(url) as unknown as WebSocket,
+      createSocket: createNodeSocket,
     });
     return new ContractClient(apiClient, orgId, userId);
   };

@@ -1,12 +1,11 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-import { WebSocket as NodeWebSocket } from 'ws';
-
 import { createHttpApiClient } from '@/api/createHttpApiClient';
 import type { Mutation } from '@/api/generated/schema';
 import type { KeyValueStorage, TokenStorage } from '@/platform/types';
 import { SyncEngine } from '@/sync/engine/SyncEngine';
 
+import { createNodeSocket } from '../../dev/stack/createNodeSocket';
 import type { DevAccount } from '../../dev/stack/DevAccount';
 import { createManualConnectivity } from '../../dev/standIns/createManualConnectivity';
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
@@ -85,7 +84,7 @@ export class SimulatedDevice {
     const apiClient = createHttpApiClient({
       baseUrl: this.baseUrl,
       tokenStorage: createKillableTokenStorage(this.keychain, this.launch),
-      createSocket: (url) => new NodeWebSocket(url) as unknown as WebSocket,
+      createSocket: createNodeSocket,
     });
     apiClient.onSessionEnded((reason) => this.incidents.push(`session ended: ${reason}`));
     const engine = new SyncEngine({

@@ -11,7 +11,7 @@ import { MARKER_FIELDS } from './randomEdits';
 import type { ServerState } from './serverState';
 import type { SimulatedDevice } from './SimulatedDevice';
 
-export type EditOutcome = 'applied' | 'superseded' | 'failed';
+type EditOutcome = 'applied' | 'superseded' | 'failed';
 
 function indexById(records: (AnyRecord | undefined)[]): Record<string, unknown> {
   return Object.fromEntries(records.map((record) => [record?.id, record]));

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 
-import { WebSocket as NodeWebSocket, WebSocketServer } from 'ws';
+import { WebSocketServer, type WebSocket as NodeWebSocket } from 'ws';
 
+import { createNodeSocket } from '../../dev/stack/createNodeSocket';
 import { listenOnLoopback } from '../../dev/stack/processes';
 import { createMemoryTokenStorage } from '../../dev/standIns/createMemoryTokenStorage';
 import { createHttpApiClient } from './createHttpApiClient';
@@ -36,8 +37,12 @@ async function startClient(handler: Handler, timeoutMs?: number) {
   server = createServer(handler);
   const baseUrl = `http://127.0.0.1:${await listenOnLoopback(server)}`;
   const tokenStorage = createMemoryTokenStorage(OLD_TOKENS);
-  const createSocket = (url: string) => new NodeWebSocket(url) as unknown as WebSocket;
-  const client = createHttpApiClient({ baseUrl, tokenStorage, timeoutMs, createSocket });
+  const client = createHttpApiClient({
+    baseUrl,
+    tokenStorage,
+    timeoutMs,
+    createSocket: createNodeSocket,
+  });
   const onSessionEnded = jest.fn();
   client.onSessionEnded(onSessionEnded);
   return { client, tokenStorage, onSessionEnded, pull: () => client.sync.pullChanges({}) };

@@ -45,7 +45,6 @@ export type UpdateFields<E extends EntityName> = UpdateFieldsByEntity[E];
 
 export type OperationSummary = RecordSummary<'operation'>;
 export type ProposalSummary = RecordSummary<'proposal'>;
-export type SimulationSummary = RecordSummary<'simulation'>;
 
 export interface PropertySchema {
   type?: string;

@@ -1,13 +1,12 @@
 export { createId } from './createId';
 export type { SyncEngine } from './engine/SyncEngine';
-export type { DownloadProgress, SyncState, SyncStatus } from './engine/syncStatus';
+export type { DownloadProgress } from './engine/syncStatus';
 export * from './hooks/engineHooks';
 export * from './hooks/recordHooks';
 export { useAuditEntries } from './hooks/useAuditEntries';
 export { listChangedFields } from './listChangedFields';
 export type { FailedMutation, QueuedMutation } from './queue/types';
 export { mergeFields } from './rules/mergeFields';
-export type { ResolvedReferenceData } from './rules/resolveReferenceData';
 export { clearAccountData } from './storage/clearAccountData';
 export { useSyncEngine } from './SyncContext';
 export { SyncProvider } from './SyncProvider';

@@ -12,7 +12,7 @@ export interface AuditChunk {
   entryCount: number;
 }
 
-export interface AuditManifest {
+interface AuditManifest {
   epoch: string | null;
   /** Newest first. Together they hold an unbroken range of the log. */
   chunks: AuditChunk[];

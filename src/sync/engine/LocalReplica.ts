@@ -19,7 +19,7 @@ import { RecordView } from '../store/RecordView';
 import type { RecordReader } from '../store/types';
 import type { Account, Fields, MutationInput } from '../types';
 
-export interface LocalReplicaOptions {
+interface LocalReplicaOptions {
   account: Account;
   storage: AccountStorage;
   service: SyncService;

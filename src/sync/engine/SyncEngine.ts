@@ -23,7 +23,7 @@ import { MutationPusher } from './MutationPusher';
 import { RetryingJob } from './RetryingJob';
 import { createSyncStatus, type SyncStatus } from './syncStatus';
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   account: Account;
   apiClient: ApiClient;
   storage: KeyValueStorage;

@@ -3,7 +3,7 @@ import type { ApiError } from '@/api/ApiError';
 import type { Cursor } from '../cache/cursor';
 import type { QueueState } from '../queue/types';
 
-export type SyncState = 'up_to_date' | 'syncing' | 'offline' | 'needs_attention';
+type SyncState = 'up_to_date' | 'syncing' | 'offline' | 'needs_attention';
 
 export interface DownloadProgress {
   stage: 'essential' | 'remaining';
@@ -29,7 +29,7 @@ export interface SyncStatus {
   lastError: ApiError | null;
 }
 
-export interface SyncStatusInputs extends Pick<
+interface SyncStatusInputs extends Pick<
   SyncStatus,
   'isOnline' | 'isLoaded' | 'lastSyncedAt' | 'lastError'
 > {

@@ -12,7 +12,7 @@ const PARENTS: Partial<Record<EntityName, { entity: EntityName; field: string }>
   grantApplication: { entity: 'operation', field: 'operationId' },
 };
 
-export interface RecordKey {
+interface RecordKey {
   entity: EntityName;
   id: string;
 }

@@ -6,7 +6,7 @@ import { addToSetMap } from './collections';
 import { RecordStore } from './RecordStore';
 import type { AnyRecord, RecordFilter, RecordIdsByEntity, RecordReader } from './types';
 
-export interface RecordChange<E extends EntityName> {
+interface RecordChange<E extends EntityName> {
   id: string;
   /** Undefined for a created record. */
   before: RecordSummary<E> | undefined;
