@@ -19,6 +19,7 @@ import (
 	"adret/server/internal/config"
 	"adret/server/internal/httpapi"
 	"adret/server/internal/jobs"
+	"adret/server/internal/release"
 	"adret/server/internal/store"
 )
 
@@ -54,6 +55,9 @@ func runServer(listenAddress string, hasDemo bool) error {
 	}
 	defer database.Close()
 	if err := database.Migrate(ctx); err != nil {
+		return err
+	}
+	if err := release.ApplyReferenceData(ctx, database, clock.Today(clock.System{})); err != nil {
 		return err
 	}
 

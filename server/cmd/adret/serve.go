@@ -10,6 +10,7 @@ import (
 	"adret/server/internal/clock"
 	"adret/server/internal/config"
 	"adret/server/internal/httpapi"
+	"adret/server/internal/release"
 )
 
 func runServe(ctx context.Context, logger *slog.Logger) error {
@@ -27,6 +28,9 @@ func runServe(ctx context.Context, logger *slog.Logger) error {
 		return err
 	}
 	defer database.Close()
+	if err := release.ApplyReferenceData(ctx, database, clock.Today(clock.System{})); err != nil {
+		return err
+	}
 
 	app := httpapi.NewApp(logger, settings.TrustedProxies)
 	err = httpapi.RegisterRoutes(ctx, app, httpapi.Dependencies{

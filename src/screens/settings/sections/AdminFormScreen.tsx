@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Form, Screen, ScrollContent } from '@/components';
+import { Banner, Form, Screen, ScrollContent } from '@/components';
 import { RefusedEditBanner } from '@/components/sync/RefusedEditBanner';
 import type { FormState } from '@/hooks/useForm';
 import { useOrganisation, usePermissions } from '@/sync';
@@ -15,15 +15,12 @@ interface AdminFormScreenProps {
 }
 
 export function AdminFormScreen({ title, form, summary, children }: AdminFormScreenProps) {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { id } = useOrganisation();
   const { isAdmin } = usePermissions();
-  const saveButton = (
-    <Button label={t('common:actions.save')} isLoading={form.isSubmitting} onPress={form.submit} />
-  );
 
   return (
-    <Screen title={title} footer={isAdmin && saveButton}>
+    <Screen title={title} submitAction={isAdmin && { isLoading: form.isSubmitting, onPress: form.submit }}>
       <ScrollContent width={isAdmin ? 'medium' : 'narrow'}>
         <RefusedEditBanner entity="organisation" id={id} />
         {isAdmin ? (

@@ -24,7 +24,7 @@ export function OrganisationCreationForm({ isMainAction }: { isMainAction: boole
   return (
     <Stack>
       <Form form={form}>
-        <TextField name="name" label={t('settings:organisation.name')} autoCapitalize="words" />
+        <TextField name="name" label={t('settings:organisation.name')} autoCapitalize="words" hasNextInput />
         <TextField
           name="siren"
           label={t('settings:organisation.siren')}
