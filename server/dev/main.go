@@ -69,7 +69,7 @@ func runServer(listenAddress string, hasDemo bool) error {
 	dependencies := httpapi.Dependencies{
 		Store:           database,
 		Clock:           clock.System{},
-		Logger:          slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Logger:          slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Mailer:          mailer,
 		PasskeyVerifier: passkeyVerifier,
 		AuthSettings: auth.Settings{

@@ -4,17 +4,13 @@ import { ApiError } from '@/api/ApiError';
 
 import { InMemoryServer } from '../../../dev/inMemory/InMemoryServer';
 import { getInMemoryUsers } from '../../../dev/inMemory/InMemoryUsers';
+import { pressButton } from '../../../dev/testing/pressControls';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { settle } from '../../../dev/testing/renderSignedIn';
 import { renderSignedOutApp } from '../../../dev/testing/renderSignedOutApp';
 
 const NEW_EMAIL = 'claire@example.fr';
 const EMPTY_PROJECTS = 'Create your first project';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await settle(() => fireEvent.press(button));
-}
 
 async function typeText(label: string, text: string) {
   const input = await screen.findByLabelText(label);

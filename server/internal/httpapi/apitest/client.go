@@ -21,7 +21,7 @@ var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true
 // Client sends requests on behalf of its tenant, if it has one.
 type Client struct {
 	store.Tenant
-	server *Server
+	Server *Server
 	header http.Header
 }
 
@@ -36,30 +36,30 @@ func (c *Client) WithHeader(name, value string) *Client {
 	header := http.Header{}
 	maps.Copy(header, c.header)
 	header.Set(name, value)
-	return &Client{Tenant: c.Tenant, server: c.server, header: header}
+	return &Client{Tenant: c.Tenant, Server: c.Server, header: header}
 }
 
 // SignAccessToken returns a token for the client's tenant at the current time of the server's clock.
 func (c *Client) SignAccessToken() string {
-	token, err := c.server.Auth.SignAccessToken(auth.Identity{UserID: c.UserID, OrgID: c.OrgID})
-	require.NoError(c.server.t, err)
+	token, err := c.Server.Auth.SignAccessToken(auth.Identity{UserID: c.UserID, OrgID: c.OrgID})
+	require.NoError(c.Server.t, err)
 	return token
 }
 
 // Send sends body as JSON, or no body if it is nil. The path can have a query.
 func (c *Client) Send(method, path string, body any) *Response {
-	c.server.t.Helper()
+	c.Server.t.Helper()
 	if body == nil {
 		return c.SendBytes(method, path, "", nil)
 	}
 	encoded, err := json.Marshal(body)
-	require.NoError(c.server.t, err)
+	require.NoError(c.Server.t, err)
 	return c.SendBytes(method, path, "application/json", encoded)
 }
 
 // SendFiles sends files in one field of a multipart body.
 func (c *Client) SendFiles(method, path, field string, files ...File) *Response {
-	t := c.server.t
+	t := c.Server.t
 	t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
@@ -75,9 +75,9 @@ func (c *Client) SendFiles(method, path, field string, files ...File) *Response 
 
 // SendBytes sends body as it is, and fails the test if the response breaks the contract.
 func (c *Client) SendBytes(method, path, contentType string, body []byte) *Response {
-	t := c.server.t
+	t := c.Server.t
 	t.Helper()
-	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, bytes.NewReader(body))
+	request, err := http.NewRequestWithContext(t.Context(), method, c.Server.URL+path, bytes.NewReader(body))
 	require.NoError(t, err)
 	if contentType != "" {
 		request.Header.Set("Content-Type", contentType)

@@ -85,12 +85,12 @@ func (s *Server) CreateMember(orgID uuid.UUID, role api.Role) *Client {
 
 // NewClient returns a client of tenant whose access token is valid whatever the clock says.
 func (s *Server) NewClient(tenant store.Tenant) *Client {
-	return &Client{Tenant: tenant, server: s}
+	return &Client{Tenant: tenant, Server: s}
 }
 
 // NewAnonymousClient returns a client that sends no access token.
 func (s *Server) NewAnonymousClient() *Client {
-	return &Client{server: s}
+	return &Client{Server: s}
 }
 
 func serveOnLoopback(t testing.TB, app *fiber.App) (url string) {
