@@ -16,7 +16,10 @@ const EDIT_CONTROL_PATTERN =
   /^(Add|Actions for|Change|Choose an image|Close batch|Create|Delete|Edit|File |Generate|Import|Invite|Mark|New|Record|Reject|Remove|Save$|Void)/;
 
 function readStoredTokens(page: Page) {
-  return page.evaluate((key) => JSON.parse(localStorage.getItem(key) ?? 'null') as { refreshToken: string } | null, TOKENS_KEY);
+  return page.evaluate(
+    (key) => JSON.parse(localStorage.getItem(key) ?? 'null') as { refreshToken: string } | null,
+    TOKENS_KEY,
+  );
 }
 
 /** Opens `path`, waits for `text`, and checks that nothing on the screen edits data. */
@@ -24,7 +27,9 @@ async function expectReadOnlyScreen(page: Page, path: string, text: string | Reg
   await page.goto(path);
   await expect(getVisibleText(page, text).first(), path).toBeVisible();
   await expect.soft(page.getByRole('button', { name: EDIT_CONTROL_PATTERN }), path).toHaveCount(0);
-  const editableFields = page.getByRole('textbox', { name: /^(?!Search)/ }).and(page.locator(':read-write'));
+  const editableFields = page
+    .getByRole('textbox', { name: /^(?!Search)/ })
+    .and(page.locator(':read-write'));
   await expect.soft(editableFields, path).toHaveCount(0);
 }
 
@@ -39,7 +44,10 @@ test.describe('sign-in', () => {
     await expect(page.getByRole('navigation').getByText('Toits du Forez')).toBeVisible();
   });
 
-  test('a wrong code gives its reason, and the right one still works', async ({ page, account }) => {
+  test('a wrong code gives its reason, and the right one still works', async ({
+    page,
+    account,
+  }) => {
     const signIn = new SignInPage(page);
     await page.goto('/');
     const code = await signIn.requestCode(account.email);
@@ -116,7 +124,11 @@ test.describe('sign-in', () => {
 });
 
 test.describe('team', () => {
-  test('an invited colleague gets a mail, joins, and sees the projects', async ({ page, account, openDevice }) => {
+  test('an invited colleague gets a mail, joins, and sees the projects', async ({
+    page,
+    account,
+    openDevice,
+  }) => {
     const email = generateEmail();
     await createProject(account, { clientName: 'Lefèvre' });
     const adminPage = await openDevice(account, '/settings/members');
@@ -128,7 +140,9 @@ test.describe('team', () => {
     await page.getByRole('button', { name: /^Join / }).click();
 
     await expect(getVisibleText(page, 'Lefèvre')).toBeVisible();
-    await expect(adminPage.getByTestId('member-row').filter({ hasText: email })).toContainText('Editor');
+    await expect(adminPage.getByTestId('member-row').filter({ hasText: email })).toContainText(
+      'Editor',
+    );
     await expect(adminPage.getByTestId('invitation-row')).toHaveCount(0);
   });
 
@@ -171,7 +185,9 @@ test.describe('team', () => {
     await confirmDialog(page, 'Delete for good');
 
     await expect(page.getByText('Your account has been deleted.')).toBeVisible();
-    expect(await editor.listRecords('member')).toMatchObject([{ email: editor.email, role: 'admin' }]);
+    expect(await editor.listRecords('member')).toMatchObject([
+      { email: editor.email, role: 'admin' },
+    ]);
   });
 });
 
@@ -186,7 +202,11 @@ test.describe('settings', () => {
 
     await expect
       .poll(() => account.getRecord('organisation', account.orgId))
-      .toMatchObject({ rgeNumber: 'QPV/12345', postcode: '01000', logo: expect.stringMatching(/^data:image\//) });
+      .toMatchObject({
+        rgeNumber: 'QPV/12345',
+        postcode: '01000',
+        logo: expect.stringMatching(/^data:image\//),
+      });
   });
 
   test('a viewer has no edit control on any screen', async ({ page, account }) => {

@@ -16,15 +16,23 @@ async function createTeam(account: DevAccount) {
     rgeNumber: 'QPV/48213',
   });
   const editor = await account.createColleague('editor', `claire.martin@${domain}`);
-  const viewer = await account.createColleague('viewer', `jean-baptiste.de-la-tour-du-pin.comptabilite@${domain}`);
-  const invitation = await account.createRecord('invitation', { email: `samir.benali@${domain}`, role: 'editor' });
+  const viewer = await account.createColleague(
+    'viewer',
+    `jean-baptiste.de-la-tour-du-pin.comptabilite@${domain}`,
+  );
+  const invitation = await account.createRecord('invitation', {
+    email: `samir.benali@${domain}`,
+    role: 'editor',
+  });
   return { editor, viewer, invitation };
 }
 
 test('admin', async ({ page, account }) => {
   await createTeam(account);
   await openApp(page, account, '/settings');
-  await expect(getVisibleText(page, 'Non configurée').or(getVisibleText(page, 'Dernier archivage'))).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Non configurée').or(getVisibleText(page, 'Dernier archivage')),
+  ).toBeVisible();
   await captureScreen(page, 'settings-hub');
 
   await page.getByRole('button', { name: /^Fiche de l’organisation/ }).click();
@@ -92,7 +100,11 @@ test('viewer', async ({ page, account }) => {
   await openApp(page, viewer, '/settings');
   await expect(getVisibleText(page, 'Votre compte')).toBeVisible();
   await captureScreen(page, 'settings-hub-viewer');
-  for (const [name, entry] of Object.entries({ organisation: /^Fiche de/, defaults: /^Tarifs/, members: /^Membres/ })) {
+  for (const [name, entry] of Object.entries({
+    organisation: /^Fiche de/,
+    defaults: /^Tarifs/,
+    members: /^Membres/,
+  })) {
     await page.getByRole('button', { name: entry }).click();
     await captureScreen(page, `settings-${name}-viewer`);
     await goBack(page);

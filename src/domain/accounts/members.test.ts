@@ -1,4 +1,10 @@
-import { getInitials, getInvitationExpiry, isInvitationExpired, isLastAdmin, sortPeople } from './members';
+import {
+  getInitials,
+  getInvitationExpiry,
+  isInvitationExpired,
+  isLastAdmin,
+  sortPeople,
+} from './members';
 
 describe('isLastAdmin', () => {
   const members = [

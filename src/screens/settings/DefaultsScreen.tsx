@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DateField, Grid, NumberField, Section } from '@/components';
 import { DEFAULTS_RULES } from '@/domain/accounts';
@@ -41,7 +42,7 @@ export function DefaultsScreen() {
           <DateField name="sellPriceDate" label={t('sellPriceDate')} />
         </Grid>
       </Section>
-      <Section title={t('panel')}>
+      <Section title={t('panel')} description={t('panelDescription')}>
         <Grid minColumnWidth={160}>
           <NumberField name="panelWp" label={t('panelWp')} unit={t('wattPeak')} isInteger />
           <NumberField name="systemLossPct" label={t('systemLoss')} unit="%" />
@@ -50,7 +51,14 @@ export function DefaultsScreen() {
         </Grid>
       </Section>
       <Section title={t('proposals')}>
-        <NumberField name="proposalValidityDays" label={t('validity')} unit={t('days')} isInteger />
+        <View style={styles.shortField}>
+          <NumberField
+            name="proposalValidityDays"
+            label={t('validity')}
+            unit={t('days')}
+            isInteger
+          />
+        </View>
       </Section>
     </AdminFormScreen>
   );
@@ -88,3 +96,5 @@ function DefaultsSummary() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ shortField: { maxWidth: 240 } });

@@ -17,7 +17,7 @@ export function OrganisationScreen() {
   return (
     <AdminFormScreen title={t('title')} form={form} summary={<OrganisationSummary />}>
       <Section title={t('identity')} description={t('identityDescription')}>
-        <TextField name="name" label={t('name')} autoCapitalize="words" />
+        <TextField name="name" label={t('name')} autoCapitalize="words" hasNextInput />
         <Grid>
           <TextField name="siren" label={t('siren')} hint={t('sirenHint')} inputMode="numeric" />
           <TextField name="rgeNumber" label={t('rgeNumber')} autoCapitalize="characters" />
@@ -25,7 +25,7 @@ export function OrganisationScreen() {
       </Section>
       <LogoSection />
       <Section title={t('contact')}>
-        <TextField name="address" label={t('address')} autoComplete="street-address" />
+        <TextField name="address" label={t('address')} autoComplete="street-address" hasNextInput />
         <Grid maxColumnCount={2}>
           <TextField
             name="postcode"
@@ -33,7 +33,7 @@ export function OrganisationScreen() {
             inputMode="numeric"
             autoComplete="postal-code"
           />
-          <TextField name="city" label={t('city')} autoCapitalize="words" />
+          <TextField name="city" label={t('city')} autoCapitalize="words" hasNextInput />
           <TextField name="phone" label={t('phone')} inputMode="tel" autoComplete="tel" />
           <TextField name="email" label={t('email')} inputMode="email" autoCapitalize="none" />
         </Grid>

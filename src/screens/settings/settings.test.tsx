@@ -1,22 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/api/ApiError';
 import { getToday } from '@/domain/dates';
 
 import { InMemoryServer } from '../../../dev/inMemory/InMemoryServer';
-import { pressButton, pressControl } from '../../../dev/testing/pressControls';
+import { fillField, pressButton, pressControl } from '../../../dev/testing/pressControls';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { settle } from '../../../dev/testing/renderSignedIn';
 
 const COLLEAGUE_EMAIL = 'claire@example.fr';
 const NETWORK_ERROR = new ApiError({ code: 'network_unreachable', message: 'Network Error' });
-
-async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    const input = await screen.findByLabelText(label);
-    await settle(() => fireEvent.changeText(input, text));
-  }
-}
 
 async function chooseAction(email: string, action: string) {
   await pressButton(`Actions for ${email}`);
@@ -24,7 +17,9 @@ async function chooseAction(email: string, action: string) {
 }
 
 function waitForOrganisation(server: InMemoryServer, expected: object) {
-  return waitFor(() => expect(server.getRecord('organisation', server.orgId)).toMatchObject(expected));
+  return waitFor(() =>
+    expect(server.getRecord('organisation', server.orgId)).toMatchObject(expected),
+  );
 }
 
 describe('Settings', () => {
@@ -39,7 +34,13 @@ describe('Settings', () => {
   it('tells an admin that the backup is failing', async () => {
     const { services } = await renderApp({ path: '/settings' });
     await screen.findByText('Not configured');
-    jest.spyOn(services.apiClient.accounts, 'getBackupStatus').mockResolvedValue({ state: 'archive_failing', lastArchivedAt: '2027-01-04T10:00:00Z', lastBackupAt: null });
+    jest
+      .spyOn(services.apiClient.accounts, 'getBackupStatus')
+      .mockResolvedValue({
+        state: 'archive_failing',
+        lastArchivedAt: '2027-01-04T10:00:00Z',
+        lastBackupAt: null,
+      });
 
     await pressButton('Check the backup again');
 
@@ -66,7 +67,16 @@ describe('Settings', () => {
 describe('signing out', () => {
   async function startSignOutWithUnsentEdit() {
     const view = await renderApp({ path: '/settings', isOnline: false });
-    await settle(() => view.engine.submitMutations([{ action: 'update', entity: 'organisation', id: view.server.orgId, fields: { city: 'Lyon' } }]));
+    await settle(() =>
+      view.engine.submitMutations([
+        {
+          action: 'update',
+          entity: 'organisation',
+          id: view.server.orgId,
+          fields: { city: 'Lyon' },
+        },
+      ]),
+    );
     await pressButton(/Sign out/);
     return view;
   }
@@ -82,7 +92,11 @@ describe('signing out', () => {
 
   it('clears the cache, the tokens and the files', async () => {
     const { services } = await startSignOutWithUnsentEdit();
-    await services.fileCache.writeFile({ name: 'proposal.pdf', mimeType: 'application/pdf', bytes: new Uint8Array(1) });
+    await services.fileCache.writeFile({
+      name: 'proposal.pdf',
+      mimeType: 'application/pdf',
+      bytes: new Uint8Array(1),
+    });
 
     await pressButton('Sign out anyway');
 
@@ -96,16 +110,22 @@ describe('signing out', () => {
 describe('organisation settings', () => {
   it('date a new price today, and keep a zero', async () => {
     const { server } = await renderApp({ path: '/settings/defaults' });
-    await fillFields({ 'Feed-in price': '0,04', 'System loss': '0' });
+    await fillField('Feed-in price', '0,04');
+    await fillField('System loss', '0');
 
     await pressButton('Save');
 
-    await waitForOrganisation(server, { sellPrice: '0.04', sellPriceDate: getToday(), buyPriceDate: '2026-08-01', systemLossPct: 0 });
+    await waitForOrganisation(server, {
+      sellPrice: '0.04',
+      sellPriceDate: getToday(),
+      buyPriceDate: '2026-08-01',
+      systemLossPct: 0,
+    });
   });
 
   it('ask before saving a SIREN whose check digit is wrong', async () => {
     const { server } = await renderApp({ path: '/settings/organisation' });
-    await fillFields({ SIREN: '123 456 789' });
+    await fillField('SIREN', '123 456 789');
     await pressButton('Save');
 
     await pressButton('Yes, keep it');
@@ -115,7 +135,9 @@ describe('organisation settings', () => {
 
   it('refuse a logo over 10 MB without uploading it', async () => {
     const { server, services } = await renderApp({ path: '/settings/organisation' });
-    services.filePicker.pickFiles.mockResolvedValue([{ name: 'logo.png', byteCount: 10 * 1024 * 1024 + 1, formPart: new Blob() }]);
+    services.filePicker.pickFiles.mockResolvedValue([
+      { name: 'logo.png', byteCount: 10 * 1024 * 1024 + 1, formPart: new Blob() },
+    ]);
 
     await pressButton('Choose an image');
 
@@ -127,7 +149,9 @@ describe('organisation settings', () => {
     const { server, engine, account } = await renderApp({ path: '/settings/organisation' });
     await screen.findByRole('button', { name: 'Save' });
     server.addMember('admin');
-    server.updateRecord('member', server.listRecords('member', { userId: account.userId })[0]!.id, { role: 'editor' });
+    server.updateRecord('member', server.listRecords('member', { userId: account.userId })[0]!.id, {
+      role: 'editor',
+    });
 
     await settle(() => engine.synchronise());
 
@@ -139,7 +163,7 @@ describe('organisation settings', () => {
 describe('Members', () => {
   async function invite(email: string) {
     await pressButton('Invite');
-    await fillFields({ Email: email });
+    await fillField('Email', email);
     await pressButton('Send invitation');
   }
 
@@ -163,7 +187,12 @@ describe('Members', () => {
 
   it('renews an expired invitation on Resend', async () => {
     const server = new InMemoryServer();
-    server.insertRecord('invitation', { email: COLLEAGUE_EMAIL, role: 'viewer', invitedBy: server.admin.userId, expiresAt: '2020-01-01T00:00:00Z' });
+    server.insertRecord('invitation', {
+      email: COLLEAGUE_EMAIL,
+      role: 'viewer',
+      invitedBy: server.admin.userId,
+      expiresAt: '2020-01-01T00:00:00Z',
+    });
     await renderApp({ server, path: '/settings/members' });
     await screen.findByText(/^Expired on/);
 
@@ -200,7 +229,11 @@ describe('Members', () => {
 
     await pressButton('Change role');
 
-    await waitFor(() => expect(server.listRecords('member', { role: 'viewer' })).toMatchObject([{ email: server.admin.email }]));
+    await waitFor(() =>
+      expect(server.listRecords('member', { role: 'viewer' })).toMatchObject([
+        { email: server.admin.email },
+      ]),
+    );
   });
 });
 

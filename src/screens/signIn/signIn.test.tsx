@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/api/ApiError';
 
 import { InMemoryServer } from '../../../dev/inMemory/InMemoryServer';
 import { getInMemoryUsers } from '../../../dev/inMemory/InMemoryUsers';
-import { pressButton } from '../../../dev/testing/pressControls';
+import { fillField, pressButton } from '../../../dev/testing/pressControls';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { settle } from '../../../dev/testing/renderSignedIn';
 import { renderSignedOutApp } from '../../../dev/testing/renderSignedOutApp';
@@ -12,19 +12,14 @@ import { renderSignedOutApp } from '../../../dev/testing/renderSignedOutApp';
 const NEW_EMAIL = 'claire@example.fr';
 const EMPTY_PROJECTS = 'Create your first project';
 
-async function typeText(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await settle(() => fireEvent.changeText(input, text));
-}
-
 async function requestCode(email: string) {
-  await typeText('Email', email);
+  await fillField('Email', email);
   await pressButton('Send me a code');
 }
 
 async function signInWithCode(server: InMemoryServer, email: string) {
   await requestCode(email);
-  await typeText('One-time code', getInMemoryUsers(server).readCode(email));
+  await fillField('One-time code', getInMemoryUsers(server).readCode(email));
 }
 
 function getWrongCode(server: InMemoryServer): string {
@@ -53,7 +48,7 @@ describe('sign-in by code', () => {
     const { server } = await renderSignedOutApp();
     await requestCode(NEW_EMAIL);
 
-    await typeText('One-time code', getWrongCode(server));
+    await fillField('One-time code', getWrongCode(server));
 
     expect(await screen.findByText(/This code is incorrect/)).toBeOnTheScreen();
     expect(screen.getByLabelText('One-time code')).toHaveDisplayValue('');
@@ -66,7 +61,7 @@ describe('sign-in by code', () => {
     expect(screen.getByText(/New code in 0:/)).toBeOnTheScreen();
     now = new Date(now.getTime() + 10 * 60 * 1000);
 
-    await typeText('One-time code', getInMemoryUsers(server).readCode(NEW_EMAIL));
+    await fillField('One-time code', getInMemoryUsers(server).readCode(NEW_EMAIL));
 
     expect(await screen.findByText(/This code has expired/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
@@ -177,8 +172,8 @@ describe('passkeys', () => {
 
 describe('a user without an organisation', () => {
   async function submitOrganisation(siren: string) {
-    await typeText('Organisation name', 'Toits du Forez');
-    await typeText('SIREN', siren);
+    await fillField('Organisation name', 'Toits du Forez');
+    await fillField('SIREN', siren);
     await pressButton('Create organisation');
   }
 

@@ -13,7 +13,7 @@ export const backup = {
   advice: {
     archive_failing: 'Recent changes are not being archived. Tell whoever runs your server.',
     backup_overdue: 'No recent backup has completed. Tell whoever runs your server.',
-    not_configured: 'Nothing is being backed up. Tell whoever runs your server.',
+    not_configured: 'Continuous backup is off. Tell whoever runs your server.',
   },
   lastArchive: 'Last archive: {{time}}',
   lastBackup: 'Last backup: {{time}}',

@@ -22,7 +22,7 @@ export const settings = {
   },
   language: {
     label: 'Language',
-    device: 'Same as device',
+    device: 'Auto',
     hint: 'Proposals and exports are always in French.',
   },
   notSet: 'Not set',
@@ -68,6 +68,7 @@ export const settings = {
     sellPrice: 'Feed-in price',
     sellPriceDate: 'Date of the feed-in price',
     panel: 'Default panel',
+    panelDescription: 'Its size is used to lay out the panels of every roof.',
     panelWp: 'Panel power',
     wattPeak: 'Wp',
     panelLength: 'Length',

@@ -17,7 +17,8 @@ export const backup: typeof english = {
       'Les dernières modifications ne sont pas archivées. Prévenez la personne qui gère votre serveur.',
     backup_overdue:
       'Aucune sauvegarde récente n’a abouti. Prévenez la personne qui gère votre serveur.',
-    not_configured: 'Rien n’est sauvegardé. Prévenez la personne qui gère votre serveur.',
+    not_configured:
+      'La sauvegarde continue est inactive. Prévenez la personne qui gère votre serveur.',
   },
   lastArchive: 'Dernier archivage : {{time}}',
   lastBackup: 'Dernière sauvegarde : {{time}}',

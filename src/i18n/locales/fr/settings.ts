@@ -24,7 +24,7 @@ export const settings: typeof english = {
   },
   language: {
     label: 'Langue',
-    device: 'Celle de l’appareil',
+    device: 'Auto',
     hint: 'Les propositions et les exports restent en français.',
   },
   notSet: 'Non renseigné',
@@ -72,6 +72,7 @@ export const settings: typeof english = {
     sellPrice: 'Prix de vente',
     sellPriceDate: 'Date du prix de vente',
     panel: 'Panneau par défaut',
+    panelDescription: 'Ses dimensions servent au calepinage de toutes les toitures.',
     panelWp: 'Puissance du panneau',
     wattPeak: 'Wc',
     panelLength: 'Longueur',

@@ -49,7 +49,12 @@ export function AccountSection() {
           title={t('account.title')}
           onPress={() => navigation.navigate('AccountSettings')}
         />
-        <ListRow icon="logout" iconTone="secondary" title={t('signOut.action')} onPress={signOut} />
+        <ListRow
+          icon="logout"
+          iconTone="secondary"
+          title={t('signOut.action')}
+          onPress={() => void signOut()}
+        />
       </RowGroup>
     </Section>
   );

@@ -20,7 +20,10 @@ export function AdminFormScreen({ title, form, summary, children }: AdminFormScr
   const { isAdmin } = usePermissions();
 
   return (
-    <Screen title={title} submitAction={isAdmin && { isLoading: form.isSubmitting, onPress: form.submit }}>
+    <Screen
+      title={title}
+      submitAction={isAdmin && { isLoading: form.isSubmitting, onPress: form.submit }}
+    >
       <ScrollContent width={isAdmin ? 'medium' : 'narrow'}>
         <RefusedEditBanner entity="organisation" id={id} />
         {isAdmin ? (

@@ -24,7 +24,12 @@ export function OrganisationCreationForm({ isMainAction }: { isMainAction: boole
   return (
     <Stack>
       <Form form={form}>
-        <TextField name="name" label={t('settings:organisation.name')} autoCapitalize="words" hasNextInput />
+        <TextField
+          name="name"
+          label={t('settings:organisation.name')}
+          autoCapitalize="words"
+          hasNextInput
+        />
         <TextField
           name="siren"
           label={t('settings:organisation.siren')}
