@@ -1,3 +1,4 @@
+import { createClosedBatch } from '../records/batches';
 import { createHeatPumpOperation } from '../records/operations';
 import { createProject } from '../records/projects';
 import { createRoof } from '../records/roofs';
@@ -38,4 +39,11 @@ test('history of an unknown project, offline', async ({ page, account }) => {
   await expect(page.getByText('Aucune modification pour le moment')).toBeVisible();
   await setOffline(page, true);
   await captureScreen(page, 'audit-empty-offline');
+});
+
+test('history of a closed batch', async ({ page, account }) => {
+  const { batch } = await createClosedBatch(account);
+  await openApp(page, account, `/history?batchId=${batch.id}`);
+  await expect(page.getByTestId('audit-event').first()).toBeVisible();
+  await captureScreen(page, 'audit-batch');
 });

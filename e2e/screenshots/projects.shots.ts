@@ -92,6 +92,11 @@ test('form', async ({ page, account }) => {
   await getVisibleText(page, /Proposée d’après/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'projects-form');
 
+  if (test.info().project.name === 'phone') {
+    await getButton(page, 'Zone climatique et plafonds de revenus').click();
+    await captureScreen(page, 'projects-form-summary');
+  }
+
   await getButton(page, 'Annuler').click();
   await captureScreen(page, 'projects-form-discard');
 });
@@ -112,4 +117,15 @@ test('detail', async ({ page, account }) => {
 
   await chooseMenuAction(page, 'Supprimer le chantier');
   await captureScreen(page, 'projects-delete');
+});
+
+test.describe('in English', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('list', async ({ page, account }) => {
+    await createPortfolio(account);
+    await openApp(page, account, '/projects');
+    await expect(page.getByTestId('project-card').first()).toBeVisible();
+    await captureScreen(page, 'projects-list-english');
+  });
 });

@@ -14,7 +14,7 @@ interface LanguageSetting {
   setPreference(preference: LanguagePreference): void;
 }
 
-export const LANGUAGE_STORAGE_KEY = 'language';
+const LANGUAGE_STORAGE_KEY = 'language';
 
 const LanguageSettingContext = createContext<LanguageSetting | null>(null);
 

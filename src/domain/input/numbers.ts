@@ -33,11 +33,6 @@ export function parseDecimal(text: string): string | null {
   return parts.isNegative && magnitude !== '0' ? `-${magnitude}` : magnitude;
 }
 
-export function parseNumber(text: string): number | null {
-  const decimal = parseDecimal(text);
-  return decimal !== null && Number.isFinite(Number(decimal)) ? Number(decimal) : null;
-}
-
 /**
  * Counts significant decimals. Exactly three digits count in full, because "12,500" may mean
  * 12500 and must not pass as 12.5 where fewer decimals are allowed.
