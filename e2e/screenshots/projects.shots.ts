@@ -27,6 +27,7 @@ async function createPortfolio(account: DevAccount) {
     });
     if (status === 'lead') continue;
     await createRoof(account, id, { panelCount: 6 + index * 2 });
+    if (city === 'Ajaccio') continue;
     await (index % 2 === 0 ? createHeatPumpOperation : createAtticOperation)(account, id);
   }
   const project = await createProject(account, {

@@ -25,3 +25,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The 200 % of WCAG. iOS goes past 300 %, where a phone's line holds a single word. */
+export const MAX_FONT_SCALE = 2;

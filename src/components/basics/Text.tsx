@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { textColors, typography, type TextVariant, type Tone } from '@/theme';
+import { MAX_FONT_SCALE, textColors, typography, type TextVariant, type Tone } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,6 +11,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone = 'primary', align, style, ...props }: TextProps) {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
         typography[variant],

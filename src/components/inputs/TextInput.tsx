@@ -7,7 +7,15 @@ import {
 } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { colors, CONTROL_HEIGHT, fonts, spacing, textColors, typography } from '@/theme';
+import {
+  colors,
+  CONTROL_HEIGHT,
+  fonts,
+  MAX_FONT_SCALE,
+  spacing,
+  textColors,
+  typography,
+} from '@/theme';
 
 import { Text } from '../basics/Text';
 import { FocusedInputContext } from '../overlays/PanelScroll';
@@ -30,6 +38,7 @@ export interface TextInputProps
 export const themedInputProps = {
   placeholderTextColor: textColors.muted,
   selectionColor: colors.accent,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
   keyboardAppearance: 'dark',
   style: {
     flex: 1,

@@ -15,7 +15,7 @@ export { ScrollToViewContext };
 const MAX_WIDTHS = { narrow: 640, medium: 880, full: undefined };
 
 /** Leaves room under the focused field for its error message. */
-const KEYBOARD_OFFSET = 56;
+export const KEYBOARD_OFFSET = 56;
 
 interface ScrollContentProps {
   width?: keyof typeof MAX_WIDTHS;

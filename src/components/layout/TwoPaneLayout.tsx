@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { colors, spacing } from '@/theme';
 
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
-import { ScrollContent } from './ScrollContent';
+import { KEYBOARD_OFFSET, ScrollContent } from './ScrollContent';
 
 interface TwoPaneLayoutProps {
   /** The live result: a right pane when wide, otherwise what `summary` expands to. */
@@ -42,19 +43,25 @@ export function TwoPaneLayout({ aside, summary, summaryLabel, children }: TwoPan
       )}
       <View style={[styles.fill, isWide && styles.row]}>
         {!isWide && isExpanded && (
-          <ScrollView style={styles.expandedSummary} contentContainerStyle={styles.asideContent}>
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_OFFSET}
+            keyboardShouldPersistTaps="handled"
+            style={styles.expandedSummary}
+            contentContainerStyle={styles.asideContent}
+          >
             {aside}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         )}
         <ScrollContent width="medium">{children}</ScrollContent>
         {isWide && (
           <View style={styles.aside}>
-            <ScrollView
+            <KeyboardAwareScrollView
+              bottomOffset={KEYBOARD_OFFSET}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.asideContent, styles.wideAsideContent]}
             >
               {aside}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           </View>
         )}
       </View>

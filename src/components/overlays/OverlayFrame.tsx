@@ -5,6 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { colors, durations, spacing } from '@/theme';
 
+import { useIsPresentable } from './useIsPresentable';
+
 export interface OverlayFrameProps {
   label: string;
   onClose(): void;
@@ -14,10 +16,7 @@ export interface OverlayFrameProps {
   children: ReactNode;
 }
 
-/**
- * A panel over a scrim, in its own native window. The window itself is not animated, because iOS
- * cannot present one while another is still being dismissed.
- */
+/** A panel over a scrim, in its own native window. Only the content is animated. */
 export function OverlayFrame({
   label,
   onClose,
@@ -25,10 +24,11 @@ export function OverlayFrame({
   panelStyle,
   children,
 }: OverlayFrameProps) {
+  const isPresentable = useIsPresentable();
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.set(withTiming(1, { duration: durations.short }));
-  }, [progress]);
+    if (isPresentable) progress.set(withTiming(1, { duration: durations.short }));
+  }, [isPresentable, progress]);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const entryStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * spacing.lg }],
@@ -36,6 +36,7 @@ export function OverlayFrame({
 
   return (
     <Modal
+      visible={isPresentable}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import type { Project } from '@/api/generated/schema';
 import { MissingRecordScreen, Screen, showToast, type MenuAction } from '@/components';
 import { getClientFullName, getProjectLocality } from '@/domain/projects';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import type { ScreenProps } from '@/navigation/types';
 import { usePermissions, useRecord } from '@/sync';
 
@@ -42,6 +43,7 @@ function ProjectDetail({ project, tab }: { project: Project; tab?: ProjectTabNam
   const { t } = useTranslation(['projects', 'common']);
   const navigation = useNavigation();
   const { canEdit } = usePermissions();
+  const { isPhone } = useBreakpoint();
   const contactActions = useContactActions(project);
   const deleteProject = useDeleteProject(project);
   const projectId = project.id;
@@ -67,8 +69,12 @@ function ProjectDetail({ project, tab }: { project: Project; tab?: ProjectTabNam
     <Screen
       title={getClientFullName(project)}
       subtitle={`${project.address}, ${getProjectLocality(project)}`}
-      actions={canEdit ? [editAction] : []}
-      menuActions={[...contactActions, historyAction, ...(canEdit ? [deleteAction] : [])]}
+      actions={[...(isPhone ? [] : contactActions), ...(canEdit ? [editAction] : [])]}
+      menuActions={[
+        ...(isPhone ? contactActions : []),
+        historyAction,
+        ...(canEdit ? [deleteAction] : []),
+      ]}
       hasBottomBar
     >
       <ClientHeader project={project} />

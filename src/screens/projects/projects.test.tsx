@@ -3,7 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemory/InMemoryServer';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { settle } from '../../../dev/testing/renderSignedIn';
-import { createHeatPumpFields, PROJECT_FIELDS } from '../../../dev/testing/sampleFields';
+import {
+  createHeatPumpFields,
+  createRoofFaceFields,
+  PROJECT_FIELDS,
+} from '../../../dev/testing/sampleFields';
 
 const typeText = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -34,6 +38,13 @@ describe('Projects', () => {
     expect(await screen.findByTestId('project-card')).toHaveTextContent(
       /Martin69003Lead545,400kWh cumac/,
     );
+  });
+
+  it('shows the power of a project that is solar only', async () => {
+    const { server, id } = createServerWithProject();
+    server.createRecord('roofFace', { ...createRoofFaceFields(id), panelCount: 9 });
+    await renderApp({ server });
+    expect(await screen.findByTestId('project-card')).toHaveTextContent(/3\.6kWp/);
   });
 
   it('reports the screens that open, without their parameters', async () => {
@@ -107,6 +118,15 @@ describe('the project form', () => {
 });
 
 describe('Project Detail', () => {
+  it('opens the confirmation once the menu has closed', async () => {
+    const { server, id } = createServerWithProject();
+    await renderApp({ server, path: `/projects/${id}` });
+    await screen.findByRole('tab', { name: 'Solar' });
+    await press('button', 'More actions');
+    await press('menuitem', 'Delete project');
+    expect(await screen.findByText('Delete the project of Martin?')).toBeOnTheScreen();
+  });
+
   it('says so when a colleague deletes the open project', async () => {
     const { server, id } = createServerWithProject();
     const { engine } = await renderApp({ server, path: `/projects/${id}` });

@@ -58,6 +58,7 @@ export const projects = {
     readOnlyTitle: 'Read-only access',
     readOnlyMessage: 'Your role does not allow creating or editing projects.',
   },
+  powerUnit: 'kWp',
   cumacUnit: 'kWh cumac',
   zone: 'Zone {{zone}}',
   personCount_one: '{{count}} person',

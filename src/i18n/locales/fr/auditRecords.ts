@@ -169,7 +169,7 @@ export const auditRecords: typeof english = {
     signedAt: 'Date de signature',
     worksStartedAt: 'Début des travaux',
     completedAt: 'Date d’achèvement',
-    filedAt: 'Date de dépôt',
+    filedAt: 'Date de transmission',
     costAmount: 'Coût des travaux',
     incentiveAmount: 'Prime CEE',
     grantAmount: 'Montant MaPrimeRénov’',

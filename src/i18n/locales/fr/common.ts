@@ -48,7 +48,7 @@ export const common: typeof english = {
     operation: {
       draft: 'Brouillon',
       eligible: 'Éligible',
-      filed: 'Déposée',
+      filed: 'Transmise',
       batched: 'En lot',
       validated: 'Validée',
       paid: 'Payée',

@@ -62,6 +62,7 @@ export const projects: typeof english = {
     readOnlyTitle: 'Accès en lecture seule',
     readOnlyMessage: 'Votre rôle ne permet pas de créer ou de modifier un chantier.',
   },
+  powerUnit: 'kWc',
   cumacUnit: 'kWh cumac',
   zone: 'Zone {{zone}}',
   personCount_one: '{{count}} personne',

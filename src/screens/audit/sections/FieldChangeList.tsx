@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Stack, Text } from '@/components';
+import { Stack, Text } from '@/components';
 import type { FieldChange } from '@/domain/audit/changes';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { spacing } from '@/theme';
@@ -29,19 +29,23 @@ function ChangeRow({ change, isSnapshot }: { change: FieldChange; isSnapshot: bo
       <Text variant={isWide ? 'detail' : 'caption'} tone="muted" style={isWide && styles.wideLabel}>
         {label}
       </Text>
-      <Row gap="sm" wrap fill={isWide} style={styles.values}>
+      <Text
+        variant="label"
+        tone={hasArrow && newText === null ? 'muted' : 'primary'}
+        style={isWide && styles.wideValues}
+      >
         {hasArrow && (
           <>
             <Text variant="detail" tone="muted" style={oldText !== null && styles.replaced}>
               {from}
             </Text>
-            <Icon name="arrow-right" size={16} tone="accent" />
+            <Text variant="label" tone="accent">
+              {'  →  '}
+            </Text>
           </>
         )}
-        <Text variant="label" tone={hasArrow && newText === null ? 'muted' : 'primary'}>
-          {hasArrow ? to : (newText ?? oldText)}
-        </Text>
-      </Row>
+        {hasArrow ? to : (newText ?? oldText)}
+      </Text>
     </View>
   );
 }
@@ -59,6 +63,6 @@ export function FieldChangeList({ changes, isSnapshot = false }: FieldChangeList
 const styles = StyleSheet.create({
   wideRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   wideLabel: { width: '32%' },
-  values: { rowGap: 0 },
+  wideValues: { flex: 1 },
   replaced: { textDecorationLine: 'line-through' },
 });

@@ -1,44 +1,59 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Project } from '@/api/generated/schema';
-import { Row, Stack, Tag } from '@/components';
+import { Row, Stack, Tag, Text } from '@/components';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { RefusedEditBanner } from '@/components/sync/RefusedEditBanner';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { colors, spacing } from '@/theme';
 
+import { useProjectFigures } from '../hooks/useProjectFigures';
+import { ProjectFigure } from './ProjectFigure';
 import { ProjectStatusPicker } from './ProjectStatusPicker';
-import { ProjectVolume } from './ProjectVolume';
 
-/** The facts that every tab depends on. */
-export function ClientHeader({ project }: { project: Project }) {
+function ProjectFacts({ project }: { project: Project }) {
   const { t } = useTranslation(['projects', 'common']);
-  const { isWide, gutter } = useBreakpoint();
-  const tags = (
-    <Row gap="sm" wrap fill={isWide}>
-      <Tag icon="thermometer" label={t('zone', { zone: project.climateZone })} />
-      <Tag icon="wallet-outline" label={t(`common:incomeBracket.${project.incomeBracket}`)} />
+  const { isWide } = useBreakpoint();
+  const zone = t('zone', { zone: project.climateZone });
+  const bracket = t(`common:incomeBracket.${project.incomeBracket}`);
+
+  if (!isWide) {
+    return (
+      <Stack gap="none" fill>
+        <Text variant="label">{zone}</Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {bracket}
+        </Text>
+      </Stack>
+    );
+  }
+  return (
+    <Row gap="sm" wrap fill>
+      <Tag icon="thermometer" label={zone} />
+      <Tag icon="wallet-outline" label={bracket} />
       <Tag
         icon="account-multiple-outline"
         label={t('personCount', { count: project.householdSize })}
       />
-      {isWide && <Tag icon="home-outline" label={t(`common:housingType.${project.housingType}`)} />}
+      <Tag icon="home-outline" label={t(`common:housingType.${project.housingType}`)} />
     </Row>
   );
+}
+
+/** The facts that every tab depends on. */
+export function ClientHeader({ project }: { project: Project }) {
+  const { gutter } = useBreakpoint();
+  const figures = useProjectFigures(project.id);
 
   return (
-    <Stack
-      gap="sm"
-      style={[styles.header, !isWide && styles.stacked, { paddingHorizontal: gutter }]}
-    >
+    <Stack gap="sm" style={[styles.header, { paddingHorizontal: gutter }]}>
       <Row>
         <ProjectStatusPicker project={project} />
-        {isWide ? tags : <View style={styles.spacer} />}
+        <ProjectFacts project={project} />
         <PendingMark entity="project" id={project.id} />
-        <ProjectVolume projectId={project.id} />
+        <ProjectFigure {...figures} />
       </Row>
-      {!isWide && tags}
       <RefusedEditBanner entity="project" id={project.id} />
     </Stack>
   );
@@ -51,6 +66,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.borderSubtle,
     backgroundColor: colors.surface,
   },
-  stacked: { paddingBottom: spacing.md },
-  spacer: { flex: 1 },
 });

@@ -54,5 +54,5 @@ export function ProjectStatusPicker({ project }: { project: Project }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  picker: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
