@@ -10,9 +10,14 @@ export async function createRoof(
   projectId: string,
   { panelCount = 10, ...preset }: Partial<Preset> & { panelCount?: number } = {},
 ) {
+  const firstSortIndex = (await account.listRecords('roofFace')).length;
   const faces = [];
   for (const [index, geometry] of createPresetFaces({ ...DEFAULT_PRESET, ...preset }).entries()) {
-    const fields = { projectId, sortIndex: index, panelCount: index === 0 ? panelCount : 0 };
+    const fields = {
+      projectId,
+      sortIndex: firstSortIndex + index,
+      panelCount: index === 0 ? panelCount : 0,
+    };
     faces.push(await account.createRecord('roofFace', { ...geometry, ...fields }));
   }
   return faces;

@@ -8,7 +8,7 @@ import type { Point2, Point3 } from './types';
 import { dot3, getDistance2, subtract3 } from './vector';
 
 /** In dp. */
-export const SNAP_RADIUS = 14;
+const SNAP_RADIUS = 14;
 
 const COPLANAR_TOLERANCE_M = 0.2;
 const FINE_GRID_STEP_M = 0.1;
@@ -37,7 +37,7 @@ export function getGridStep(projection: Projection): number {
   return getScale(projection) >= FINE_GRID_SCALE ? FINE_GRID_STEP_M : COARSE_GRID_STEP_M;
 }
 
-export function isPlanView(projection: Projection): boolean {
+function isPlanView(projection: Projection): boolean {
   return projection.normal.z > 0.999;
 }
 

@@ -13,7 +13,7 @@ import { projectModels } from '@/domain/roof/roofView';
 import { getRelativeYield } from '@/domain/roof/roofYield';
 import type { Size } from '@/domain/roof/types';
 import { useServices } from '@/platform/services';
-import { durations } from '@/theme';
+import { durations, spacing } from '@/theme';
 import { sampleGradient, yieldColors } from '@/theme/roofColors';
 
 import type { DesignerProps } from '../hooks/useDesigner';
@@ -72,8 +72,11 @@ export function RoofCanvas({ designer, viewport, coveredHeight }: RoofCanvasProp
     [crashReporter, t],
   );
 
+  // In plan, the length of the south eave would otherwise be under the view controls.
+  const isRaised = coveredHeight > 0 && designer.isSheetOpen && designer.view.mode === 'plan';
+  const slideOffset = -coveredHeight / 2 - (isRaised ? spacing.xxxl : 0);
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(-coveredHeight / 2, { duration: durations.medium }) }],
+    transform: [{ translateY: withTiming(slideOffset, { duration: durations.medium }) }],
   }));
   const isEmpty = models.length === 0 && tool === 'select';
 

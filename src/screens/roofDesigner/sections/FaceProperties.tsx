@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Grid, Text } from '@/components';
+import { Button, Grid, Stack, Text } from '@/components';
 import { listBuildings } from '@/domain/roof/buildings';
 import { patchFace } from '@/domain/roof/faceEdits';
 import { INPUT_RANGES } from '@/domain/roof/inputRanges';
@@ -86,33 +86,49 @@ function ShadeProperties({ designer, model }: FacePropertiesProps) {
   );
 }
 
-export function FaceProperties({ designer, model }: FacePropertiesProps) {
+function DimensionProperties({ designer, model }: FacePropertiesProps) {
   const { t } = useTranslation('roofDesigner');
   const { face, frame } = model;
   return (
-    <PropertyGroups>
-      <PanelProperties designer={designer} model={model} />
-      <PoseProperties designer={designer} model={model} />
-      <ShadeProperties designer={designer} model={model} />
-      <PropertyGroup title={t('face.dimensions')}>
-        <EdgeLengths designer={designer} outline={frame.outline} />
-        <Grid minColumnWidth={140} gap="md">
-          <EaveHeightField designer={designer} models={[model]} />
-          <LiveNumberField
-            designer={designer}
-            label={t('panels.setback')}
-            unit="m"
-            range={INPUT_RANGES.setbackM}
-            value={face.setbackM}
-            setValue={(roof, setbackM) => patchFace(roof, face.id, { setbackM })}
-          />
-        </Grid>
-        <NameField
+    <PropertyGroup title={t('face.dimensions')}>
+      <EdgeLengths designer={designer} outline={frame.outline} />
+      <Grid minColumnWidth={140} gap="md">
+        <EaveHeightField designer={designer} models={[model]} />
+        <LiveNumberField
           designer={designer}
-          object={face}
-          setName={(roof, name) => patchFace(roof, face.id, { name })}
+          label={t('panels.setback')}
+          unit="m"
+          range={INPUT_RANGES.setbackM}
+          value={face.setbackM}
+          setValue={(roof, setbackM) => patchFace(roof, face.id, { setbackM })}
         />
-      </PropertyGroup>
+      </Grid>
+      <NameField
+        designer={designer}
+        object={face}
+        setName={(roof, name) => patchFace(roof, face.id, { name })}
+      />
+    </PropertyGroup>
+  );
+}
+
+export function FaceProperties({
+  hasTwoColumns,
+  ...props
+}: FacePropertiesProps & { hasTwoColumns: boolean }) {
+  const pose = <PoseProperties {...props} />;
+  const shade = <ShadeProperties {...props} />;
+  // In two columns, the shade group fills the space under the short panel group.
+  return (
+    <PropertyGroups>
+      <Stack gap="xxl">
+        <PanelProperties {...props} />
+        {hasTwoColumns ? shade : pose}
+      </Stack>
+      <Stack gap="xxl">
+        {hasTwoColumns ? pose : shade}
+        <DimensionProperties {...props} />
+      </Stack>
     </PropertyGroups>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { spacing } from '@/theme';
 
 import type { DesignerProps } from '../hooks/useDesigner';
@@ -17,6 +18,7 @@ interface PaneContentProps extends DesignerProps {
 /** The properties of the selected object, or the object list when there is none. */
 export function PaneContent({ designer, isInSheet = false }: PaneContentProps) {
   const { selected } = designer;
+  const { isPhone } = useBreakpoint();
   const objectId = selected?.kind === 'zone' ? selected.zone.id : selected?.model.face.id;
   return (
     <KeyboardAwareScrollView
@@ -31,7 +33,13 @@ export function PaneContent({ designer, isInSheet = false }: PaneContentProps) {
       {selected?.kind === 'building' && (
         <BuildingProperties designer={designer} building={selected} />
       )}
-      {selected?.kind === 'face' && <FaceProperties designer={designer} model={selected.model} />}
+      {selected?.kind === 'face' && (
+        <FaceProperties
+          designer={designer}
+          model={selected.model}
+          hasTwoColumns={isInSheet && !isPhone}
+        />
+      )}
       {selected?.kind === 'zone' && <ZoneProperties designer={designer} shape={selected} />}
     </KeyboardAwareScrollView>
   );
