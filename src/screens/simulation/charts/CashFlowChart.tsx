@@ -1,21 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Circle, Polygon } from 'react-native-svg';
-import { LineChart } from 'react-native-svg-charts';
+import { View } from 'react-native';
+import { Circle, Polygon, Polyline } from 'react-native-svg';
 
 import { ROI_YEAR_COUNT, type InvestmentReturn } from '@/domain/solar';
 import { useFormat } from '@/i18n';
 import { colors, textColors } from '@/theme';
 
+import { formatAreaPoints, formatLinePoints, type ChartScales } from './axes';
 import { ChartCard, Legend } from './ChartCard';
-import {
-  Axes,
-  CHART_INSET,
-  ChartLayer,
-  formatAreaPoints,
-  getAxisProps,
-  type ChartScales,
-} from './chartLayers';
+import { ChartFrame } from './ChartFrame';
 
 const YEAR_LABELS = [0, 5, 10, 15, 20].map((year) => ({ position: year, text: String(year) }));
 const DEFICIT_COLOR = colors.controlBorder;
@@ -36,9 +29,8 @@ export function CashFlowChart({ investmentReturn }: { investmentReturn: Investme
       })
     : t('cashFlow.notPaidBack', { amount: format.money(-end[1], 0) });
 
-  const renderAreas = (scales: ChartScales) => (
+  const renderMarks = (scales: ChartScales) => (
     <>
-      <Axes scales={scales} labels={YEAR_LABELS} />
       <Polygon
         points={formatAreaPoints(scales, [start, breakEven ?? end])}
         fill={DEFICIT_COLOR}
@@ -51,33 +43,36 @@ export function CashFlowChart({ investmentReturn }: { investmentReturn: Investme
           fillOpacity={0.55}
         />
       )}
-    </>
-  );
-  const renderBreakEven = ({ x, y }: ChartScales) =>
-    breakEven && (
-      <Circle
-        cx={x(breakEven[0])}
-        cy={y(0)}
-        r={6}
-        fill={colors.accent}
-        stroke={colors.white}
+      <Polyline
+        points={formatLinePoints(scales, [start, end])}
+        fill="none"
+        stroke={textColors.primary}
         strokeWidth={2}
       />
-    );
+      {breakEven && (
+        <Circle
+          cx={scales.x(breakEven[0])}
+          cy={scales.y(0)}
+          r={6}
+          fill={colors.accent}
+          stroke={colors.white}
+          strokeWidth={2}
+        />
+      )}
+    </>
+  );
 
   return (
     <ChartCard title={t('cashFlow.title')} description={description}>
       <View aria-hidden>
-        <LineChart
-          style={styles.chart}
-          data={cashFlow}
-          contentInset={CHART_INSET}
-          {...getAxisProps(start[1], end[1])}
-          svg={{ stroke: textColors.primary, strokeWidth: 2 }}
-        >
-          <ChartLayer belowChart render={renderAreas} />
-          <ChartLayer render={renderBreakEven} />
-        </LineChart>
+        <ChartFrame
+          height={200}
+          slotCount={cashFlow.length}
+          lowest={start[1]}
+          highest={end[1]}
+          labels={YEAR_LABELS}
+          renderMarks={renderMarks}
+        />
       </View>
       <Legend
         items={[
@@ -88,7 +83,3 @@ export function CashFlowChart({ investmentReturn }: { investmentReturn: Investme
     </ChartCard>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { height: 200 },
-});

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StackedBarChart } from 'react-native-svg-charts';
+import { G, Rect } from 'react-native-svg';
 
 import { Stack, Text, Touchable } from '@/components';
 import type { ReadyStudy } from '@/domain/solar';
 import { useFormat } from '@/i18n';
 import { colors, radii, spacing } from '@/theme';
 
+import { CHART_INSET, type ChartScales } from './axes';
 import { ChartCard, ENERGY_COLORS, Legend } from './ChartCard';
-import { Axes, CHART_INSET, ChartLayer, getAxisProps } from './chartLayers';
+import { ChartFrame } from './ChartFrame';
 
-const BAR_SPACING = 0.3;
+const BAR_WIDTH_RATIO = 0.7;
 const MIN_WIDTH_FOR_MONTH_NAMES = 520;
 
 type MonthlyChartProps = Pick<ReadyStudy, 'production' | 'selfConsumption'>;
@@ -45,21 +46,33 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
       ? format.monthName(index).charAt(0)
       : format.shortMonth(index);
 
+  const renderBars = ({ x, y, bandwidth }: ChartScales) =>
+    months.map(({ total, selfConsumed }, index) => {
+      const barWidth = bandwidth * BAR_WIDTH_RATIO;
+      const getPart = (from: number, to: number) => ({
+        x: x(index) - barWidth / 2,
+        y: y(to),
+        width: barWidth,
+        height: Math.max(0, y(from) - y(to)),
+      });
+      return (
+        <G key={index}>
+          <Rect {...getPart(selfConsumed, total)} fill={ENERGY_COLORS.surplus} />
+          <Rect {...getPart(0, selfConsumed)} fill={ENERGY_COLORS.selfConsumed} />
+        </G>
+      );
+    });
+
   return (
     <ChartCard title={t('monthly.title')} description={t('monthly.description')}>
       <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <StackedBarChart
-          style={styles.chart}
-          data={months}
-          keys={['selfConsumed', 'surplus']}
-          colors={[ENERGY_COLORS.selfConsumed, ENERGY_COLORS.surplus]}
-          contentInset={CHART_INSET}
-          spacingInner={BAR_SPACING}
-          spacingOuter={BAR_SPACING / 2}
-          {...getAxisProps(0, Math.max(...production.monthlyKWh))}
-        >
-          <ChartLayer belowChart render={(scales) => <Axes scales={scales} />} />
-        </StackedBarChart>
+        <ChartFrame
+          height={210}
+          slotCount={months.length}
+          lowest={0}
+          highest={Math.max(...production.monthlyKWh)}
+          renderMarks={renderBars}
+        />
         <View style={styles.columns}>
           {months.map((month, index) => (
             <Touchable
@@ -97,7 +110,6 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
 }
 
 const styles = StyleSheet.create({
-  chart: { height: 210 },
   columns: {
     position: 'absolute',
     top: 0,

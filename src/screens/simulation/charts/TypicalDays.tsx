@@ -1,22 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Polygon } from 'react-native-svg';
-import { LineChart } from 'react-native-svg-charts';
+import { Polygon, Polyline } from 'react-native-svg';
 
 import type { TypicalDay } from '@/api/generated/schema';
 import { Grid, Stack, Text } from '@/components';
 import { sumValues, type SelfConsumption } from '@/domain/solar';
 import { useFormat } from '@/i18n';
 
+import { formatAreaPoints, formatLinePoints, type ChartScales } from './axes';
 import { ChartCard, ENERGY_COLORS, Legend } from './ChartCard';
-import {
-  Axes,
-  CHART_INSET,
-  ChartLayer,
-  formatAreaPoints,
-  getAxisProps,
-  type ChartScales,
-} from './chartLayers';
+import { ChartFrame } from './ChartFrame';
 
 const LABELLED_HOURS = [0, 6, 12, 18];
 
@@ -56,9 +48,8 @@ function DayChart({ title, day, highestKW }: DayChartProps) {
   const labels = LABELLED_HOURS.map((hour) => ({ position: hour, text: t('days.hour', { hour }) }));
   const { productionKW, consumptionKW, selfConsumedKW } = day;
 
-  const renderAreas = (scales: ChartScales) => (
+  const renderMarks = (scales: ChartScales) => (
     <>
-      <Axes scales={scales} labels={labels} />
       <Polygon
         points={formatAreaPoints(scales, [...productionKW.entries()])}
         fill={ENERGY_COLORS.surplus}
@@ -66,6 +57,13 @@ function DayChart({ title, day, highestKW }: DayChartProps) {
       <Polygon
         points={formatAreaPoints(scales, [...selfConsumedKW.entries()])}
         fill={ENERGY_COLORS.selfConsumed}
+      />
+      <Polyline
+        points={formatLinePoints(scales, [...consumptionKW.entries()])}
+        fill="none"
+        stroke={ENERGY_COLORS.consumption}
+        strokeWidth={2}
+        strokeLinejoin="round"
       />
     </>
   );
@@ -79,19 +77,14 @@ function DayChart({ title, day, highestKW }: DayChartProps) {
           consumed: format.number(sumValues(consumptionKW), 1),
         })}
       </Text>
-      <LineChart
-        style={styles.chart}
-        data={consumptionKW}
-        contentInset={CHART_INSET}
-        {...getAxisProps(0, highestKW)}
-        svg={{ stroke: ENERGY_COLORS.consumption, strokeWidth: 2, strokeLinejoin: 'round' }}
-      >
-        <ChartLayer belowChart render={renderAreas} />
-      </LineChart>
+      <ChartFrame
+        height={160}
+        slotCount={consumptionKW.length}
+        lowest={0}
+        highest={highestKW}
+        labels={labels}
+        renderMarks={renderMarks}
+      />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { height: 160 },
-});

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { useFormat } from '@/i18n';
@@ -27,33 +26,29 @@ export function getAxisProps(lowest: number, highest: number) {
   };
 }
 
-/** What react-native-svg-charts hands to each child of a chart. */
 export interface ChartScales {
-  x(value: number): number;
+  x(position: number): number;
   y(value: number): number;
+  /** The width of a slot. */
+  bandwidth: number;
   ticks: number[];
   width: number;
   height: number;
 }
 
-interface ChartLayerProps extends Partial<ChartScales> {
-  /** Read by the chart, which then draws the layer before its own path. */
-  belowChart?: boolean;
-  render(scales: ChartScales): ReactNode;
+export interface AxisLabel {
+  position: number;
+  text: string;
 }
 
-export function ChartLayer({ render, ...scales }: ChartLayerProps) {
-  return <G>{render(scales as ChartScales)}</G>;
-}
-
-interface AxisLabelProps {
+interface AxisTextProps {
   x: number;
   y: number;
   anchor?: 'middle' | 'end';
   children: string;
 }
 
-function AxisLabel({ x, y, anchor = 'middle', children }: AxisLabelProps) {
+function AxisText({ x, y, anchor = 'middle', children }: AxisTextProps) {
   return (
     <SvgText
       x={x}
@@ -70,8 +65,7 @@ function AxisLabel({ x, y, anchor = 'middle', children }: AxisLabelProps) {
 
 interface AxesProps {
   scales: ChartScales;
-  /** `position` is in the units of the horizontal scale. */
-  labels?: readonly { position: number; text: string }[];
+  labels?: readonly AxisLabel[];
 }
 
 export function Axes({ scales, labels = [] }: AxesProps) {
@@ -92,27 +86,30 @@ export function Axes({ scales, labels = [] }: AxesProps) {
             y2={y(tick)}
             stroke={tick === 0 ? colors.controlBorder : colors.borderSubtle}
           />
-          <AxisLabel x={CHART_INSET.left - spacing.sm} y={y(tick) + spacing.xs} anchor="end">
+          <AxisText x={CHART_INSET.left - spacing.sm} y={y(tick) + spacing.xs} anchor="end">
             {formatTick(tick)}
-          </AxisLabel>
+          </AxisText>
         </G>
       ))}
       {labels.map(({ position, text }) => (
-        <AxisLabel key={position} x={x(position)} y={height - spacing.xs}>
+        <AxisText key={position} x={x(position)} y={height - spacing.xs}>
           {text}
-        </AxisLabel>
+        </AxisText>
       ))}
     </G>
   );
 }
 
+type SeriesPoint = readonly [position: number, value: number];
+
+/** Returns the `points` of an SVG polyline. */
+export function formatLinePoints({ x, y }: ChartScales, points: readonly SeriesPoint[]): string {
+  return points.map(([position, value]) => `${x(position)},${y(value)}`).join(' ');
+}
+
 /** Returns the `points` of an SVG polygon that fills the space between a series and zero. */
-export function formatAreaPoints(
-  { x, y }: ChartScales,
-  points: readonly (readonly [position: number, value: number])[],
-): string {
+export function formatAreaPoints(scales: ChartScales, points: readonly SeriesPoint[]): string {
   const positions = points.map(([position]) => position);
-  return [[Math.min(...positions), 0] as const, ...points, [Math.max(...positions), 0] as const]
-    .map(([position, value]) => `${x(position)},${y(value)}`)
-    .join(' ');
+  const [first, last] = [Math.min(...positions), Math.max(...positions)];
+  return formatLinePoints(scales, [[first, 0], ...points, [last, 0]]);
 }
