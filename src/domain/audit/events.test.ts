@@ -38,6 +38,14 @@ describe('groupAuditEntries', () => {
     ]);
   });
 
+  it('merges entries written a few milliseconds apart', () => {
+    const entries = [
+      createEntry({ at: '2027-01-11T12:00:00.004Z' }),
+      createEntry({ field: 'city' }),
+    ];
+    expect(groupAuditEntries(entries)).toHaveLength(1);
+  });
+
   it.each<[string, Partial<AuditEntry>]>([
     ['a second change of the same field', { field: 'clientName' }],
     ['a superseded write', { isSuperseded: true }],

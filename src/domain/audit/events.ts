@@ -4,13 +4,16 @@ import { toLocalDate } from '../dates';
 
 export type Fields = Record<string, unknown>;
 
-/** The entries that one transaction left for one record. */
+/** The entries that one write left for one record. */
 export interface AuditEvent extends Omit<AuditEntry, 'field' | 'oldValue' | 'newValue'> {
   before: Fields;
   after: Fields;
 }
 
 export type AuditListItem = { id: string; day: string } | AuditEvent;
+
+/** Each entry has its own time, and derived fields are written just after the user's. */
+const MAX_WRITE_DURATION_MS = 1000;
 
 function parseFields(field: string | null, text: string | null): Fields {
   const value: unknown = text === null ? null : JSON.parse(text);
@@ -26,7 +29,7 @@ function isSameWrite(event: AuditEvent, entry: AuditEntry): boolean {
     entry.action === event.action &&
     entry.userId === event.userId &&
     entry.isSuperseded === event.isSuperseded &&
-    entry.at === event.at
+    Math.abs(Date.parse(entry.at) - Date.parse(event.at)) <= MAX_WRITE_DURATION_MS
   );
 }
 
