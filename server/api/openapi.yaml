@@ -2509,8 +2509,6 @@ components:
         - sellPrice
         - sellPriceDate
         - panelWp
-        - panelLengthM
-        - panelWidthM
         - systemLossPct
         - proposalValidityDays
         - defaultContractorId
@@ -2594,18 +2592,6 @@ components:
           minimum: 1
           maximum: 1000
           default: 400
-        panelLengthM:
-          type: number
-          format: double
-          minimum: 0.3
-          maximum: 3
-          default: 1.722
-        panelWidthM:
-          type: number
-          format: double
-          minimum: 0.3
-          maximum: 3
-          default: 1.134
         systemLossPct:
           type: number
           format: double

@@ -420,7 +420,7 @@ components:
         actions: [ update ]
       type: object
       additionalProperties: false
-      required: [ id, orgId, syncVersion, createdAt, updatedAt, name, siren, address, postcode, city, phone, email, rgeNumber, logo, buyPrice, buyPriceDate, sellPrice, sellPriceDate, panelWp, panelLengthM, panelWidthM, systemLossPct, proposalValidityDays, defaultContractorId ]
+      required: [ id, orgId, syncVersion, createdAt, updatedAt, name, siren, address, postcode, city, phone, email, rgeNumber, logo, buyPrice, buyPriceDate, sellPrice, sellPriceDate, panelWp, systemLossPct, proposalValidityDays, defaultContractorId ]
       properties:
         id: { type: string, format: uuid, readOnly: true }
         orgId: { type: string, format: uuid, readOnly: true }
@@ -441,8 +441,6 @@ components:
         sellPrice: { type: string, pattern: "^\\d{1,12}(\\.\\d{1,4})?$", default: "0.011" }
         sellPriceDate: { type: string, format: date, default: 2026-06-05 }
         panelWp: { type: integer, minimum: 1, maximum: 1000, default: 400 }
-        panelLengthM: { type: number, format: double, minimum: 0.3, maximum: 3, default: 1.722 }
-        panelWidthM: { type: number, format: double, minimum: 0.3, maximum: 3, default: 1.134 }
         systemLossPct: { type: number, format: double, minimum: 0, maximum: 100, default: 14 }
         proposalValidityDays: { type: integer, minimum: 1, maximum: 365, default: 30 }
         defaultContractorId: { type: string, format: uuid, nullable: true }

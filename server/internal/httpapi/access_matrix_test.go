@@ -184,9 +184,10 @@ func (f accessFixture) pushMutation(mutation api.Mutation) api.ErrorCode {
 // assertOutcome allows for one case: deleting a record that the caller cannot see succeeds and
 // does nothing, as for one that is already deleted. runForEachCaller checks that it did nothing.
 func (f accessFixture) assertOutcome(expected, actual api.ErrorCode, isRecordDeletion bool, request string) {
-	if !(f.kind == callerOtherAdmin && isRecordDeletion && actual == accessGranted) {
-		assert.Equal(f.t, expected, actual, request)
+	if f.kind == callerOtherAdmin && isRecordDeletion && actual == accessGranted {
+		return
 	}
+	assert.Equal(f.t, expected, actual, request)
 }
 
 func TestRouteAccess(t *testing.T) {

@@ -124,8 +124,8 @@ func TestASoleMembersDeletionKeepsClosedBatchesAndAuditEntries(t *testing.T) {
 
 	deleteAccount(f.Client).RequireStatus(http.StatusNoContent)
 
-	assert.EqualValues(t, 1, countRows(t, f.Client.Server, "batches", "id = ? AND status = 'closed'", batchID))
-	assert.NotZero(t, countRows(t, f.Client.Server, "audit_entries", "batch_id = ? AND user_email = ?", batchID, getMemberEmail(f.Client)))
+	assert.EqualValues(t, 1, countRows(t, f.Server, "batches", "id = ? AND status = 'closed'", batchID))
+	assert.NotZero(t, countRows(t, f.Server, "audit_entries", "batch_id = ? AND user_email = ?", batchID, getMemberEmail(f.Client)))
 }
 
 func TestAUserWithoutOrganisationCanDeleteTheirAccount(t *testing.T) {

@@ -35,8 +35,6 @@ type Organisation struct {
 	SellPrice            decimal.Decimal `gorm:"default:(-)"`
 	SellPriceDate        clock.Date      `gorm:"default:(-)"`
 	PanelWp              int             `gorm:"default:(-)"`
-	PanelLengthM         float64         `gorm:"default:(-)"`
-	PanelWidthM          float64         `gorm:"default:(-)"`
 	SystemLossPct        float64         `gorm:"default:(-)"`
 	ProposalValidityDays int             `gorm:"default:(-)"`
 	DefaultContractorID  *uuid.UUID

@@ -22,8 +22,6 @@ export const DEFAULTS_RULES = pickRules('organisation', [
   'sellPriceDate',
   'panelWp',
   'systemLossPct',
-  'panelLengthM',
-  'panelWidthM',
   'proposalValidityDays',
 ]);
 

@@ -46,8 +46,6 @@ export function DefaultsScreen() {
         <Grid minColumnWidth={160}>
           <NumberField name="panelWp" label={t('panelWp')} unit={t('wattPeak')} isInteger />
           <NumberField name="systemLossPct" label={t('systemLoss')} unit="%" />
-          <NumberField name="panelLengthM" label={t('panelLength')} unit="m" />
-          <NumberField name="panelWidthM" label={t('panelWidth')} unit="m" />
         </Grid>
       </Section>
       <Section title={t('proposals')}>
@@ -85,8 +83,6 @@ function DefaultsSummary() {
         rows={[
           [t('panelWp'), format.quantity(organisation.panelWp, t('wattPeak'))],
           [t('systemLoss'), format.percent(organisation.systemLossPct, 2)],
-          [t('panelLength'), format.quantity(organisation.panelLengthM, 'm', 3)],
-          [t('panelWidth'), format.quantity(organisation.panelWidthM, 'm', 3)],
         ]}
       />
       <SummarySection
