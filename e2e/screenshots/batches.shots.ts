@@ -100,7 +100,7 @@ test('pipeline, payments and parties', async ({ page, account }) => {
   await openApp(page, account, '/pipeline');
   await page.getByTestId('pipeline-column-eligible').click();
   await captureScreen(page, 'pipeline-dashboard');
-  await chooseRowAction(page, 'Fontaine', 'Déposer');
+  await chooseRowAction(page, 'Fontaine', 'Transmettre');
   await captureDialog(page, 'pipeline-filing');
   await chooseRowAction(page, 'Fontaine', 'rejetée');
   await captureDialog(page, 'pipeline-rejection');

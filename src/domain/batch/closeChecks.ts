@@ -6,7 +6,7 @@ import { getFilingDeadline } from './filingDeadline';
 /** The smallest application that the PNCEE accepts, apart from one a year. */
 export const MIN_APPLICATION_CUMAC = 50_000_000;
 
-export type CloseObstacle = 'ineligible' | 'completion_in_future' | 'filing_deadline_passed';
+type CloseObstacle = 'ineligible' | 'completion_in_future' | 'filing_deadline_passed';
 
 /** Returns why `operation` prevents its batch from closing, or null. */
 export function getCloseObstacle(

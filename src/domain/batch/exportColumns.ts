@@ -18,9 +18,9 @@ const OPTIONAL_COLUMNS = {
   costAmount: ({ operation }: ExportSource) => operation.costAmount,
 };
 
-export type OptionalExportColumn = keyof typeof OPTIONAL_COLUMNS;
+type OptionalExportColumn = keyof typeof OPTIONAL_COLUMNS;
 
-export interface EmptyColumn {
+interface EmptyColumn {
   column: OptionalExportColumn;
   operationCount: number;
 }

@@ -18,7 +18,7 @@ export function listUnacknowledgedWarnings(operation: WarnedOperation): WarningC
   );
 }
 
-export interface WarningCount {
+interface WarningCount {
   code: WarningCode;
   operationCount: number;
 }

@@ -1,7 +1,7 @@
 import type { Operation } from '@/api/generated/schema';
 import type { CreateFields, OperationSummary } from '@/api/records';
 
-export interface ReferenceMatches<Match> {
+interface ReferenceMatches<Match> {
   operations: Match[];
   unknownReferences: string[];
 }

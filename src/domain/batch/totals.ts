@@ -8,7 +8,7 @@ import { getBatchStatus } from './status';
 
 type Member = Pick<Operation, 'finalCumac' | 'certificateClass' | 'isRejected'>;
 
-export type BatchTotals = Pick<
+type BatchTotals = Pick<
   Batch,
   | 'operationCount'
   | 'totalCumac'

@@ -41,7 +41,7 @@ export interface PipelineLookups {
   partiesById: ReadonlyMap<string, PartyPrices>;
 }
 
-export interface ColumnSummary<Member> {
+interface ColumnSummary<Member> {
   operations: Member[];
   totalCumac: number;
   /** Euros, over the operations that have an obligated party. Null when only others have a volume. */

@@ -19,7 +19,7 @@ export const batchesErrors: ErrorTranslations = {
   },
   operation_filed: {
     en: 'The operation is filed. Withdraw the filing before changing its obligated party.',
-    fr: 'L’opération est déposée. Annulez le dépôt avant de changer d’obligé.',
+    fr: 'L’opération est transmise. Annulez la transmission avant de changer d’obligé.',
   },
   operation_not_batchable: {
     en: 'An operation is no longer eligible, or already belongs to another batch or party.',
@@ -27,7 +27,7 @@ export const batchesErrors: ErrorTranslations = {
   },
   operation_not_fileable: {
     en: 'Filing needs an eligible operation, an obligated party and confirmed warnings.',
-    fr: 'Le dépôt exige une opération éligible, un obligé et des avertissements confirmés.',
+    fr: 'La transmission exige une opération éligible, un obligé et des avertissements confirmés.',
   },
   party_mismatch: {
     en: 'The operation is in another party’s batch. Remove it from that batch first.',

@@ -94,7 +94,7 @@ describe('an open batch', () => {
     await renderBatch(records);
 
     await pressButton('Close batch');
-    const blocker = screen.getByRole('button', { name: 'Martin · OP-000002' });
+    const blocker = await screen.findByRole('button', { name: 'Martin · OP-000002' });
     expect(blocker).toHaveTextContent(/Completion date is in the future/);
     await pressButton('Remove from batch (1)');
 

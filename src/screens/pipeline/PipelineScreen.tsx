@@ -4,9 +4,8 @@ import { EmptyState, Screen, ScrollContent, SkeletonList } from '@/components';
 import { DownloadBanner } from '@/components/sync/DownloadBanner';
 import type { ScreenProps } from '@/navigation/types';
 import {
-  ContractorFilter,
   FilterRow,
-  MonthFilter,
+  MonthAndContractorFilters,
   NoMatchingOperations,
   PartyFilter,
 } from '@/screens/batches/sections/Filters';
@@ -32,14 +31,10 @@ function Dashboard({ pipeline }: { pipeline: PipelineState }) {
               value={filter.obligatedPartyId}
               onChange={(obligatedPartyId) => updateFilter({ obligatedPartyId })}
             />
-            <MonthFilter
+            <MonthAndContractorFilters
               operations={operations}
-              value={filter.month}
-              onChange={(month) => updateFilter({ month })}
-            />
-            <ContractorFilter
-              value={filter.contractorId}
-              onChange={(contractorId) => updateFilter({ contractorId })}
+              filter={filter}
+              onChange={updateFilter}
             />
           </FilterRow>
           <StatusTabs pipeline={pipeline} />

@@ -62,7 +62,7 @@ export const batches = {
     signedOn: 'signed {{date}}',
     precarity: 'Precarity',
     standard: 'Standard',
-    deadline: 'File by {{date}}',
+    deadline: 'PNCEE deadline {{date}}',
     remove: 'Remove from batch',
     removed_one: 'Operation removed from the batch',
     removed_other: '{{count}} operations removed from the batch',
@@ -158,6 +158,7 @@ export const batches = {
       'A settlement of {{amount}} on {{date}} already has the reference {{reference}}.',
     duplicateConfirm: 'Record anyway',
     void: 'Void settlement',
+    voidConfirm: 'Void settlement',
     voidNamed: 'Void settlement {{reference}}',
     voidMessage:
       'The settlement of {{amount}} ({{reference}}) stays in the history but no longer counts. This cannot be undone.',

@@ -2,8 +2,6 @@ export const pipeline = {
   title: 'Pipeline',
   columns: 'Operations by status',
   volumeUnit: 'MWhc',
-  listSummary_one: '{{count}} operation · {{volume}} · {{amount}}',
-  listSummary_other: '{{count}} operations · {{volume}} · {{amount}}',
   unpriced_one: '{{count}} has no obligated party yet, so its value is not counted.',
   unpriced_other: '{{count}} have no obligated party yet, so their value is not counted.',
   descriptions: {
@@ -59,10 +57,10 @@ export const pipeline = {
   case: {
     title: 'CEE case',
     filedOn: 'Filed with {{party}} on {{date}}',
-    notFiled: 'Not filed yet.',
+    notFiled: 'Not filed with an obligated party yet.',
     needsEligibility: 'It can be filed once every criterion passes.',
     saveFirst: 'Save your changes first.',
-    deadlineMessage: 'An operation must be filed less than 12 months after completion.',
+    deadlineMessage: 'An operation must reach the PNCEE less than 12 months after completion.',
     original: 'Rejected operation that it replaces',
     copy: 'Resubmission',
   },

@@ -5,7 +5,7 @@ export const batches: typeof english = {
   party: 'Obligé',
   allParties: 'Tous les obligés',
   unnumbered: 'Lot (pas encore synchronisé)',
-  offline: 'Connectez-vous pour clôturer ou exporter',
+  offline: 'Connectez-vous à Internet pour clôturer ou exporter',
   operationCount_one: '{{count}} opération',
   operationCount_other: '{{count}} opérations',
   name: 'Nom du lot',
@@ -34,7 +34,7 @@ export const batches: typeof english = {
     allMonths: 'Tous les mois',
     contractor: 'Professionnel',
     allContractors: 'Tous les professionnels',
-    filedOnly: 'Déposées',
+    filedOnly: 'Transmises',
     search: 'Client, ville, référence ou fiche',
     noMatchTitle: 'Aucune opération ne correspond',
     noMatchMessage: 'Essayez une autre recherche ou moins de filtres.',
@@ -161,6 +161,7 @@ export const batches: typeof english = {
       'Un règlement de {{amount}} du {{date}} porte déjà la référence {{reference}}.',
     duplicateConfirm: 'Enregistrer quand même',
     void: 'Annuler le règlement',
+    voidConfirm: 'Confirmer l’annulation',
     voidNamed: 'Annuler le règlement {{reference}}',
     voidMessage:
       'Le règlement de {{amount}} ({{reference}}) reste dans l’historique mais ne compte plus. Cette action est définitive.',
@@ -182,7 +183,7 @@ export const batches: typeof english = {
       'Une opération rejetée reste dans le lot et ses exports, mais sort du montant attendu.',
     inOpenBatch: 'Une opération rejetée quitte ce lot ouvert.',
     unbatched:
-      'Une opération rejetée ne peut être ni déposée ni mise en lot tant que le rejet n’est pas annulé.',
+      'Une opération rejetée ne peut être ni transmise ni mise en lot tant que le rejet n’est pas annulé.',
     submit: 'Rejeter',
     done_one: 'Opération rejetée',
     done_other: '{{count}} opérations rejetées',
@@ -190,7 +191,7 @@ export const batches: typeof english = {
     undone: 'Rejet annulé',
     undoResubmittedMessage:
       'Cette opération a été reprise. Annuler son rejet fait compter deux fois les mêmes travaux, sauf à supprimer la reprise.',
-    resubmit: 'Corriger et redéposer',
+    resubmit: 'Corriger et renvoyer',
     resubmitted: 'Brouillon créé. Corrigez-le, puis saisissez sa date d’achèvement.',
   },
   snapshot: {
@@ -209,7 +210,7 @@ export const batches: typeof english = {
     rge: 'Qualification RGE',
     certificates: 'Certificats',
     baseVolume: 'Volume de base',
-    factor: 'Coefficient de précarité',
+    factor: 'Facteur de précarité',
     value: 'Valeur CEE',
   },
 };

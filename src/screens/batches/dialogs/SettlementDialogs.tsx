@@ -104,7 +104,7 @@ export function VoidSettlementDialog({ settlement, onClose }: VoidSettlementDial
     <FormDialog
       form={form}
       title={t('settlements.void')}
-      submitLabel={t('settlements.void')}
+      submitLabel={t('settlements.voidConfirm')}
       isDestructive
       onClose={onClose}
     >

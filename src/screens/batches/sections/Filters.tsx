@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { OperationSummary } from '@/api/records';
 import { EmptyState, FilterSelect } from '@/components';
+import type { PipelineFilter } from '@/domain/pipeline/columns';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { spacing } from '@/theme';
 
@@ -44,34 +45,38 @@ export function PartyFilter(props: FilterProps) {
   );
 }
 
-export function ContractorFilter(props: FilterProps) {
-  const { t } = useTranslation('batches');
-  const options = useNamedOptions('contractor');
-  return (
-    <FilterSelect
-      label={t('filters.contractor')}
-      allLabel={t('filters.allContractors')}
-      icon="account-hard-hat-outline"
-      options={options}
-      {...props}
-    />
-  );
+type OperationFilter = Pick<PipelineFilter, 'month' | 'contractorId'>;
+
+interface OperationFiltersProps {
+  /** The months on offer are those in which these were signed. */
+  operations: readonly OperationSummary[];
+  filter: OperationFilter;
+  onChange(changes: Partial<OperationFilter>): void;
 }
 
-export function MonthFilter({
-  operations,
-  ...props
-}: FilterProps & { operations: readonly OperationSummary[] }) {
+export function MonthAndContractorFilters({ operations, filter, onChange }: OperationFiltersProps) {
   const { t } = useTranslation('batches');
-  const options = useMonthOptions(operations);
+  const monthOptions = useMonthOptions(operations);
+  const contractorOptions = useNamedOptions('contractor');
   return (
-    <FilterSelect
-      label={t('filters.month')}
-      allLabel={t('filters.allMonths')}
-      icon="calendar-outline"
-      options={options}
-      {...props}
-    />
+    <>
+      <FilterSelect
+        label={t('filters.month')}
+        allLabel={t('filters.allMonths')}
+        icon="calendar-outline"
+        options={monthOptions}
+        value={filter.month}
+        onChange={(month) => onChange({ month })}
+      />
+      <FilterSelect
+        label={t('filters.contractor')}
+        allLabel={t('filters.allContractors')}
+        icon="account-hard-hat-outline"
+        options={contractorOptions}
+        value={filter.contractorId}
+        onChange={(contractorId) => onChange({ contractorId })}
+      />
+    </>
   );
 }
 

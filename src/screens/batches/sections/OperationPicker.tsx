@@ -19,7 +19,7 @@ import { useFormat } from '@/i18n';
 import { colors, spacing } from '@/theme';
 
 import type { OperationPickerState } from '../hooks/useOperationPicker';
-import { ContractorFilter, FilterRow, MonthFilter, NoMatchingOperations } from './Filters';
+import { FilterRow, MonthAndContractorFilters, NoMatchingOperations } from './Filters';
 import { PickerRow } from './PickerRow';
 
 interface PickerProps {
@@ -57,14 +57,10 @@ function PickerFilters({ picker }: PickerProps) {
           value={filter.sheetCode}
           onChange={(sheetCode) => updateFilter({ sheetCode })}
         />
-        <MonthFilter
+        <MonthAndContractorFilters
           operations={candidates}
-          value={filter.month}
-          onChange={(month) => updateFilter({ month })}
-        />
-        <ContractorFilter
-          value={filter.contractorId}
-          onChange={(contractorId) => updateFilter({ contractorId })}
+          filter={filter}
+          onChange={updateFilter}
         />
       </FilterRow>
       {visibleOperations.length > 0 && (

@@ -54,10 +54,15 @@ function StatusTab({ column, pipeline }: StatusTabProps) {
 
 /** The seven columns. The selected one runs into the heading of the list below. */
 export function StatusTabs({ pipeline }: { pipeline: PipelineState }) {
-  const { t } = useTranslation('pipeline');
+  const { t } = useTranslation(['pipeline', 'batches']);
   const format = useFormat();
   const { operations, totalCumac, amount, unpricedCount } =
     pipeline.columns[pipeline.selectedColumn];
+  const figures = [
+    t('batches:operationCount', { count: operations.length }),
+    format.mwhCumac(totalCumac),
+    amount && format.money(amount),
+  ];
 
   return (
     <View>
@@ -75,11 +80,7 @@ export function StatusTabs({ pipeline }: { pipeline: PipelineState }) {
       <View style={styles.heading} aria-live="polite" testID="pipeline-summary">
         <Text variant="strong">{t(`descriptions.${pipeline.selectedColumn}`)}</Text>
         <Text variant="detail" tone="secondary">
-          {t('listSummary', {
-            count: operations.length,
-            volume: format.mwhCumac(totalCumac),
-            amount: format.money(amount),
-          })}
+          {figures.filter(Boolean).join(' · ')}
         </Text>
         {unpricedCount > 0 && (
           <Text variant="caption" tone="secondary">
