@@ -26,6 +26,7 @@ export const DEMO_WORKS = {
       emitterType: 'low_temperature',
       controllerClass: 'VII',
       hasSizingNote: true,
+      hasOtherHeatingSystem: false,
       replacedHeating: 'gas',
       isApprovedModel: true,
     },
