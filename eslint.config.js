@@ -6,6 +6,19 @@ const typescriptEslint = require('typescript-eslint');
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const USER_INTERFACE_LAYERS = ['screens', 'components', 'navigation'];
 
+// Node and Chromium have these, so no test would notice their absence from Hermes.
+const GLOBALS_MISSING_ON_DEVICE = ['Buffer', 'crypto', 'document', 'localStorage', 'window'];
+const MEMBERS_MISSING_ON_DEVICE = [
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { property: 'formatToParts' },
+  { property: 'toSorted' },
+];
+
 /** Forbids `files` from importing dev/, the given layers of src/ and the given packages. */
 function restrictImports(files, layers, packages = []) {
   const patterns = [
@@ -41,7 +54,12 @@ module.exports = defineConfig(
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-console': 'error', '@typescript-eslint/no-non-null-assertion': 'error' },
+    rules: {
+      'no-console': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_DEVICE],
+      'no-restricted-properties': ['error', ...MEMBERS_MISSING_ON_DEVICE],
+    },
   },
   {
     files: ['**/*.js'],
