@@ -13,5 +13,10 @@ export default defineConfig({
     { name: 'tablet', use: { viewport: { width: 1280, height: 800 } } },
     { name: 'portrait', use: { viewport: { width: 820, height: 1180 } } },
     { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
+    {
+      name: 'large-text',
+      metadata: { fontScale: 1.3 },
+      use: { viewport: { width: 390, height: 844 } },
+    },
   ],
 });
