@@ -108,8 +108,6 @@ export const auditRecords = {
     sellPrice: 'Feed-in price',
     sellPriceDate: 'Date of the feed-in price',
     panelWp: 'Panel power',
-    panelLengthM: 'Panel length',
-    panelWidthM: 'Panel width',
     systemLossPct: 'System loss',
     proposalValidityDays: 'Validity of proposals, in days',
     defaultContractorId: 'Default contractor',

@@ -110,8 +110,6 @@ export const auditRecords: typeof english = {
     sellPrice: 'Prix de revente',
     sellPriceDate: 'Date du prix de revente',
     panelWp: 'Puissance d’un panneau',
-    panelLengthM: 'Longueur d’un panneau',
-    panelWidthM: 'Largeur d’un panneau',
     systemLossPct: 'Pertes du système',
     proposalValidityDays: 'Validité des propositions, en jours',
     defaultContractorId: 'Professionnel par défaut',
