@@ -1,9 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { CreateFields } from '@/api/records';
+import { getToday } from '@/domain/dates';
 
 import { InMemoryServer } from '../../../dev/inMemory/InMemoryServer';
-import { createServerWithBatch } from '../../../dev/testing/batchFixtures';
+import {
+  createServerWithBatch,
+  createServerWithOperations,
+} from '../../../dev/testing/batchFixtures';
 import type { SignedInOptions } from '../../../dev/testing/createSignedInServices';
 import { ATTIC_FIELDS, HEAT_PUMP_PARAMS } from '../../../dev/testing/operationFixtures';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/pressControls';
@@ -168,6 +172,27 @@ describe('states', () => {
     await openEditor(server, dupont.operationId);
 
     expect(screen.getByTestId('base-cumac')).toHaveTextContent(/109,080/);
+  });
+
+  test('a closed batch does not attribute its factor to a later income bracket', async () => {
+    const { server, dupont } = createServerWithBatch('closed');
+    server.updateRecord('project', dupont.projectId, { incomeBracket: 'high' });
+    await openEditor(server, dupont.operationId);
+
+    expect(screen.queryByTestId('factor-explanation')).toBeNull();
+  });
+
+  test('a filed operation keeps its obligated party', async () => {
+    const { server, partyId, dupont } = createServerWithOperations();
+    const { warnings } = server.getRecord('operation', dupont.operationId)!;
+    server.updateRecord('operation', dupont.operationId, {
+      obligatedPartyId: partyId,
+      filedAt: getToday(),
+      acknowledgedWarnings: warnings.map(({ code }) => code),
+    });
+    await openEditor(server, dupont.operationId);
+
+    expect(screen.getByRole('combobox', { name: /^Obligated party/ })).toBeDisabled();
   });
 
   test('an operation deleted while open says so', async () => {

@@ -12,9 +12,10 @@ import {
   VirtualList,
 } from '@/components';
 import { useFormat } from '@/i18n';
-import { usePermissions, useRecords, useReferenceData, useSyncStatusField } from '@/sync';
+import { usePermissions, useReferenceData, useSyncStatusField } from '@/sync';
 
 import { useOperationEvaluator } from './hooks/useOperationEvaluator';
+import { useProjectOperations } from './hooks/useProjectOperations';
 import { OperationCard } from './sections/OperationCard';
 import { OperationTotals } from './sections/OperationTotals';
 
@@ -25,7 +26,7 @@ export function OperationsTab({ project }: { project: Project }) {
   const { canEdit } = usePermissions();
   const isDownloading = useSyncStatusField('isDownloading');
   const { checkedUntil } = useReferenceData();
-  const operations = useRecords('operation', { projectId: project.id });
+  const operations = useProjectOperations(project.id);
   const evaluate = useOperationEvaluator(project.id);
   const addAction = {
     label: t('tab.add'),

@@ -54,6 +54,7 @@ export const operations = {
     obligatedPartyId: 'Obligated party',
     noParty: 'None chosen',
     partyFromBatch: 'Set by the batch.',
+    partyFromFiling: 'Withdraw the filing to change it.',
     costAmount: 'Cost of works, incl. VAT',
     incentiveAmount: 'Household’s CEE premium',
     useProposal: 'Use {{amount}}',

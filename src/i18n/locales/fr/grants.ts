@@ -27,7 +27,7 @@ export const grants: typeof english = {
     income: 'Cette catégorie de revenus ne reçoit pas d’aide pour ce geste.',
     not_main_residence: 'Le logement doit être une résidence principale.',
     building_age:
-      'Le logement doit avoir au moins {{minYears}} ans. L’Anah peut y déroger en cas de dépose d’une chaudière au fioul et de sa cuve.',
+      'Le logement doit avoir au moins {{minYears}} ans. L’ANAH peut y déroger en cas de dépose d’une chaudière au fioul et de sa cuve.',
     missing_field: 'Renseignez « {{field}} » pour estimer l’aide.',
     other_sheet_required: 'Ce geste n’est financé qu’avec {{codes}}.',
   },
@@ -52,7 +52,7 @@ export const grants: typeof english = {
     delete: 'Supprimer la demande',
     deleteTitle: 'Supprimer cette demande ?',
     deleteMessage:
-      'Son numéro, son statut et son montant seront retirés de l’opération. Le dossier de l’Anah n’est pas modifié.',
+      'Son numéro, son statut et son montant seront retirés de l’opération. Le dossier de l’ANAH n’est pas modifié.',
     deleted: 'Demande supprimée',
   },
 };

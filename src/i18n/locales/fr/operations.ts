@@ -56,6 +56,7 @@ export const operations: typeof english = {
     obligatedPartyId: 'Obligé',
     noParty: 'Non choisi',
     partyFromBatch: 'Défini par le lot.',
+    partyFromFiling: 'Annulez la transmission pour en changer.',
     costAmount: 'Coût des travaux TTC',
     incentiveAmount: 'Prime CEE du ménage',
     useProposal: 'Reprendre {{amount}}',

@@ -25,6 +25,8 @@ export function useDisplayedResult(
 
   const live = liveEvaluation.result;
   const result = frozen ? { ...frozen, eligibility: frozenRecord?.eligibility ?? [] } : live;
+  const { incomeBracket } = liveEvaluation.input.project;
+  const isSameBracket = !frozen || frozenRecord?.snapshot?.incomeBracket === incomeBracket;
   const status = getOperationStatus(
     { isEligible: result.isEligible, isRejected: operation?.isRejected ?? false },
     batch?.status ?? null,
@@ -34,6 +36,7 @@ export function useDisplayedResult(
     status: getPipelineColumn({ status, filedAt: operation?.filedAt ?? null }),
     /** Whether today's inputs still give these figures, and so can explain them. */
     isExplained:
+      isSameBracket &&
       live.sheetVersion === result.sheetVersion &&
       live.baseCumac === result.baseCumac &&
       live.finalCumac === result.finalCumac,

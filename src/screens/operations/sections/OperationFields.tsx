@@ -38,6 +38,7 @@ export function OperationFields({ editor, operation, party, isEditable }: Operat
           <PartiesSection
             contractorId={draft.contractorId}
             batchPartyName={operation?.batchId ? party?.name : undefined}
+            isFiled={!!operation?.filedAt}
             isEditable={isEditable}
             onContractorSaved={(id) => form.setValue('contractorId', id)}
           />

@@ -2,30 +2,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Grid, Row, Section, SelectField } from '@/components';
+import { useNamedOptions } from '@/screens/batches/hooks/useFilterOptions';
 import { ContractorDialog } from '@/screens/contractors/sections/ContractorDialog';
-import { useRecord, useRecords } from '@/sync';
+import { useRecord } from '@/sync';
 
 interface PartiesSectionProps {
   contractorId: string | null;
   /** The name of the party of the operation's batch, which the operation cannot change. */
   batchPartyName: string | undefined;
+  /** A filed operation keeps its party until the filing is withdrawn. */
+  isFiled: boolean;
   isEditable: boolean;
   onContractorSaved(id: string): void;
 }
 
-function toOptions(records: readonly { id: string; name: string }[]) {
-  return records
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
-}
-
 export function PartiesSection(props: PartiesSectionProps) {
-  const { contractorId, batchPartyName, isEditable, onContractorSaved } = props;
+  const { contractorId, batchPartyName, isFiled, isEditable, onContractorSaved } = props;
   const { t } = useTranslation('operations');
-  const contractors = useRecords('contractor');
-  const parties = useRecords('obligatedParty');
+  const contractorOptions = useNamedOptions('contractor');
+  const partyOptions = useNamedOptions('obligatedParty');
   const contractor = useRecord('contractor', contractorId);
   const [dialog, setDialog] = useState<'add' | 'edit' | null>(null);
+  const filingHint = isFiled ? t('fields.partyFromFiling') : undefined;
 
   return (
     <Section title={t('sections.parties')}>
@@ -33,16 +31,16 @@ export function PartiesSection(props: PartiesSectionProps) {
         <SelectField
           name="contractorId"
           label={t('fields.contractorId')}
-          options={toOptions(contractors)}
+          options={contractorOptions}
           emptyLabel={t('fields.noContractor')}
         />
         <SelectField
           name="obligatedPartyId"
           label={t('fields.obligatedPartyId')}
-          options={toOptions(parties)}
+          options={partyOptions}
           emptyLabel={batchPartyName ?? t('fields.noParty')}
-          hint={batchPartyName && t('fields.partyFromBatch')}
-          disabled={batchPartyName !== undefined}
+          hint={batchPartyName ? t('fields.partyFromBatch') : filingHint}
+          disabled={batchPartyName !== undefined || isFiled}
         />
       </Grid>
       {isEditable && (
