@@ -62,6 +62,11 @@ module.exports = defineConfig(
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its first parameter, which can be empty.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -27,7 +27,7 @@ func (w Worker) Run(ctx context.Context) error {
 		// The parser's error quotes the URL, which can hold a password.
 		return errors.New("REDIS_URL must be a redis:// or rediss:// URL")
 	}
-	scheduler := asynq.NewScheduler(connection, &asynq.SchedulerOpts{LogLevel: asynq.WarnLevel})
+	scheduler := asynq.NewScheduler(connection, &asynq.SchedulerOpts{Logger: asynqLogger{w.Logger}, LogLevel: asynq.WarnLevel})
 	handlers := asynq.NewServeMux()
 	for _, job := range w.Jobs {
 		handlers.HandleFunc(job.Name, w.newHandler(job))
@@ -41,6 +41,7 @@ func (w Worker) Run(ctx context.Context) error {
 	server := asynq.NewServer(connection, asynq.Config{
 		Concurrency: len(w.Jobs),
 		Queues:      map[string]int{w.Queue: 1},
+		Logger:      asynqLogger{w.Logger},
 		LogLevel:    asynq.WarnLevel,
 	})
 	if err := server.Start(handlers); err != nil {
