@@ -20,7 +20,9 @@ import (
 
 const (
 	defaultServerURL = "postgres://localhost:5432/postgres?sslmode=disable"
-	maxConnections   = 6
+	// maintenanceDatabase exists on every server, whereas the database of DATABASE_URL may not yet.
+	maintenanceDatabase = "postgres"
+	maxConnections      = 6
 )
 
 // shared is the database of the test package. Tests are isolated by their organisations.
@@ -124,7 +126,7 @@ func executeOnServer(statement string) error {
 
 func withServerConnection(work func(context.Context, *pgx.Conn) error) error {
 	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, getServerURL())
+	connection, err := pgx.Connect(ctx, getDatabaseURL(maintenanceDatabase))
 	if err != nil {
 		return err
 	}
