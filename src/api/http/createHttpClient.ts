@@ -6,6 +6,7 @@ import type { SessionEndReason } from '../ApiClient';
 import { Emitter } from '../Emitter';
 import type { AuthTokens } from '../generated/schema';
 import { createTokenRefresher, readRequiredTokens } from './createTokenRefresher';
+import { detectTimeouts } from './detectTimeouts';
 import { parseHttpError } from './parseHttpError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -40,8 +41,13 @@ export function createHttpClient({
   createSocket = (url) => new WebSocket(url),
 }: HttpClientOptions): HttpClient {
   const baseURL = baseUrl.replace(/\/+$/, '');
-  // `indexes: null` writes an array as `name=a&name=b`, the OpenAPI default.
-  const defaults = { baseURL, timeout: timeoutMs, paramsSerializer: { indexes: null } };
+  const defaults = {
+    baseURL,
+    timeout: timeoutMs,
+    adapter: detectTimeouts(axios.getAdapter(axios.defaults.adapter)),
+    // `indexes: null` writes an array as `name=a&name=b`, the OpenAPI default.
+    paramsSerializer: { indexes: null },
+  };
   const sessionEnds = new Emitter<SessionEndReason>();
 
   function throwApiError(error: unknown): never {
