@@ -59,6 +59,22 @@ describe('AccountStorage', () => {
     expect(values.size).toBe(0);
   });
 
+  it('stays readable when a rejected write takes effect anyway, as on iOS', async () => {
+    const { keyValueStorage, storage, reopen } = createStorage();
+    const { setItems } = keyValueStorage;
+    jest
+      .spyOn(keyValueStorage, 'setItems')
+      .mockImplementationOnce(setItems)
+      .mockImplementationOnce(async (entries) => {
+        await setItems(entries);
+        throw new Error('Failed to write manifest file.');
+      });
+
+    await expect(storage.writeValue('key', LARGE_TEXT)).rejects.toBeDefined();
+
+    expect(await reopen().readValue('key')).toBe(LARGE_TEXT);
+  });
+
   it('removes the parts of a replaced value', async () => {
     const { values, storage } = createStorage();
     await storage.writeValue('key', LARGE_TEXT);

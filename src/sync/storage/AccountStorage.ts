@@ -134,11 +134,16 @@ export class AccountStorage {
   }
 
   private async writeParts(key: string, parts: Item[]): Promise<void> {
+    const partKeys = listKeys(parts);
+    const markerText = SPLIT_MARKER + JSON.stringify(partKeys);
     try {
       await this.storage.setItems(parts);
-      await this.storage.setItems([[key, SPLIT_MARKER + JSON.stringify(listKeys(parts))]]);
+      await this.storage.setItems([[key, markerText]]);
     } catch (error) {
-      await this.storage.removeItems(listKeys(parts));
+      // On iOS, a rejected write can stay in memory and reach the disk with a later one.
+      const isReferenced = (await this.storage.getItem(key)) === markerText;
+      if (isReferenced) this.partKeys.set(key, [...(this.partKeys.get(key) ?? []), ...partKeys]);
+      else await this.storage.removeItems(partKeys);
       throw error;
     }
   }
