@@ -20,7 +20,10 @@ const (
 	idleTimeout     = 2 * time.Minute
 	handlerTimeout  = 25 * time.Second
 	shutdownTimeout = handlerTimeout + 3*time.Second
-	maxHeaderSize   = 8 << 10
+	// One edit to a sheet can re-evaluate every open operation. If it could not finish, it would
+	// block its device's queue for good.
+	pushTimeout   = 110 * time.Second
+	maxHeaderSize = 8 << 10
 )
 
 // NewApp returns an app with the limits and middleware that every route shares. X-Forwarded-For

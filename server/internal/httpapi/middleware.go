@@ -57,8 +57,15 @@ func setDefaultHeaders(c fiber.Ctx) error {
 
 // applyHandlerTimeout bounds c.Context(), which a client's disconnection does not cancel.
 func applyHandlerTimeout(c fiber.Ctx) error {
-	ctx, cancel := context.WithTimeout(context.Background(), handlerTimeout)
+	ctx, cancel := context.WithTimeout(context.Background(), getHandlerTimeout(c))
 	defer cancel()
 	c.SetContext(ctx)
 	return c.Next()
+}
+
+func getHandlerTimeout(c fiber.Ctx) time.Duration {
+	if c.Method() == fiber.MethodPost && c.Path() == "/sync" {
+		return pushTimeout
+	}
+	return handlerTimeout
 }

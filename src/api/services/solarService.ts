@@ -37,6 +37,7 @@ export function createSolarService({ authenticated }: HttpClient): SolarService 
     async downloadProposalPdf(proposalId) {
       const { data } = await authenticated.get<ArrayBuffer>(`/proposals/${proposalId}/file`, {
         responseType: 'arraybuffer',
+        timeout: TRANSFER_TIMEOUT_MS,
       });
       return new Uint8Array(data);
     },

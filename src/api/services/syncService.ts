@@ -36,6 +36,8 @@ export interface SyncService {
 }
 
 const NOT_MODIFIED = 304;
+/** One edit to a sheet can make the server re-evaluate every open operation. */
+const PUSH_TIMEOUT_MS = 60_000;
 
 /** A captive portal answers 200 with its own page, which must not reach the cache. */
 function requireJsonObject<Body>({ data }: { data: Body }): Body {
@@ -50,7 +52,9 @@ export function createSyncService(http: HttpClient): SyncService {
       authenticated.get<PullPage>('/sync', { params }).then(requireJsonObject),
 
     pushMutations: (request) =>
-      authenticated.post<PushResponse>('/sync', request).then(requireJsonObject),
+      authenticated
+        .post<PushResponse>('/sync', request, { timeout: PUSH_TIMEOUT_MS })
+        .then(requireJsonObject),
 
     async listKnownMutationIds(mutationIds) {
       const response = await authenticated.post<{ knownIds: string[] }>('/sync/receipts', {

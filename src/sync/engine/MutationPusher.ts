@@ -13,6 +13,9 @@ const INVALID_REQUEST_STATUSES = [400, 413, 422];
 
 /** Sends the pending mutations, in order. */
 export class MutationPusher {
+  /** Shrinks after a timeout until the queue is empty, so that it also drains on a slow network. */
+  private maxCount = MAX_MUTATION_COUNT;
+
   constructor(
     private readonly queue: MutationQueue,
     private readonly service: SyncService,
@@ -21,30 +24,31 @@ export class MutationPusher {
   ) {}
 
   async pushPending(): Promise<void> {
-    let maxCount = MAX_MUTATION_COUNT;
     while (this.queue.state.pending.length > 0) {
-      const mutations = this.takeMutations(maxCount);
+      const mutations = this.takeMutations();
       try {
         await this.pushMutations(mutations);
       } catch (caught) {
         const error = toApiError(caught);
+        if (error.code === 'timeout') this.maxCount = Math.ceil(mutations.length / 4);
         if (!INVALID_REQUEST_STATUSES.includes(error.status ?? 0)) throw error;
         // Halving isolates the mutation at fault, which must not block those behind it.
         if (mutations.length > 1) {
-          maxCount = Math.ceil(mutations.length / 2);
+          this.maxCount = Math.ceil(mutations.length / 2);
         } else {
           const failures = new Map(mutations.map(({ id }) => [id, error]));
           await this.queue.update((state) => failMutations(state, failures));
-          maxCount = MAX_MUTATION_COUNT;
+          this.maxCount = MAX_MUTATION_COUNT;
         }
       }
     }
+    this.maxCount = MAX_MUTATION_COUNT;
   }
 
-  private takeMutations(maxCount: number): Mutation[] {
+  private takeMutations(): Mutation[] {
     const mutations: Mutation[] = [];
     let jsonLength = 0;
-    for (const { mutation } of this.queue.state.pending.slice(0, maxCount)) {
+    for (const { mutation } of this.queue.state.pending.slice(0, this.maxCount)) {
       jsonLength += JSON.stringify(mutation).length;
       if (jsonLength > MAX_JSON_LENGTH && mutations.length > 0) break;
       mutations.push(mutation);

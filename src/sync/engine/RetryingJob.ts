@@ -58,7 +58,8 @@ export class RetryingJob {
     } catch (error) {
       if (!(error instanceof ApiError)) this.reportError(error);
       this.lastError = toApiError(error);
-      this.failureCount += 1;
+      // Saves made offline must not lengthen the first delay after the connection returns.
+      this.failureCount = this.lastError.code === 'offline' ? 0 : this.failureCount + 1;
       this.scheduleRetry(this.lastError);
       throw this.lastError;
     } finally {

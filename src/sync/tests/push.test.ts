@@ -51,6 +51,18 @@ describe('a transient failure', () => {
     expect(attemptTimes.map((time) => time - startTime)).toEqual([0, 750, 2250, 5250]);
   });
 
+  it('starts from the shortest delay after saves made offline', async () => {
+    const { device } = await createSyncTestContext();
+    await device.setOnline(false);
+    for (let i = 0; i < 10; i++) await device.createRecord('project', PROJECT_FIELDS);
+    jest.spyOn(device.apiClient.sync, 'pushMutations').mockRejectedValueOnce(TIMEOUT_ERROR);
+
+    await device.setOnline(true);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(device.engine.getStatus().pendingCount).toBe(0);
+  });
+
   it('waits for Retry-After even if the user saves again', async () => {
     const { server, device, projectId } = await createSyncTestContext();
     const options = { code: 'rate_limited', status: 429, message: '' } as const;
@@ -64,6 +76,22 @@ describe('a transient failure', () => {
 
     await jest.advanceTimersByTimeAsync(1000);
     expect(device.engine.getStatus().pendingCount).toBe(0);
+  });
+
+  it('sends fewer mutations per push until one fits in the timeout', async () => {
+    const { device } = await createSyncTestContext();
+    const { pushMutations } = device.apiClient.sync;
+    jest.spyOn(device.apiClient.sync, 'pushMutations').mockImplementation(async (request) => {
+      if (request.mutations.length > 2) throw TIMEOUT_ERROR;
+      return pushMutations(request);
+    });
+    await device.setOnline(false);
+    for (let i = 0; i < 20; i++) await device.createRecord('project', PROJECT_FIELDS);
+
+    await device.setOnline(true);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(device.engine.getStatus()).toMatchObject({ pendingCount: 0, failedCount: 0 });
   });
 
   it('keeps a mutation whose own result is a 5xx', async () => {
