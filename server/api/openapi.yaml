@@ -2213,6 +2213,8 @@ components:
         - load_curve_mixed_meters
         - load_curve_too_short
         - load_curve_too_large
+        - load_curve_ambiguous_dates
+        - load_curve_busy
         - batch_closed
         - record_in_use
         - children_changed

@@ -2,7 +2,7 @@ components:
   schemas:
     ErrorCode:
       type: string
-      enum: [ load_curve_unknown_format, load_curve_daily, load_curve_production, load_curve_invalid_row, load_curve_mixed_meters, load_curve_too_short, load_curve_too_large ]
+      enum: [ load_curve_unknown_format, load_curve_daily, load_curve_production, load_curve_invalid_row, load_curve_mixed_meters, load_curve_too_short, load_curve_too_large, load_curve_ambiguous_dates, load_curve_busy ]
     DaytimeShareSource:
       type: string
       enum: [ manual, standard_profile, load_curve ]

@@ -11,7 +11,11 @@ import (
 	"adret/server/internal/store"
 )
 
+// loadCurveQueue belongs to the process, whose memory it bounds.
+var loadCurveQueue = loadcurve.NewQueue()
+
 func (s *server) UploadProposalFile(c fiber.Ctx, id uuid.UUID) error {
+	defer releaseUpload(c)
 	err := s.store.WithTenantTransaction(c.Context(), getTenant(c), func(tx *store.Tx) error {
 		return proposal.SavePDF(tx, id, c.Request().Body())
 	})
@@ -36,13 +40,26 @@ func (s *server) DownloadProposalFile(c fiber.Ctx, id uuid.UUID) error {
 }
 
 func (s *server) SummariseLoadCurve(c fiber.Ctx) error {
+	defer releaseUpload(c)
 	if err := s.store.RequireMember(c.Context(), getTenant(c), api.RoleEditor); err != nil {
 		return err
 	}
+	return loadCurveQueue.Run(c.Context(), len(c.Request().Body()), func() error { return sendLoadCurveSummary(c) })
+}
+
+// releaseUpload frees the request's copies of an upload, which fasthttp would keep for reuse.
+func releaseUpload(c fiber.Ctx) {
+	c.Request().RemoveMultipartFormFiles()
+	c.Request().ReleaseBody(0)
+}
+
+func sendLoadCurveSummary(c fiber.Ctx) error {
 	files, err := readFormFiles(c, "files")
 	if err != nil {
 		return err
 	}
+	releaseUpload(c)
+
 	contents := make([][]byte, len(files))
 	for index, file := range files {
 		contents[index] = file.Content

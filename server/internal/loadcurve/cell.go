@@ -23,13 +23,16 @@ const (
 
 var (
 	offsetLayouts = []string{time.RFC3339, "2006-01-02 15:04:05Z07:00", "2006-01-02T15:04Z07:00", "2006-01-02T15:04:05Z0700"}
-	// French spreadsheets write the day first.
+	// A month-first date is rewritten day first before it is parsed.
 	wallClockLayouts = []string{
 		"2/1/2006 15:04:05", "2/1/2006 15:04", "2/1/2006", "2/1/06 15:04:05", "2/1/06 15:04",
+		"2/1/2006 3:04:05 PM", "2/1/2006 3:04 PM", "2/1/06 3:04:05 PM", "2/1/06 3:04 PM",
 		"2.1.2006 15:04:05", "2.1.2006 15:04", "2-1-2006 15:04:05", "2-1-2006 15:04", "2006/1/2 15:04:05", "2006/1/2 15:04",
 		"2006-01-02 15:04:05", "2006-01-02T15:04:05", "2006-01-02 15:04", "2006-01-02T15:04", "2006-01-02",
 	}
-	parisOffsets = []time.Duration{2 * time.Hour, time.Hour}
+	dayAndMonthPattern = regexp.MustCompile(`^(\d{1,2})([/.-])(\d{1,2})`)
+	serialPattern      = regexp.MustCompile(`^\d{2}[\s\pZ]?\d{3}([.,]\d*)?$`)
+	parisOffsets       = []time.Duration{2 * time.Hour, time.Hour}
 )
 
 var (
@@ -40,17 +43,31 @@ var (
 )
 
 // parseTimestamp returns the instants that a cell can mean: two in the hour that October repeats.
-func parseTimestamp(text string) ([]time.Time, error) {
+func parseTimestamp(text string, order dateOrder) ([]time.Time, error) {
+	if serialPattern.MatchString(text) {
+		if wallClock, isValid := parseSerialDate(text, order); isValid {
+			return listParisInstants(wallClock), nil
+		}
+	}
 	if instant, isValid := parseWithLayouts(text, offsetLayouts); isValid {
 		return []time.Time{instant.UTC()}, nil
 	}
-	if wallClock, isValid := parseWithLayouts(text, wallClockLayouts); isValid {
+	dayFirstText := text
+	if order == monthFirst {
+		dayFirstText = dayAndMonthPattern.ReplaceAllString(text, "$3$2$1")
+	}
+	if wallClock, isValid := parseWithLayouts(dayFirstText, wallClockLayouts); isValid {
 		return listParisInstants(wallClock), nil
 	}
-	if wallClock, isValid := parseSerialDate(text); isValid {
-		return listParisInstants(wallClock), nil
+	return nil, fmt.Errorf("timestamp %.40q is neither ISO 8601 nor a date in the order of the other rows", text)
+}
+
+// getDatePart returns a timestamp without its time of day.
+func getDatePart(text string) string {
+	if index := strings.IndexAny(text, " T"); index >= 0 {
+		return text[:index]
 	}
-	return nil, fmt.Errorf("timestamp %.40q is neither ISO 8601 nor DD/MM/YYYY HH:MM", text)
+	return text
 }
 
 func isPlausible(instant time.Time) bool {
@@ -70,13 +87,19 @@ func parseWithLayouts(text string, layouts []string) (time.Time, bool) {
 }
 
 // parseSerialDate reads a count of days, which is how a spreadsheet stores a date.
-func parseSerialDate(text string) (time.Time, bool) {
+func parseSerialDate(text string, order dateOrder) (time.Time, bool) {
 	dayCount, err := strconv.ParseFloat(numberNormaliser.Replace(text), 64)
 	if err != nil {
 		return time.Time{}, false
 	}
 	parsed, err := excelize.ExcelDateToTime(dayCount, false)
-	return parsed.Round(time.Minute), err == nil && isPlausible(parsed)
+	parsed = parsed.Round(time.Minute)
+	if order == swappedSerials {
+		year, month, day := parsed.Date()
+		swapped := time.Date(year, time.Month(day), int(month), parsed.Hour(), parsed.Minute(), 0, 0, time.UTC)
+		return swapped, err == nil && isPlausible(parsed) && day <= monthCount
+	}
+	return parsed, err == nil && isPlausible(parsed)
 }
 
 // listParisInstants reads the fields of wallClock as French legal time. A time in the hour that

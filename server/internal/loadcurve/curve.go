@@ -3,6 +3,7 @@ package loadcurve
 import (
 	"cmp"
 	"errors"
+	"iter"
 	"math"
 	"slices"
 	"strings"
@@ -27,28 +28,33 @@ type datedRow struct {
 	ends []time.Time
 }
 
-func parseCurve(rows []row, header header) (curve, error) {
+// curveParser reads the rows of a table whose layout is known.
+type curveParser struct {
+	source       table
+	header       header
+	order        dateOrder
+	wattsPerUnit float64
+}
+
+func parseCurve(source table, header header) (curve, error) {
 	if header.valueColumn == noColumn {
 		return curve{}, refuseFile(api.ErrorCodeLoadCurveDaily, "the table holds meter indexes")
 	}
-	datedRows, otherRows := splitDatedRows(rows, header)
+	order, orderErr := detectDateOrder(source, header)
+	parser := curveParser{source: source, header: header, order: order}
+	otherRows := parser.listOtherRows()
 	meterNumber := header.applyMetadata(otherRows)
-	wattsPerUnit, err := header.getWattsPerUnit()
-	if err != nil {
+	wattsPerUnit, unitErr := header.getWattsPerUnit()
+	if err := cmp.Or(unitErr, parser.checkOtherRows(otherRows), orderErr); err != nil {
 		return curve{}, err
 	}
-	if err := checkNoReadingIsLost(otherRows, header, rows[header.rowIndex].lineNumber); err != nil {
-		return curve{}, err
-	}
-	if len(otherRows) > maxOtherRowCount {
-		return curve{}, refuseFile(api.ErrorCodeLoadCurveUnknownFormat, "more than %d rows are not readings", maxOtherRowCount)
-	}
+	parser.wattsPerUnit = wattsPerUnit
 
-	parseRows := parseEndStampedRows
+	parseRows := parser.parseEndStampedRows
 	if header.startColumn != noColumn {
-		parseRows = parseIntervalRows
+		parseRows = parser.parseIntervalRows
 	}
-	readings, err := parseRows(datedRows, header, wattsPerUnit)
+	readings, err := parseRows()
 	if err != nil {
 		return curve{}, err
 	}
@@ -56,46 +62,65 @@ func parseCurve(rows []row, header header) (curve, error) {
 	return curve{slices.DeleteFunc(readings, isMissing), meterNumber}, nil
 }
 
-// splitDatedRows also looks above the header, which sorting a sheet can move.
-func splitDatedRows(rows []row, header header) (datedRows []datedRow, otherRows []row) {
-	for rowIndex, candidate := range rows {
-		ends, err := parseTimestamp(candidate.getCell(header.endColumn))
-		isTitle := rowIndex < header.rowIndex && !startsWithDigit(candidate.getCell(header.valueColumn))
-		if err != nil || isTitle {
-			otherRows = append(otherRows, candidate)
-		} else {
-			datedRows = append(datedRows, datedRow{candidate, ends})
+// parseEnds returns nil for a row that is not a reading.
+func (p curveParser) parseEnds(candidate row) []time.Time {
+	ends, err := parseTimestamp(candidate.getCell(p.header.endColumn), p.order)
+	if err != nil || p.header.isTitle(candidate) {
+		return nil
+	}
+	return ends
+}
+
+func (p curveParser) iterateDatedRows() iter.Seq[datedRow] {
+	return func(yield func(datedRow) bool) {
+		for candidate := range p.source.iterateRows() {
+			if ends := p.parseEnds(candidate); ends != nil && !yield(datedRow{candidate, ends}) {
+				return
+			}
+		}
+	}
+}
+
+// listOtherRows returns the rows that are not readings, and stops once they exceed the limit.
+func (p curveParser) listOtherRows() []row {
+	var otherRows []row
+	for candidate := range p.source.iterateRows() {
+		if p.parseEnds(candidate) == nil {
+			otherRows = append(otherRows, row{candidate.lineNumber, slices.Clone(candidate.cells)})
 		}
 		if len(otherRows) > maxOtherRowCount {
 			break
 		}
 	}
-	return datedRows, otherRows
+	return otherRows
 }
 
 func startsWithDigit(text string) bool {
 	return text != "" && text[0] >= '0' && text[0] <= '9'
 }
 
-// checkNoReadingIsLost tells a reading with an unreadable timestamp from a note or a total.
-func checkNoReadingIsLost(otherRows []row, header header, headerLineNumber int) error {
+// checkOtherRows tells a reading with an unreadable timestamp from a note or a total.
+func (p curveParser) checkOtherRows(otherRows []row) error {
 	for _, other := range otherRows {
-		timestamp := other.getCell(header.endColumn)
-		hasValue := startsWithDigit(other.getCell(header.valueColumn))
-		if other.lineNumber > headerLineNumber && hasValue && strings.ContainsAny(timestamp, "0123456789") {
-			_, err := parseTimestamp(timestamp)
+		timestamp := other.getCell(p.header.endColumn)
+		hasValue := startsWithDigit(other.getCell(p.header.valueColumn))
+		if other.lineNumber > p.header.lineNumber && hasValue && strings.ContainsAny(timestamp, "0123456789") {
+			_, err := parseTimestamp(timestamp, p.order)
 			return refuseRow(other.lineNumber, err)
 		}
+	}
+	if len(otherRows) > maxOtherRowCount {
+		return refuseFile(api.ErrorCodeLoadCurveUnknownFormat, "more than %d rows are not readings", maxOtherRowCount)
 	}
 	return nil
 }
 
 // parseEndStampedRows reads the CSV layout, where the step is the time since the previous row.
-func parseEndStampedRows(rows []datedRow, header header, wattsPerUnit float64) ([]Reading, error) {
-	points := make([]Reading, 0, len(rows))
+func (p curveParser) parseEndStampedRows() ([]Reading, error) {
+	points := make([]Reading, 0, p.source.rowCount)
 	seenEnds := map[int64]bool{}
-	for _, dated := range rows {
-		watts, err := parseWatts(dated.getCell(header.valueColumn), wattsPerUnit)
+	for dated := range p.iterateDatedRows() {
+		watts, err := parseWatts(dated.getCell(p.header.valueColumn), p.wattsPerUnit)
 		if err != nil {
 			return nil, refuseRow(dated.lineNumber, err)
 		}
@@ -115,15 +140,12 @@ func parseEndStampedRows(rows []datedRow, header header, wattsPerUnit float64) (
 		return nil, nil
 	}
 
-	readings := make([]Reading, 0, len(points))
-	for index, point := range points {
-		// The first row has no previous one, and takes the step of the second.
-		stepIndex := max(index, 1)
-		if step := points[stepIndex].End.Sub(points[stepIndex-1].End); step <= maxStep {
-			point.Start = point.End.Add(-step)
-			readings = append(readings, point)
-		}
+	// The first row has no previous one, and takes the step of the second.
+	points[0].Start = points[0].End.Add(-points[1].End.Sub(points[0].End))
+	for index := 1; index < len(points); index++ {
+		points[index].Start = points[index-1].End
 	}
+	readings := slices.DeleteFunc(points, func(point Reading) bool { return point.End.Sub(point.Start) > maxStep })
 	if len(readings) == 0 {
 		return nil, refuseFile(api.ErrorCodeLoadCurveDaily, "all %d rows are more than %s apart", len(points), maxStep)
 	}
@@ -131,12 +153,12 @@ func parseEndStampedRows(rows []datedRow, header header, wattsPerUnit float64) (
 }
 
 // parseIntervalRows reads the XLSX layout, where each row has its start and its end.
-func parseIntervalRows(rows []datedRow, header header, wattsPerUnit float64) ([]Reading, error) {
-	readings := make([]Reading, 0, len(rows))
+func (p curveParser) parseIntervalRows() ([]Reading, error) {
+	readings := make([]Reading, 0, p.source.rowCount)
 	seenStarts := map[int64]bool{}
-	for _, dated := range rows {
-		starts, startErr := parseTimestamp(dated.getCell(header.startColumn))
-		watts, valueErr := parseWatts(dated.getCell(header.valueColumn), wattsPerUnit)
+	for dated := range p.iterateDatedRows() {
+		starts, startErr := parseTimestamp(dated.getCell(p.header.startColumn), p.order)
+		watts, valueErr := parseWatts(dated.getCell(p.header.valueColumn), p.wattsPerUnit)
 		if err := cmp.Or(startErr, valueErr); err != nil {
 			return nil, refuseRow(dated.lineNumber, err)
 		}
@@ -148,10 +170,12 @@ func parseIntervalRows(rows []datedRow, header header, wattsPerUnit float64) ([]
 			return nil, refuseRow(dated.lineNumber, errors.New("the end is not within the hour after the start"))
 		}
 		reading := candidates[0]
-		if seenStarts[reading.Start.Unix()] {
-			reading = candidates[len(candidates)-1]
+		if len(candidates) > 1 {
+			if seenStarts[reading.Start.Unix()] {
+				reading = candidates[len(candidates)-1]
+			}
+			seenStarts[reading.Start.Unix()] = true
 		}
-		seenStarts[reading.Start.Unix()] = true
 		readings = append(readings, reading)
 	}
 	return readings, nil

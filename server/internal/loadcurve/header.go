@@ -32,14 +32,14 @@ type header struct {
 	endColumn   int
 	// valueColumn is noColumn in a table of meter indexes.
 	valueColumn  int
-	rowIndex     int
+	lineNumber   int
 	unit         string
 	isProduction bool
 }
 
-func findHeader(rows []row) (header, bool) {
-	for rowIndex, candidate := range rows {
-		found := header{rowIndex: rowIndex, endColumn: slices.IndexFunc(candidate.cells, endHeaderPattern.MatchString)}
+func findHeader(source table) (header, bool) {
+	for candidate := range source.iterateRows() {
+		found := header{lineNumber: candidate.lineNumber, endColumn: slices.IndexFunc(candidate.cells, endHeaderPattern.MatchString)}
 		if found.endColumn == noColumn {
 			continue
 		}
@@ -54,6 +54,11 @@ func findHeader(rows []row) (header, bool) {
 		}
 	}
 	return header{}, false
+}
+
+// isTitle is false for a reading above the header, where sorting a sheet can move it.
+func (h *header) isTitle(candidate row) bool {
+	return candidate.lineNumber <= h.lineNumber && !startsWithDigit(candidate.getCell(h.valueColumn))
 }
 
 // applyMetadata reads the rows that are not readings, and returns the meter number if they have one.

@@ -84,12 +84,23 @@ func ReadFiles(files [][]byte) ([]Reading, error) {
 		if curve.meterNumber != "" && curve.meterNumber != meterNumber {
 			return nil, toAppError(refuseFile(api.ErrorCodeLoadCurveMixedMeters, "meter differs from an earlier file"), fileIndex)
 		}
-		readings = append(readings, curve.readings...)
+		readings = concatReadings(readings, curve.readings)
+		if len(readings) > maxRowCount {
+			return nil, toAppError(errTableTooLarge, fileIndex)
+		}
 	}
 	if len(readings) == 0 {
 		return nil, apperror.New(http.StatusUnprocessableEntity, api.ErrorCodeLoadCurveTooShort, "the files hold no reading")
 	}
 	return removeOverlaps(readings), nil
+}
+
+// concatReadings avoids a copy in the usual case of one file with one sheet.
+func concatReadings(first, second []Reading) []Reading {
+	if len(first) == 0 {
+		return second
+	}
+	return append(first, second...)
 }
 
 func checkLimits(files [][]byte) error {

@@ -72,7 +72,7 @@ func TestFileSavedAgainGivesTheSameEnergy(t *testing.T) {
 
 func TestUnreadableRowIsRefusedWithItsLine(t *testing.T) {
 	rows := map[string]string{
-		"a month-first date":    "1/13/2025 01:30;500",
+		"an impossible date":    "31/02/2025 01:30;500",
 		"text":                  "2025-01-13T01:30:00+01:00;about 500",
 		"a negative power":      "2025-01-13T01:30:00+01:00;-500",
 		"an ambiguous comma":    "2025-01-13T01:30:00+01:00;1,808",

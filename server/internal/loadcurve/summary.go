@@ -16,6 +16,7 @@ import (
 
 const (
 	hoursPerDay = 24
+	monthCount  = 12
 	levelCount  = 5
 	// The day on which summer time starts has 23 hours.
 	minMeasuredHours = 23
@@ -23,25 +24,33 @@ const (
 	minCellHours = 2.5
 )
 
-var daysPerMonth = [12]float64{31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31}
+var daysPerMonth = [monthCount]float64{31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31}
+
+// sample is a reading without its date, in a third of the memory.
+type sample struct {
+	watts, hours float64
+}
 
 // monthCells holds the readings of a month, of any year, by hour of the day.
-type monthCells [hoursPerDay][]Reading
+type monthCells [hoursPerDay][]sample
 
 // Summarise reduces readings in time order to five consumption levels per month and hour. Months
 // with too few readings follow profile, scaled to agree with the readings that exist.
 func Summarise(readings []Reading, profile api.ConsumptionProfile) (api.LoadCurveSummary, error) {
-	measuredHours := sumHours(readings)
+	measuredHours := 0.0
+	for _, reading := range readings {
+		measuredHours += reading.getHours()
+	}
 	if measuredHours < minMeasuredHours {
 		return api.LoadCurveSummary{}, apperror.New(http.StatusUnprocessableEntity, api.ErrorCodeLoadCurveTooShort,
 			"the readings cover %.1f hours, expected at least %d", measuredHours, minMeasuredHours)
 	}
-	var months [12]monthCells
+	var months [monthCount]monthCells
 	measuredShareOfYear := 0.0
 	for _, reading := range readings {
 		middle := reading.Start.Add(reading.End.Sub(reading.Start) / 2).In(clock.Paris)
 		monthIndex, hour := int(middle.Month())-1, middle.Hour()
-		months[monthIndex][hour] = append(months[monthIndex][hour], reading)
+		months[monthIndex][hour] = append(months[monthIndex][hour], sample{reading.Watts, reading.getHours()})
 		measuredShareOfYear += getProfileShare(profile, monthIndex, hour) * reading.getHours()
 	}
 	measuredKWh := SumKWh(readings)
@@ -69,16 +78,16 @@ func getParisDate(instant time.Time) openapitypes.Date {
 	return openapitypes.Date{Time: clock.DateOf(instant).ToTime()}
 }
 
-func sumHours(readings []Reading) float64 {
+func sumHours(samples []sample) float64 {
 	hours := 0.0
-	for _, reading := range readings {
-		hours += reading.getHours()
+	for _, current := range samples {
+		hours += current.hours
 	}
 	return hours
 }
 
 func (m monthCells) isMeasured() bool {
-	return !slices.ContainsFunc(m[:], func(cell []Reading) bool { return sumHours(cell) < minCellHours })
+	return !slices.ContainsFunc(m[:], func(cell []sample) bool { return sumHours(cell) < minCellHours })
 }
 
 func (m monthCells) computeLevels() [][]int {
@@ -89,17 +98,17 @@ func (m monthCells) computeLevels() [][]int {
 	return levels
 }
 
-// computeQuintileMeans weights readings by their duration. One that spans two quintiles is split.
-func computeQuintileMeans(readings []Reading) []int {
-	slices.SortFunc(readings, func(a, b Reading) int { return cmp.Compare(a.Watts, b.Watts) })
-	quintileHours := sumHours(readings) / levelCount
+// computeQuintileMeans weights samples by their duration. One that spans two quintiles is split.
+func computeQuintileMeans(samples []sample) []int {
+	slices.SortFunc(samples, func(a, b sample) int { return cmp.Compare(a.watts, b.watts) })
+	quintileHours := sumHours(samples) / levelCount
 	levels := make([]int, levelCount)
 	for index := range levels {
 		quintileStart := float64(index) * quintileHours
 		wattHours, position := 0.0, 0.0
-		for _, reading := range readings {
-			end := position + reading.getHours()
-			wattHours += reading.Watts * max(0, min(end, quintileStart+quintileHours)-max(position, quintileStart))
+		for _, current := range samples {
+			end := position + current.hours
+			wattHours += current.watts * max(0, min(end, quintileStart+quintileHours)-max(position, quintileStart))
 			position = end
 		}
 		levels[index] = int(math.Round(wattHours / quintileHours))

@@ -22,6 +22,14 @@ export const simulationsErrors: ErrorTranslations = {
     en: `A date or a value is unreadable or ambiguous. ${EXPORT_TO_DOWNLOAD.en}`,
     fr: `Une date ou une valeur est illisible ou ambiguë. ${EXPORT_TO_DOWNLOAD.fr}`,
   },
+  load_curve_ambiguous_dates: {
+    en: 'The dates of this file can be read day first or month first. Import a file that covers several consecutive days.',
+    fr: 'Les dates de ce fichier peuvent se lire jour/mois ou mois/jour. Importez un fichier qui couvre plusieurs jours consécutifs.',
+  },
+  load_curve_busy: {
+    en: 'The server is reading other files. Try again in a few seconds.',
+    fr: 'Le serveur lit d’autres fichiers. Réessayez dans quelques secondes.',
+  },
   load_curve_mixed_meters: {
     en: 'This file comes from another meter than the others. Choose the files of one home.',
     fr: 'Ce fichier provient d’un autre compteur que les autres. Choisissez les fichiers d’un seul logement.',
