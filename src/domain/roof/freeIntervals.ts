@@ -1,6 +1,6 @@
 import { containsPoint, listEdges, type Edge } from './polygon';
 import type { Point2 } from './types';
-import { add2, getDirection2 } from './vector';
+import { clamp, getDirection2 } from './vector';
 
 /** Lets a panel touch an edge despite rounding errors. */
 export const FIT_TOLERANCE_M = 1e-6;
@@ -18,55 +18,37 @@ export interface UsableRegion {
 
 /** The points closer than `margin` to an edge: two parallel sides, and a disc at each end. */
 interface Barrier {
-  ends: Edge;
-  sides: Edge[];
+  low: Point2;
+  high: Point2;
   margin: number;
-  lowY: number;
-  highY: number;
+  /** The unit normal that points right, times `margin`. It leads from the edge to a side. */
+  sideOffset: Point2;
 }
 
-function createBarrier(ends: Edge, margin: number): Barrier {
-  const [start, end] = ends;
-  const direction = getDirection2(start, end);
-  const normal = { x: -direction.y, y: direction.x };
-  const sides = (margin === 0 ? [0] : [margin, -margin]).map((offset): Edge => [
-    add2(start, normal, offset),
-    add2(end, normal, offset),
-  ]);
-  const lowY = Math.min(start.y, end.y) - margin;
-  return { ends, sides, margin, lowY, highY: Math.max(start.y, end.y) + margin };
+function createBarrier(edge: Edge, margin: number): Barrier {
+  const isRising = edge[0].y <= edge[1].y;
+  const low = isRising ? edge[0] : edge[1];
+  const high = isRising ? edge[1] : edge[0];
+  const direction = getDirection2(low, high);
+  return { low, high, margin, sideOffset: { x: direction.y * margin, y: -direction.x * margin } };
 }
 
-function extendInterval(interval: Interval, x: number): void {
-  if (x < interval.start) interval.start = x;
-  if (x > interval.end) interval.end = x;
-}
-
-/** Extends `interval` over the part of an edge that lies within `band` in y. */
-function coverEdge(interval: Interval, edge: Edge, band: Interval): void {
-  const start = edge[0];
-  const end = edge[1];
-  const lowY = Math.max(band.start, Math.min(start.y, end.y));
-  const highY = Math.min(band.end, Math.max(start.y, end.y));
-  if (lowY > highY) return;
-  const isLevel = Math.abs(end.y - start.y) < FIT_TOLERANCE_M;
-  const slope = (end.x - start.x) / (end.y - start.y);
-  extendInterval(interval, isLevel ? start.x : start.x + (lowY - start.y) * slope);
-  extendInterval(interval, isLevel ? end.x : start.x + (highY - start.y) * slope);
-}
-
-/** Returns the x extent of `barrier` within `band`. */
-function getBlockedInterval({ ends, sides, margin }: Barrier, band: Interval): Interval {
-  const interval = { start: Infinity, end: -Infinity };
-  for (const side of sides) coverEdge(interval, side, band);
-  for (const { x, y } of ends) {
-    const distance = Math.max(0, band.start - y, y - band.end);
-    if (distance > margin) continue;
-    const halfChord = Math.sqrt(margin * margin - distance * distance);
-    extendInterval(interval, x - halfChord);
-    extendInterval(interval, x + halfChord);
+/**
+ * Returns how far `barrier` reaches within `band`, to the right (`sign` 1) or the left (-1). A
+ * barrier is convex, so it reaches furthest at the y of the band that is nearest its outermost end.
+ */
+function getReach(barrier: Barrier, band: Interval, sign: 1 | -1): number {
+  const { low, high, margin, sideOffset } = barrier;
+  const outermost = sign * high.x > sign * low.x ? high : low;
+  const y = clamp(outermost.y, band.start, band.end);
+  const edgeY = y - sign * sideOffset.y;
+  if (edgeY > low.y && edgeY < high.y) {
+    return low.x + ((edgeY - low.y) / (high.y - low.y)) * (high.x - low.x) + sign * sideOffset.x;
   }
-  return interval;
+  const nearestEnd = edgeY <= low.y ? low : high;
+  const center = low.y === high.y ? outermost : nearestEnd;
+  const distance = y - center.y;
+  return center.x + sign * Math.sqrt(Math.max(0, margin * margin - distance * distance));
 }
 
 export function listBarriers(region: UsableRegion): Barrier[] {
@@ -85,8 +67,8 @@ export function listFreeIntervals(
 ): Interval[] {
   const band = { start: y + FIT_TOLERANCE_M, end: y + height - FIT_TOLERANCE_M };
   const blockedIntervals = barriers
-    .filter((barrier) => barrier.highY >= band.start && barrier.lowY <= band.end)
-    .map((barrier) => getBlockedInterval(barrier, band))
+    .filter(({ low, high, margin }) => high.y + margin >= band.start && low.y - margin <= band.end)
+    .map((barrier) => ({ start: getReach(barrier, band, -1), end: getReach(barrier, band, 1) }))
     .sort((a, b) => a.start - b.start);
 
   // No edge crosses a gap between blocked intervals, so one point decides for the whole gap.

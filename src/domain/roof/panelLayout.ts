@@ -44,11 +44,13 @@ function getLossAt(point: Point2, zones: readonly Zone[]): number {
 function chooseSlots(slots: Rectangle[], panelCount: number, zones: readonly Zone[]): Rectangle[] {
   if (panelCount >= slots.length) return slots;
   const blockRows = chooseRows(slots, panelCount);
+  // No slot lies in a zone at 100 %.
+  const partialZones = zones.filter((zone) => zone.lossPct < 100);
   const centerX = getRectangleCenter(getBounds(slots)).x;
   return slots
     .map((slot) => ({
       slot,
-      lossPct: getLossAt(getRectangleCenter(slot), zones),
+      lossPct: getLossAt(getRectangleCenter(slot), partialZones),
       rowRank: blockRows.has(slot.y) ? 0 : 1,
       distance: roundLength(Math.abs(slot.x - centerX)),
     }))

@@ -57,7 +57,9 @@ export function listCorners({ x, y, width, height }: Rectangle): Point2[] {
 export function containsPoint(polygon: readonly Point2[], point: Point2): boolean {
   let isInside = false;
   let start = getCyclic(polygon, -1);
-  for (const end of polygon) {
+  // An indexed loop, because an interpreter allocates an iterator for each for-of.
+  for (let index = 0; index < polygon.length; index += 1) {
+    const end = polygon[index] ?? start;
     if (start.y > point.y !== end.y > point.y) {
       const crossingX = start.x + ((point.y - start.y) / (end.y - start.y)) * (end.x - start.x);
       if (point.x < crossingX) isInside = !isInside;
