@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { RoofRenderer } from '../scene/RoofRenderer';
 import { GlCanvas } from './GlCanvas';
@@ -23,7 +23,7 @@ function createContext(): RoofRenderer {
   return jest.mocked(RoofRenderer).mock.results.at(-1)?.value;
 }
 
-function changeAppState(state: 'active' | 'background') {
+function changeAppState(state: AppStateStatus) {
   AppState.currentState = state;
   act(() => jest.mocked(AppState.addEventListener).mock.lastCall?.[1](state));
 }
@@ -52,6 +52,18 @@ test('a change in the background is drawn on the return to the foreground', () =
 
   changeAppState('active');
   expect(renderer.render).toHaveBeenCalledTimes(2);
+});
+
+test('a context that arrives while the app is inactive is first used once it is active', () => {
+  jest.mocked(RoofRenderer).mockClear();
+  AppState.currentState = 'inactive';
+  render(<GlCanvas {...props} />);
+
+  createContext();
+  expect(RoofRenderer).not.toHaveBeenCalled();
+
+  changeAppState('active');
+  expect(RoofRenderer).toHaveBeenCalledTimes(1);
 });
 
 test('a new context, as Android makes for a new surface, replaces the renderer', () => {

@@ -1,5 +1,5 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 
 import type { Frame, RoofRenderer } from '../scene/RoofRenderer';
@@ -15,27 +15,28 @@ function createRenderer(gl: ExpoWebGLRenderingContext): RoofRenderer {
 }
 
 /**
+ * expo-gl on iOS runs no GL call while the app is not active, as under Control Center. A call that
+ * returns a value would block the JavaScript thread until then.
+ */
+function isGlSuspended(): boolean {
+  return AppState.currentState === 'background' || AppState.currentState === 'inactive';
+}
+
+/**
  * Draws one frame for each change of its props. expo-gl never updates `drawingBufferWidth`, so the
  * parent must remount it when its size changes. Android makes a new context with each new surface.
  */
 export function GlCanvas({ models, getFaceColor, camera, viewport, onError }: GlCanvasProps) {
-  const [renderer, setRenderer] = useState<RoofRenderer | null>(null);
-
-  function startRenderer(gl: ExpoWebGLRenderingContext) {
-    try {
-      setRenderer(createRenderer(gl));
-    } catch (error) {
-      onError(error);
-    }
-  }
+  const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
+  const renderer = useRef<RoofRenderer | null>(null);
 
   useEffect(() => {
-    if (!renderer) return;
+    if (!gl) return;
     const draw = () => {
-      // iOS ends an app that makes a GL call in the background.
-      if (AppState.currentState === 'background') return;
+      if (isGlSuspended()) return;
       try {
-        renderer.render({ models, getFaceColor, camera, viewport });
+        renderer.current ??= createRenderer(gl);
+        renderer.current.render({ models, getFaceColor, camera, viewport });
       } catch (error) {
         onError(error);
       }
@@ -43,11 +44,17 @@ export function GlCanvas({ models, getFaceColor, camera, viewport, onError }: Gl
     draw();
     const subscription = AppState.addEventListener('change', draw);
     return () => subscription.remove();
-  }, [renderer, models, getFaceColor, camera, viewport, onError]);
+  }, [gl, models, getFaceColor, camera, viewport, onError]);
 
-  useEffect(() => () => renderer?.dispose(), [renderer]);
+  useEffect(
+    () => () => {
+      renderer.current?.dispose();
+      renderer.current = null;
+    },
+    [gl],
+  );
 
   return (
-    <GLView testID="roof-gl-view" style={StyleSheet.absoluteFill} onContextCreate={startRenderer} />
+    <GLView testID="roof-gl-view" style={StyleSheet.absoluteFill} onContextCreate={setGl} />
   );
 }
