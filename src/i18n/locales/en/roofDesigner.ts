@@ -93,7 +93,7 @@ export const roofDesigner = {
   },
   figures: {
     panel: 'Panel',
-    panelModel: '{{power}} Wp · {{length}} × {{width}} m',
+    panelModel: '{{power}}\u00a0Wp · {{length}} × {{width}}\u00a0m',
     area: 'Panel area',
     specificYield: 'Yield',
     maximum: 'Maximum power',

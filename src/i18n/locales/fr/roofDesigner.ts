@@ -99,7 +99,7 @@ export const roofDesigner: typeof english = {
   },
   figures: {
     panel: 'Panneau',
-    panelModel: '{{power}} Wc · {{length}} × {{width}} m',
+    panelModel: '{{power}}\u00a0Wc · {{length}} × {{width}}\u00a0m',
     area: 'Surface posée',
     specificYield: 'Productible',
     maximum: 'Puissance maximale',

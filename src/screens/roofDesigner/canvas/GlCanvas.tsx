@@ -54,7 +54,5 @@ export function GlCanvas({ models, getFaceColor, camera, viewport, onError }: Gl
     [gl],
   );
 
-  return (
-    <GLView testID="roof-gl-view" style={StyleSheet.absoluteFill} onContextCreate={setGl} />
-  );
+  return <GLView testID="roof-gl-view" style={StyleSheet.absoluteFill} onContextCreate={setGl} />;
 }

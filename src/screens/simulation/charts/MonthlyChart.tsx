@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { G, Rect } from 'react-native-svg';
 
-import { Stack, Text, Touchable } from '@/components';
+import { IconButton, Row, Stack, Text } from '@/components';
 import type { ReadyStudy } from '@/domain/solar';
 import { useFormat } from '@/i18n';
-import { colors, radii, spacing } from '@/theme';
 
-import { CHART_INSET, type ChartScales } from './axes';
+import type { ChartScales } from './axes';
 import { ChartCard, ENERGY_COLORS, Legend } from './ChartCard';
 import { ChartFrame } from './ChartFrame';
+import { MonthColumns } from './MonthColumns';
 
 const BAR_WIDTH_RATIO = 0.7;
-const MIN_WIDTH_FOR_MONTH_NAMES = 520;
 
 type MonthlyChartProps = Pick<ReadyStudy, 'production' | 'selfConsumption'>;
 
@@ -21,7 +20,6 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
   const { t } = useTranslation('simulation');
   const format = useFormat();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const [width, setWidth] = useState(0);
 
   // Without a consumption the split is unknown, and the whole bar takes the first colour.
   const splitEnergy = (total: number, selfConsumed = total) => ({
@@ -41,10 +39,12 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
       period: index === null ? t('monthly.year') : format.monthName(index),
       energy: formatEnergy(kWh),
     });
-  const getAxisLabel = (index: number) =>
-    width < MIN_WIDTH_FOR_MONTH_NAMES
-      ? format.monthName(index).charAt(0)
-      : format.shortMonth(index);
+
+  /** The whole year lies between December and January. */
+  function stepSelection(step: 1 | -1) {
+    const index = (selectedIndex ?? (step === 1 ? -1 : months.length)) + step;
+    setSelectedIndex(index >= 0 && index < months.length ? index : null);
+  }
 
   const renderBars = ({ x, y, bandwidth }: ChartScales) =>
     months.map(({ total, selfConsumed }, index) => {
@@ -65,7 +65,7 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
 
   return (
     <ChartCard title={t('monthly.title')} description={t('monthly.description')}>
-      <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View>
         <ChartFrame
           height={210}
           slotCount={months.length}
@@ -73,28 +73,28 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
           highest={Math.max(...production.monthlyKWh)}
           renderMarks={renderBars}
         />
-        <View style={styles.columns}>
-          {months.map((month, index) => (
-            <Touchable
-              key={index}
-              accessibilityLabel={describePeriod(index, month.total)}
-              aria-selected={index === selectedIndex}
-              onPress={() => setSelectedIndex(index === selectedIndex ? null : index)}
-              style={[styles.column, index === selectedIndex && styles.selectedColumn]}
-            >
-              <Text
-                variant="caption"
-                tone={index === selectedIndex ? 'primary' : 'muted'}
-                numberOfLines={1}
-              >
-                {getAxisLabel(index)}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+        <MonthColumns
+          selectedIndex={selectedIndex}
+          accessibilityLabels={months.map((month, index) => describePeriod(index, month.total))}
+          onSelect={setSelectedIndex}
+        />
       </View>
       <Stack gap="xs" aria-live="polite" testID="monthly-values">
-        <Text variant="strong">{describePeriod(selectedIndex, shown.total)}</Text>
+        <Row gap="xs">
+          <Text variant="strong" style={styles.period}>
+            {describePeriod(selectedIndex, shown.total)}
+          </Text>
+          <IconButton
+            icon="chevron-left"
+            label={t('monthly.previous')}
+            onPress={() => stepSelection(-1)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('monthly.next')}
+            onPress={() => stepSelection(1)}
+          />
+        </Row>
         {selfConsumption && (
           <Legend
             items={(['selfConsumed', 'surplus'] as const).map((part) => ({
@@ -110,21 +110,5 @@ export function MonthlyChart({ production, selfConsumption }: MonthlyChartProps)
 }
 
 const styles = StyleSheet.create({
-  columns: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: CHART_INSET.left,
-    right: CHART_INSET.right,
-    flexDirection: 'row',
-  },
-  column: {
-    flex: 1,
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: spacing.xs / 2,
-    borderRadius: radii.input,
-  },
-  selectedColumn: { backgroundColor: colors.border },
+  period: { flex: 1 },
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Polygon, Rect } from 'react-native-svg';
 
 import type { SimulationInputs } from '@/domain/solar';
@@ -47,4 +48,31 @@ test.each([
   await renderCharts({ systemCost, manualSharePct: 40 });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test.each([
+  { endX: 330, expected: /^July/ },
+  { endX: 900, expected: /^December/ },
+])('a slide to x = $endX selects the nearest month', async ({ endX, expected }) => {
+  await renderCharts({});
+
+  // The detector hands its new callbacks to the gesture in a microtask.
+  await act(() => Promise.resolve());
+  act(() =>
+    fireGestureHandler(getByGestureTestId('month-slide'), [{ x: 10 }, { x: 20 }, { x: endX }]),
+  );
+
+  expect(screen.getByTestId('monthly-values')).toHaveTextContent(expected);
+});
+
+test.each([
+  { buttons: ['Next month'], expected: /^January/ },
+  { buttons: ['Previous month'], expected: /^December/ },
+  { buttons: ['Previous month', 'Next month'], expected: /^Whole year/ },
+])('pressing $buttons steps through the periods', async ({ buttons, expected }) => {
+  await renderCharts({});
+
+  for (const name of buttons) fireEvent.press(screen.getByRole('button', { name }));
+
+  expect(screen.getByTestId('monthly-values')).toHaveTextContent(expected);
 });
