@@ -5,6 +5,8 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+
+	"adret/server/internal/clock/clocktest"
 )
 
 func TestTodayIsTheDateInParis(t *testing.T) {
@@ -15,7 +17,7 @@ func TestTodayIsTheDateInParis(t *testing.T) {
 		"2026-07-14T22:00:00Z": "2026-07-15",
 	} {
 		now, _ := time.Parse(time.RFC3339, instant)
-		assert.Equal(t, expected, Today(NewManual(now)), instant)
+		assert.Equal(t, expected, Today(clocktest.NewManual(now)), instant)
 	}
 }
 

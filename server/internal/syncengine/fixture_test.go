@@ -10,7 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"adret/server/api"
-	"adret/server/internal/clock"
+	"adret/server/internal/clock/clocktest"
 	"adret/server/internal/store"
 	"adret/server/internal/testdatabase"
 )
@@ -24,7 +24,7 @@ type testDevice struct {
 	t           *testing.T
 	engine      *Engine
 	database    *store.Store
-	clock       *clock.Manual
+	clock       *clocktest.Manual
 	tenant      store.Tenant
 	id          uuid.UUID
 	clockOffset time.Duration
@@ -38,7 +38,7 @@ func newAdminDevice(t *testing.T) *testDevice {
 
 func newAdminDeviceOn(t *testing.T, database *store.Store) *testDevice {
 	t.Helper()
-	serverClock := clock.NewManual(time.Date(2027, time.January, 11, 9, 0, 0, 0, time.UTC))
+	serverClock := clocktest.NewManual(time.Date(2027, time.January, 11, 9, 0, 0, 0, time.UTC))
 	engine, err := New(Dependencies{Store: database, Clock: serverClock})
 	require.NoError(t, err)
 	return &testDevice{

@@ -16,7 +16,7 @@ import (
 
 	"adret/server/api"
 	"adret/server/internal/auth"
-	"adret/server/internal/clock"
+	"adret/server/internal/clock/clocktest"
 	"adret/server/internal/httpapi"
 	"adret/server/internal/mail/mailtest"
 	"adret/server/internal/store"
@@ -31,7 +31,7 @@ type Server struct {
 	URL    string
 	App    *fiber.App
 	Store  *store.Store
-	Clock  *clock.Manual
+	Clock  *clocktest.Manual
 	Mailer *mailtest.Recorder
 	Auth   *auth.Service
 	t      testing.TB
@@ -44,7 +44,7 @@ func Start(t testing.TB, options ...func(*httpapi.Dependencies)) *Server {
 	mailer := &mailtest.Recorder{}
 	dependencies := httpapi.Dependencies{
 		Store:        testdatabase.Open(t),
-		Clock:        clock.NewManual(time.Now().Truncate(time.Second)),
+		Clock:        clocktest.NewManual(time.Now().Truncate(time.Second)),
 		Logger:       slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Mailer:       mailer,
 		AuthSettings: auth.Settings{Secret: []byte(rand.Text()), AccessTokenLifetime: auth.DefaultAccessTokenLifetime, AddressRequestLimit: math.MaxInt32},
@@ -55,8 +55,8 @@ func Start(t testing.TB, options ...func(*httpapi.Dependencies)) *Server {
 	var err error
 	dependencies.PasskeyVerifier, err = auth.NewPasskeyVerifier(dependencies.AssociatedApps.NewRelyingParty(PasskeyDomain))
 	require.NoError(t, err)
-	manualClock, isManual := dependencies.Clock.(*clock.Manual)
-	require.True(t, isManual, "the clock must be a *clock.Manual")
+	manualClock, isManual := dependencies.Clock.(*clocktest.Manual)
+	require.True(t, isManual, "the clock must be a *clocktest.Manual")
 
 	app := httpapi.NewApp(dependencies.Logger, []string{"127.0.0.1"})
 	require.NoError(t, httpapi.RegisterRoutes(t.Context(), app, dependencies))
