@@ -6,8 +6,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/shopspring/decimal"
-
 	"adret/server/api"
 )
 
@@ -77,38 +75,4 @@ func findDepartement(data *api.ReferenceData, code string) *api.Departement {
 		}
 	}
 	return nil
-}
-
-// Household is what decides an income bracket.
-type Household struct {
-	Region          api.IncomeRegion
-	Size            int
-	ReferenceIncome decimal.Decimal
-}
-
-// ProposeIncomeBracket applies the latest table published by year. Ceilings are inclusive. The
-// second result is false when no table is that old.
-func ProposeIncomeBracket(data *api.ReferenceData, household Household, year int) (api.IncomeBracket, bool) {
-	var latest api.IncomeRow
-	for _, row := range data.Income {
-		if row.Region == household.Region && row.Year <= year && row.Year > latest.Year {
-			latest = row
-		}
-	}
-	isWithin := func(ceilings api.IncomeCeilings) bool {
-		listedSize := min(household.Size, len(ceilings.BySize))
-		ceiling := ceilings.BySize[listedSize-1] + (household.Size-listedSize)*ceilings.PerExtraPerson
-		return household.ReferenceIncome.LessThanOrEqual(decimal.NewFromInt(int64(ceiling)))
-	}
-	switch {
-	case latest.Year == 0:
-		return "", false
-	case isWithin(latest.VeryModest):
-		return api.IncomeBracketVeryModest, true
-	case isWithin(latest.Modest):
-		return api.IncomeBracketModest, true
-	case isWithin(latest.Intermediate):
-		return api.IncomeBracketIntermediate, true
-	}
-	return api.IncomeBracketHigh, true
 }
