@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"adret/server/internal/batch/export"
+	"adret/server/internal/evaluation"
 	"adret/server/internal/store"
 )
 
@@ -47,13 +48,20 @@ func (s Service) RenderHistory(ctx context.Context, tenant store.Tenant, batchID
 		if err != nil {
 			return fmt.Errorf("name the records of batch %s: %w", batchID, err)
 		}
+		referenceData, err := evaluation.LoadReferenceData(tx)
+		if err != nil {
+			return err
+		}
+		for _, sheet := range referenceData.Sheets {
+			names[sheet.ID] = sheet.Code + " " + sheet.Version
+		}
 		rows, err := tx.Query(listHistorySQL, tx.OrgID, batchID)
 		if err != nil {
 			return fmt.Errorf("list the history of batch %s: %w", batchID, err)
 		}
 		defer rows.Close()
 		var content bytes.Buffer
-		if err := export.WriteHistory(&content, scanHistory(rows), names); err != nil {
+		if err := export.WriteHistory(&content, scanHistory(rows), names, referenceData.Sheets); err != nil {
 			return err
 		}
 		file = &store.StoredFile{Name: *batch.Reference + "-historique.xlsx", ContentType: xlsxContentType, Content: content.Bytes()}

@@ -2,6 +2,7 @@ package export
 
 import (
 	"bytes"
+	"cmp"
 	"encoding/json"
 	"io"
 	"iter"
@@ -32,17 +33,21 @@ type HistoryEntry struct {
 // RecordNames maps record ids to the reference or name under which users know them.
 type RecordNames map[string]string
 
-// WriteHistory writes entries as an XLSX workbook in French.
-func WriteHistory(writer io.Writer, entries iter.Seq2[HistoryEntry, error], names RecordNames) error {
+// WriteHistory writes entries as an XLSX workbook in French. sheets give the labels of parameters.
+func WriteHistory(writer io.Writer, entries iter.Seq2[HistoryEntry, error], names RecordNames, sheets []api.SheetDefinition) error {
+	labels := collectParameterLabels(sheets)
+	formatCell := func(field string, jsonText []byte) string {
+		return labels.getOptionLabel(field, names.formatJSON(field, jsonText))
+	}
 	columns := []column[HistoryEntry]{
 		{"Date (heure de Paris)", 20, dateTimeFormat, func(row HistoryEntry) any { return row.ParisTime }},
 		{"Auteur", 30, textFormat, func(row HistoryEntry) any { return row.UserEmail }},
 		{"Objet", 12, textFormat, func(row HistoryEntry) any { return entityLabels[row.Entity] }},
 		{"Référence", 18, textFormat, func(row HistoryEntry) any { return names.getName(row.EntityID.String()) }},
 		{"Action", 26, textFormat, func(row HistoryEntry) any { return getActionLabel(row) }},
-		{"Champ", 30, textFormat, func(row HistoryEntry) any { return getFieldLabel(row.Field) }},
-		{"Ancienne valeur", 40, textFormat, func(row HistoryEntry) any { return names.formatJSON(row.Field, row.OldValue) }},
-		{"Nouvelle valeur", 40, textFormat, func(row HistoryEntry) any { return names.formatJSON(row.Field, row.NewValue) }},
+		{"Champ", 30, textFormat, func(row HistoryEntry) any { return labels.getFieldLabel(row.Field) }},
+		{"Ancienne valeur", 40, textFormat, func(row HistoryEntry) any { return formatCell(row.Field, row.OldValue) }},
+		{"Nouvelle valeur", 40, textFormat, func(row HistoryEntry) any { return formatCell(row.Field, row.NewValue) }},
 	}
 	return writeWorkbook(writer, "Historique", columns, entries)
 }
@@ -100,6 +105,8 @@ func (names RecordNames) formatString(field, value string) string {
 	switch {
 	case field == "status" || field == "certificate_class":
 		return valueLabels[value]
+	case field == "acknowledged_warnings":
+		return cmp.Or(warningLabels[api.WarningCode(value)], value)
 	case strings.HasSuffix(field, "_id"):
 		return names.getName(value)
 	case strings.HasSuffix(field, "_at"):

@@ -2,7 +2,6 @@ package export
 
 import (
 	"slices"
-	"strings"
 	"time"
 
 	"adret/server/api"
@@ -27,6 +26,7 @@ var historyFields = []historyField{
 	{"resubmitted_from_id", "Reprise de"},
 	{"sheet_code", "Fiche"},
 	{"sheet_version", "Version de la fiche"},
+	{"sheet_id", "Barème appliqué"},
 	{"visited_at", "Date de la visite technique"},
 	{"incentive_offered_at", "Date de l'offre de prime"},
 	{"signed_at", "Date d'engagement"},
@@ -95,10 +95,18 @@ var valueLabels = map[string]string{
 	"precarity": "Précarité",
 }
 
-func getFieldLabel(name string) string {
-	if key, isParameter := strings.CutPrefix(name, "params."); isParameter {
-		return "Paramètre " + key
-	}
+var warningLabels = map[api.WarningCode]string{
+	api.WarningCodeConstructionYearMissing:    "Année de construction manquante",
+	api.WarningCodeBuildingAgeUncertain:       "Âge du bâtiment à vérifier",
+	api.WarningCodeQualificationMissing:       "Qualification RGE manquante",
+	api.WarningCodeVisitDateMissing:           "Date de la visite technique manquante",
+	api.WarningCodeOfferDateMissing:           "Date de l'offre de prime manquante",
+	api.WarningCodeWorksStartMissing:          "Date de début des travaux manquante",
+	api.WarningCodeDuplicateOperation:         "Même fiche deux fois à cette adresse",
+	api.WarningCodeWorksBeforeGrantSubmission: "Travaux commencés avant le dépôt MaPrimeRénov'",
+}
+
+func getColumnLabel(name string) string {
 	index := slices.IndexFunc(historyFields, func(field historyField) bool { return field.name == name })
 	if index < 0 {
 		return name

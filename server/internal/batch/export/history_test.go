@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"adret/server/api"
+	"adret/server/internal/referencedata"
 )
 
 var (
@@ -21,7 +22,7 @@ var (
 func renderHistoryRow(t *testing.T, entry HistoryEntry) []string {
 	var content bytes.Buffer
 	entries := func(yield func(HistoryEntry, error) bool) { yield(entry, nil) }
-	require.NoError(t, WriteHistory(&content, entries, historyNames))
+	require.NoError(t, WriteHistory(&content, entries, historyNames, referencedata.GetBundle().Data.Sheets))
 	return readRows(t, openWorkbook(t, &content))[1]
 }
 
@@ -51,10 +52,18 @@ func TestHistoryMarksASupersededWrite(t *testing.T) {
 	assert.Equal(t, "Modification non retenue", renderHistoryRow(t, entry)[4])
 }
 
+func TestHistoryLabelsAParameterAndItsOptions(t *testing.T) {
+	entry := createHistoryEntry()
+	entry.Field, entry.OldValue, entry.NewValue = "params.replacedHeating", []byte(`"oil"`), []byte(`"gas"`)
+
+	assert.Equal(t, []string{"Chauffage remplacé", "Fioul", "Gaz"}, renderHistoryRow(t, entry)[5:])
+}
+
 func TestHistoryFormatsValuesInFrench(t *testing.T) {
 	for _, testCase := range []struct{ field, jsonText, expected string }{
 		{"expected_amount", `2200.50`, "2200,50"},
 		{"is_rejected", `true`, "Oui"},
+		{"acknowledged_warnings", `["qualification_missing"]`, "Qualification RGE manquante"},
 		{"validated_at", `"2027-01-04"`, "04/01/2027"},
 		{"closed_at", `"2027-01-04T23:30:00+00:00"`, "05/01/2027"},
 		{"batch_id", `"` + historyBatchID + `"`, "LOT-0001"},
