@@ -56,6 +56,12 @@ test('lists and open batch', async ({ page, account }) => {
 
   await page.getByTestId('batch-card').filter({ hasText: 'PAC de janvier' }).click();
   await captureScreen(page, 'batches-detail-open');
+  await getButton(page, 'Autres actions').click();
+  await page.getByRole('menuitem', { name: 'Renommer' }).click();
+  await captureDialog(page, 'batches-rename');
+  await getButton(page, 'Ajouter des opérations').click();
+  await captureScreen(page, 'batches-add-operations');
+  await getButton(page, 'Annuler').click();
   await getButton(page, 'Clôturer le lot').click();
   await captureDialog(page, 'batches-close-blocked', 'Retirer du lot (1)');
   await expect(getVisibleText(page, /La clôture est définitive/)).toBeVisible();
@@ -93,6 +99,11 @@ test('viewer', async ({ page, account }) => {
   const { exportedBatchId } = await createPortfolio(account);
   await openApp(page, await account.createColleague('viewer'), `/batches/${exportedBatchId}`);
   await captureWhenVisible(page, 'batch-status', 'batches-detail-viewer');
+  await page.goto('/pipeline');
+  await captureWhenVisible(page, 'pipeline-summary', 'pipeline-viewer');
+  await page.goto('/settings/obligated-parties');
+  await page.getByTestId('party-card').first().click();
+  await captureScreen(page, 'parties-form-viewer');
 });
 
 test('pipeline, payments and parties', async ({ page, account }) => {

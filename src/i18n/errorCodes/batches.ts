@@ -14,8 +14,8 @@ export const batchesErrors: ErrorTranslations = {
     fr: 'Le lot doit d’abord être clôturé.',
   },
   batch_not_exported: {
-    en: 'An editor must export the batch first.',
-    fr: 'Un éditeur doit d’abord exporter le lot.',
+    en: 'An editor must export this file first.',
+    fr: 'Un éditeur doit d’abord exporter ce fichier.',
   },
   operation_filed: {
     en: 'The operation is filed. Withdraw the filing before changing its obligated party.',

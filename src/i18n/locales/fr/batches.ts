@@ -15,7 +15,7 @@ export const batches: typeof english = {
     count_one: '{{count}} lot',
     count_other: '{{count}} lots',
     create: 'Nouveau lot',
-    search: 'Lot, obligé ou référence au registre',
+    search: 'Lot, obligé ou référence',
     statusFilter: 'Statut du lot',
     emptyTitle: 'Aucun lot pour l’instant',
     emptyMessage:
@@ -208,6 +208,7 @@ export const batches: typeof english = {
     signedAt: 'Engagement',
     completedAt: 'Achèvement',
     rge: 'Qualification RGE',
+    parameters: 'Caractéristiques techniques',
     certificates: 'Certificats',
     baseVolume: 'Volume de base',
     factor: 'Facteur de précarité',

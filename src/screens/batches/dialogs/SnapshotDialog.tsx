@@ -17,7 +17,8 @@ import { getOperationValue } from '@/domain/batch/amounts';
 import { getClientFullName, getProjectLocality } from '@/domain/projects';
 import { useErrorMessage, useFormat } from '@/i18n';
 import { useOperationPrices } from '@/screens/operations/hooks/useOperationPrices';
-import { useFullRecord } from '@/sync';
+import { useSheetText } from '@/screens/operations/hooks/useSheetText';
+import { useFullRecord, useReferenceData } from '@/sync';
 
 type Fact = [label: string, value: string | null | undefined];
 
@@ -34,6 +35,19 @@ function FactCard({ title, facts }: { title: string; facts: Fact[] }) {
       </Stack>
     </Card>
   );
+}
+
+function ParameterFacts({ operation: { sheetId, params } }: { operation: Operation }) {
+  const { t } = useTranslation('batches');
+  const sheet = useReferenceData().sheets.find(({ id }) => id === sheetId);
+  const { getFieldLabel, formatValue } = useSheetText(sheet);
+  // The sheet gives the order. It can have lost a parameter since the closure.
+  const sheetNames = sheet?.params.fields.map(({ name }) => name) ?? [];
+  const facts = [...new Set([...sheetNames, ...Object.keys(params)])].map((name): Fact => {
+    const value = params[name] ?? null;
+    return [getFieldLabel(name), value === null ? null : formatValue(name, value)];
+  });
+  return <FactCard title={t('snapshot.parameters')} facts={facts} />;
 }
 
 function SnapshotFacts({
@@ -85,6 +99,7 @@ function SnapshotFacts({
           [t('columns.incentiveAmount'), formatAmount(operation.incentiveAmount)],
         ]}
       />
+      <ParameterFacts operation={operation} />
       <FactCard
         title={t('snapshot.certificates')}
         facts={[

@@ -29,10 +29,10 @@ export function BatchCard({ batch }: { batch: Batch }) {
     >
       <Row align="flex-start">
         <Stack gap="none" fill>
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="detail" tone="secondary" numberOfLines={1}>
+          <Text variant="detail" tone="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         </Stack>

@@ -3,8 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SheetDefinition } from '@/api/generated/schema';
-import { Banner, Card, Grid, Row, Section, SelectField, Tag, Text } from '@/components';
-import { ScrollToViewContext } from '@/components/layout/ScrollContent';
+import {
+  Banner,
+  Card,
+  Grid,
+  Row,
+  ScrollToViewContext,
+  Section,
+  SelectField,
+  Tag,
+  Text,
+} from '@/components';
 import { findDisplaySheet, listSheetCodes } from '@/domain/cee/sheets';
 import { getToday } from '@/domain/dates';
 import { useRecord, useReferenceData } from '@/sync';

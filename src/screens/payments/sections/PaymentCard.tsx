@@ -118,13 +118,15 @@ export function PaymentCard({ entry }: { entry: PaymentEntry }) {
         onPress={() => navigation.navigate('OperationEditor', { projectId, operationId: id })}
       >
         <Row>
-          <Stack gap="none" fill>
+          <Stack gap="xs" fill>
             <Text variant="strong">{sheet?.details.title[language] ?? sheetCode}</Text>
-            <Text variant="detail" tone="muted">
-              {[reference, sheetCode].filter(Boolean).join(' · ')}
-            </Text>
+            <Row gap="sm" wrap>
+              <Text variant="detail" tone="muted">
+                {[reference, sheetCode].filter(Boolean).join(' · ')}
+              </Text>
+              <StatusChip kind="operation" status={status} />
+            </Row>
           </Stack>
-          <StatusChip kind="operation" status={status} />
           <Icon name="chevron-right" tone="muted" />
         </Row>
       </Touchable>
