@@ -1,4 +1,4 @@
-import type { Operation } from '@/api/generated/schema';
+import type { Batch, GrantApplication, Operation } from '@/api/generated/schema';
 import type { CreateFields, OperationSummary } from '@/api/records';
 
 interface ReferenceMatches<Match> {
@@ -35,14 +35,17 @@ export function matchPastedReferences<Match extends Pick<Operation, 'reference'>
 }
 
 /** Returns the fields of the linked copy that "Correct and resubmit" creates. It is not filed. */
-export function createResubmissionFields(operation: OperationSummary): CreateFields<'operation'> {
+export function createResubmissionFields(
+  operation: OperationSummary,
+  batch: Pick<Batch, 'obligatedPartyId'> | undefined,
+): CreateFields<'operation'> {
   return {
     resubmittedFromId: operation.id,
     projectId: operation.projectId,
     sheetCode: operation.sheetCode,
     params: operation.params,
     contractorId: operation.contractorId,
-    obligatedPartyId: operation.obligatedPartyId,
+    obligatedPartyId: batch?.obligatedPartyId ?? operation.obligatedPartyId,
     visitedAt: operation.visitedAt,
     incentiveOfferedAt: operation.incentiveOfferedAt,
     signedAt: operation.signedAt,
@@ -52,4 +55,12 @@ export function createResubmissionFields(operation: OperationSummary): CreateFie
     // The copy stays a draft until the user has reviewed it and entered the invoice date again.
     completedAt: null,
   };
+}
+
+/** A CEE rejection does not affect ANAH's file, so the copy `operationId` has the same application. */
+export function createGrantCopyFields(
+  { applicationNumber, status, submittedAt, amount, paidAt }: GrantApplication,
+  operationId: string,
+): CreateFields<'grantApplication'> {
+  return { operationId, applicationNumber, status, submittedAt, amount, paidAt };
 }

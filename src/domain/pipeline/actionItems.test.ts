@@ -67,9 +67,24 @@ it('lists the closed batches that have a balance due', () => {
 
 it('lists the applications that await a decision or a payment', () => {
   const grants = (['draft', 'submitted', 'granted', 'refused', 'paid'] as const).map((status) => ({
+    operationId: status,
     status,
     submittedAt: null,
   }));
 
-  expect(listPendingGrants(grants).map(({ status }) => status)).toEqual(['submitted', 'granted']);
+  expect(listPendingGrants(grants, []).map(({ status }) => status)).toEqual([
+    'submitted',
+    'granted',
+  ]);
+});
+
+it('lists the application of a resubmitted operation once', () => {
+  const original = { operationId: 'original', status: 'submitted' as const, submittedAt: null };
+  const copy = { ...original, operationId: 'copy' };
+  const operations = [
+    { id: 'original', resubmittedFromId: null },
+    { id: 'copy', resubmittedFromId: 'original' },
+  ];
+
+  expect(listPendingGrants([original, copy], operations)).toEqual([copy]);
 });

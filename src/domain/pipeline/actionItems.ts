@@ -64,11 +64,24 @@ export function listBatchesWithBalanceDue<
     .sort((left, right) => compareDates(left.closedAt, right.closedAt));
 }
 
-/** Returns the applications that await ANAH's decision or payment, the oldest first. */
-export function listPendingGrants<Member extends Pick<GrantApplication, 'status' | 'submittedAt'>>(
+/**
+ * Returns the applications that await ANAH's decision or payment, the oldest first. The application
+ * of a resubmitted operation is replaced by that of the copy.
+ */
+export function listPendingGrants<
+  Member extends Pick<GrantApplication, 'operationId' | 'status' | 'submittedAt'>,
+>(
   grants: readonly Member[],
+  operations: readonly Pick<Operation, 'id' | 'resubmittedFromId'>[],
 ): Member[] {
+  const applicantIds = new Set(grants.map(({ operationId }) => operationId));
+  const replacedIds = new Set(
+    operations
+      .filter(({ id }) => applicantIds.has(id))
+      .map(({ resubmittedFromId }) => resubmittedFromId),
+  );
   return grants
+    .filter(({ operationId }) => !replacedIds.has(operationId))
     .filter(({ status }) => status === 'submitted' || status === 'granted')
     .sort((left, right) => compareDates(left.submittedAt, right.submittedAt));
 }

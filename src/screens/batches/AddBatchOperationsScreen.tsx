@@ -24,7 +24,7 @@ function AddOperations({ batch, onCancel }: { batch: Batch; onCancel(): void }) 
   async function addOperations() {
     const fields = { addOperationIds: picker.operationIds };
     const isSaved = await submitWithToast(
-      { action: 'update', entity: 'batch', id: batch.id, fields },
+      [{ action: 'update', entity: 'batch', id: batch.id, fields }],
       t('picker.added', { count }),
     );
     if (isSaved) leave();

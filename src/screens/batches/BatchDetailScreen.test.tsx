@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Role } from '@/api/generated/schema';
 import { addDays, getToday } from '@/domain/dates';
@@ -123,6 +123,15 @@ describe('a closed batch', () => {
     expect(screen.queryByText('Durand')).toBeNull();
   });
 
+  it('shows the parameters that an operation was filed with', async () => {
+    await renderBatch(createServerWithBatch('closed'));
+
+    await fireEvent.press(await screen.findByText('Dupont'));
+
+    expect(await screen.findByText('Heated area')).toBeOnTheScreen();
+    expect(screen.getByText(/^100\sm²$/)).toBeOnTheScreen();
+  });
+
   it('saves its XML under its reference', async () => {
     const { services } = await renderBatch(createServerWithBatch('closed'));
 
@@ -193,5 +202,42 @@ describe('a closed batch', () => {
     expect(
       screen.queryByRole('button', { name: /Record settlement|Mark validated|actions/i }),
     ).toBeNull();
+  });
+});
+
+describe('the copy that "Correct and resubmit" creates', () => {
+  async function resubmitDupont(records: BatchRecords) {
+    const { server, dupont } = records;
+    server.updateRecord('operation', dupont.operationId, {
+      isRejected: true,
+      rejectionReason: 'Wrong invoice',
+    });
+    const { engine } = await renderBatch(records);
+    await pressButton(/^Actions for.*Dupont/);
+    await pressControl('menuitem', 'Correct and resubmit');
+    await settle(() => engine.synchronise());
+    return server.listRecords('operation', { resubmittedFromId: dupont.operationId })[0];
+  }
+
+  it("has the batch's obligated party", async () => {
+    const records = createServerWithBatch('closed');
+
+    const copy = await resubmitDupont(records);
+
+    expect(copy?.obligatedPartyId).toBe(records.partyId);
+  });
+
+  it('has the grant of the rejected operation', async () => {
+    const records = createServerWithBatch('closed');
+    const { operationId } = records.dupont;
+    records.server.createRecord('grantApplication', {
+      operationId,
+      status: 'granted',
+      amount: '5000',
+    });
+
+    const copy = await resubmitDupont(records);
+
+    expect(copy?.grantAmount).toBe('5000');
   });
 });

@@ -30,7 +30,7 @@ export function CloseBatchDialog({ batch, operations, onClose }: CloseBatchDialo
   function removeBlockers() {
     const fields = { removeOperationIds: blockers.map(({ operation }) => operation.id) };
     const message = t('operation.removed', { count: blockers.length });
-    void submitWithToast({ action: 'update', entity: 'batch', id: batch.id, fields }, message);
+    void submitWithToast([{ action: 'update', entity: 'batch', id: batch.id, fields }], message);
   }
 
   return (

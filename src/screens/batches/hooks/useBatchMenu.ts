@@ -31,7 +31,7 @@ export function useBatchMenu(
     });
     if (
       isConfirmed &&
-      (await submitWithToast({ ...target, action: 'delete' }, t('detail.deleted')))
+      (await submitWithToast([{ ...target, action: 'delete' }], t('detail.deleted')))
     ) {
       navigation.goBack();
     }
@@ -44,7 +44,7 @@ export function useBatchMenu(
     )
       return;
     const fields = { validatedAt: null, registryReference: null };
-    await submitWithToast({ ...target, action: 'update', fields }, t('common:saved'));
+    await submitWithToast([{ ...target, action: 'update', fields }], t('common:saved'));
   }
 
   if (!canEdit) return [];

@@ -1,74 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OperationSummary, UpdateFields } from '@/api/records';
-import { useConfirm, type MenuAction } from '@/components';
+import type { OperationSummary } from '@/api/records';
+import type { MenuAction } from '@/components';
 import { canFileOperation } from '@/domain/batch/filing';
-import { createResubmissionFields } from '@/domain/batch/rejection';
-import { createId, usePermissions, useRecord, useSyncEngine } from '@/sync';
+import { usePermissions, useRecord, useSyncEngine } from '@/sync';
 
 import { FileOperationDialog } from '../dialogs/FileOperationDialog';
 import { RejectOperationDialog } from '../dialogs/RejectDialogs';
-import { useSubmitWithToast } from './useSubmitWithToast';
-
-function useOperationCommands() {
-  const { t } = useTranslation(['batches', 'pipeline']);
-  const navigation = useNavigation();
-  const { records } = useSyncEngine();
-  const confirm = useConfirm();
-  const submitWithToast = useSubmitWithToast();
-
-  function updateOperation(id: string, fields: UpdateFields<'operation'>, message: string) {
-    return submitWithToast({ action: 'update', entity: 'operation', id, fields }, message);
-  }
-
-  function findResubmission({ id, projectId }: OperationSummary) {
-    return records.list('operation', { projectId, resubmittedFromId: id })[0];
-  }
-
-  async function undoRejection(operation: OperationSummary) {
-    const label = t('rejection.undo');
-    const question = {
-      title: label,
-      message: t('rejection.undoResubmittedMessage'),
-      confirmLabel: label,
-    };
-    if (findResubmission(operation) && !(await confirm(question))) return;
-    await updateOperation(
-      operation.id,
-      { isRejected: false, rejectionReason: null },
-      t('rejection.undone'),
-    );
-  }
-
-  /** Opens the linked copy, which it creates only once. */
-  async function resubmit(operation: OperationSummary) {
-    let id = findResubmission(operation)?.id;
-    if (!id) {
-      id = createId();
-      const fields = createResubmissionFields(operation);
-      const creation = { action: 'create', entity: 'operation', id, fields } as const;
-      if (!(await submitWithToast(creation, t('rejection.resubmitted')))) return;
-    }
-    const params = { projectId: operation.projectId, operationId: id };
-    navigation.dispatch(StackActions.push('OperationEditor', params));
-  }
-
-  function withdrawFiling({ id }: OperationSummary) {
-    return updateOperation(id, { filedAt: null }, t('pipeline:filing.withdrawn'));
-  }
-
-  function removeFromBatch(batchId: string, { id }: OperationSummary) {
-    const fields = { removeOperationIds: [id] };
-    return submitWithToast(
-      { action: 'update', entity: 'batch', id: batchId, fields },
-      t('operation.removed', { count: 1 }),
-    );
-  }
-
-  return { undoRejection, resubmit, withdrawFiling, removeFromBatch };
-}
+import { useOperationCommands } from './useOperationCommands';
 
 /**
  * The steps that an operation can take next. Render `dialog` outside any list, whose rows are

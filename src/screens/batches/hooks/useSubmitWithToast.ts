@@ -7,9 +7,9 @@ export function useSubmitWithToast() {
   const submitMutations = useSubmitMutations();
   const describeError = useErrorMessage();
 
-  return async (mutation: MutationInput, successMessage: string): Promise<boolean> => {
+  return async (mutations: MutationInput[], successMessage: string): Promise<boolean> => {
     try {
-      await submitMutations([mutation]);
+      await submitMutations(mutations);
       showToast(successMessage);
       return true;
     } catch (error) {

@@ -26,7 +26,7 @@ export function useDeleteParty() {
     });
     if (!isConfirmed) return false;
     return submitWithToast(
-      { action: 'delete', entity: 'obligatedParty', id },
+      [{ action: 'delete', entity: 'obligatedParty', id }],
       t('deleted', { name }),
     );
   };

@@ -31,6 +31,6 @@ export function useActionItems() {
       [contractors, today],
     ),
     balances: useMemo(() => listBatchesWithBalanceDue(batches), [batches]),
-    grants: useMemo(() => listPendingGrants(grants), [grants]),
+    grants: useMemo(() => listPendingGrants(grants, operations), [grants, operations]),
   };
 }
