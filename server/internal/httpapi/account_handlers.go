@@ -66,7 +66,7 @@ func (s *server) PutOrganisationLogo(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	if err := account.ReplaceLogo(c.Context(), s.store, getTenant(c), files[0].Content); err != nil {
+	if err := account.ReplaceLogo(c.Context(), s.store, getTenant(c), files[0]); err != nil {
 		return err
 	}
 	return c.SendStatus(http.StatusNoContent)

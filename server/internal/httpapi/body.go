@@ -1,11 +1,12 @@
 package httpapi
 
 import (
+	"bytes"
 	"encoding/json"
-	"fmt"
 	"io"
 	"mime/multipart"
 	"net/http"
+	"slices"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gofiber/fiber/v3"
@@ -20,11 +21,6 @@ const (
 	// maxUploadBodySize leaves room for the multipart framing around a file.
 	maxUploadBodySize = maxFileSize + 1<<20
 )
-
-type uploadedFile struct {
-	Name    string
-	Content []byte
-}
 
 // checkBodyEnvelope checks the encoding, media type and size of the body against operation.
 func checkBodyEnvelope(c fiber.Ctx, operation *openapi3.Operation) (isJSON bool, err error) {
@@ -59,36 +55,39 @@ func decodeBody[Body any](c fiber.Ctx) (Body, error) {
 	return body, nil
 }
 
-// readFormFiles returns the files in one field of a multipart body. There is at least one.
-func readFormFiles(c fiber.Ctx, field string) ([]uploadedFile, error) {
-	form, err := c.MultipartForm()
-	if err != nil {
-		return nil, apperror.Invalid("body", apperror.FieldInvalid, "the multipart body is malformed")
+// readFormFiles returns a copy of each file in one field of a multipart body. There is at least
+// one. It reads the parts itself, since c.MultipartForm allocates several times their size.
+func readFormFiles(c fiber.Ctx, field string) ([][]byte, error) {
+	malformedError := apperror.Invalid("body", apperror.FieldInvalid, "the multipart body is malformed")
+	body := c.Request().Body()
+	reader := multipart.NewReader(bytes.NewReader(body), string(c.Request().Header.MultipartFormBoundary()))
+	contents := bytes.NewBuffer(make([]byte, 0, len(body)+bytes.MinRead))
+	var files [][]byte
+	for {
+		part, err := reader.NextPart()
+		if err == io.EOF { // A truncated body gives a wrapped io.EOF instead.
+			break
+		}
+		if err != nil {
+			return nil, malformedError
+		}
+		if part.FormName() != field || part.FileName() == "" {
+			continue
+		}
+		start := contents.Len()
+		fileSize, err := contents.ReadFrom(part)
+		if err != nil {
+			return nil, malformedError
+		}
+		if fileSize > maxFileSize {
+			return nil, newTooLargeError("a file", maxFileSize)
+		}
+		files = append(files, slices.Clip(contents.Bytes()[start:]))
 	}
-	if len(form.File[field]) == 0 {
+	if len(files) == 0 {
 		return nil, apperror.Invalid(field, apperror.FieldRequired, "a file is required")
 	}
-	var files []uploadedFile
-	for _, header := range form.File[field] {
-		content, err := readFormFile(header)
-		if err != nil {
-			return nil, err
-		}
-		files = append(files, uploadedFile{Name: header.Filename, Content: content})
-	}
 	return files, nil
-}
-
-func readFormFile(header *multipart.FileHeader) ([]byte, error) {
-	if header.Size > maxFileSize {
-		return nil, newTooLargeError("a file", maxFileSize)
-	}
-	file, err := header.Open()
-	if err != nil {
-		return nil, fmt.Errorf("open the uploaded file: %w", err)
-	}
-	defer file.Close()
-	return io.ReadAll(file)
 }
 
 func newTooLargeError(subject string, maxSize int) *apperror.Error {

@@ -107,3 +107,13 @@ func TestALogoCanBeRemoved(t *testing.T) {
 
 	assert.Nil(t, getLogoURI(admin))
 }
+
+func TestATruncatedUploadIsRefused(t *testing.T) {
+	admin := apitest.Start(t).CreateOrganisation()
+	header := "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"logo.png\"\r\n\r\n"
+	body := append([]byte(header), encodeLogoFile(t, image.NewGray(image.Rect(0, 0, 8, 8)))...)
+
+	response := admin.SendBytes(http.MethodPut, "/organisation-logo", "multipart/form-data; boundary=boundary", body)
+
+	response.RequireError(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)
+}

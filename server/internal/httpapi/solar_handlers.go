@@ -47,9 +47,8 @@ func (s *server) SummariseLoadCurve(c fiber.Ctx) error {
 	return loadCurveQueue.Run(c.Context(), len(c.Request().Body()), func() error { return sendLoadCurveSummary(c) })
 }
 
-// releaseUpload frees the request's copies of an upload, which fasthttp would keep for reuse.
+// releaseUpload frees the request's copy of an upload, which fasthttp would keep for reuse.
 func releaseUpload(c fiber.Ctx) {
-	c.Request().RemoveMultipartFormFiles()
 	c.Request().ReleaseBody(0)
 }
 
@@ -60,11 +59,7 @@ func sendLoadCurveSummary(c fiber.Ctx) error {
 	}
 	releaseUpload(c)
 
-	contents := make([][]byte, len(files))
-	for index, file := range files {
-		contents[index] = file.Content
-	}
-	readings, err := loadcurve.ReadFiles(contents)
+	readings, err := loadcurve.ReadFiles(files)
 	if err != nil {
 		return err
 	}
