@@ -67,7 +67,7 @@ func TestBatchIsPaidOnceSettlementsCoverTheExpectedAmount(t *testing.T) {
 	runWithOpenBatch(t, func(tx *store.Tx, batch *store.Batch) {
 		require.NoError(t, freeze(tx, batch.ID, time.Now()))
 		settle := func(amount int64) api.BatchStatus {
-			settlement := store.Settlement{BatchID: batch.ID, Amount: decimal.NewFromInt(amount), PaidAt: "2027-01-11", Reference: "VIR"}
+			settlement := testdatabase.Settlement{BatchID: batch.ID, Amount: decimal.NewFromInt(amount), PaidAt: "2027-01-11", Reference: "VIR"}
 			require.NoError(t, tx.Create(&settlement).Error)
 			return getRefreshed(t, tx, batch.ID).Status
 		}

@@ -67,8 +67,8 @@ func (f malformedFixture) createRecords(database *store.Store) {
 	batch.Status, batch.ClosedAt = api.BatchStatusClosed, &project.CreatedAt
 	batch.PartySnapshot = store.JSON(`{"name": "Sud", "siren": "552081317", "registryAccountId": "1", "pricePerMWhc": "8", "precarityPricePerMWhc": null}`)
 	testdatabase.Insert(f.t, database, f.admin.Tenant, project, party, batch,
-		&store.Settlement{BatchID: batch.ID, PaidAt: "2026-12-01", Reference: "VIR-1"},
-		&store.ReferenceOverride{TableName: api.ReferenceTableNameYield, RowKey: "69", Value: store.JSON(`{"value": 1400}`)})
+		&testdatabase.Settlement{BatchID: batch.ID, PaidAt: "2026-12-01", Reference: "VIR-1"},
+		&testdatabase.ReferenceOverride{TableName: api.ReferenceTableNameYield, RowKey: "69", Value: store.JSON(`{"value": 1400}`)})
 
 	sheet := f.getBundledSheetFields()
 	post("/sheets", sheet)

@@ -10,17 +10,6 @@ import (
 	"adret/server/internal/clock"
 )
 
-// ObligatedParty is a buyer of certificates.
-type ObligatedParty struct {
-	Record
-	Name                  string
-	Siren                 string
-	RegistryAccountID     string
-	PricePerMWhc          decimal.Decimal  `gorm:"column:price_per_mwhc"`
-	PrecarityPricePerMWhc *decimal.Decimal `gorm:"column:precarity_price_per_mwhc"`
-	IncentivePricePerMWhc *decimal.Decimal `gorm:"column:incentive_price_per_mwhc"`
-}
-
 // Batch is a set of operations delivered together to one obligated party.
 type Batch struct {
 	Record
@@ -42,15 +31,4 @@ type Batch struct {
 	SettledAmount     decimal.Decimal
 	XMLFileURI        *string `gorm:"column:xml_file_uri"`
 	PartySnapshot     JSON
-}
-
-// Settlement is a payment on a batch that is not open.
-type Settlement struct {
-	Record
-	BatchID    uuid.UUID
-	Amount     decimal.Decimal
-	PaidAt     clock.Date
-	Reference  string
-	VoidReason *string
-	VoidedAt   *time.Time
 }

@@ -29,14 +29,6 @@ type Project struct {
 	Status           api.ProjectStatus `gorm:"default:lead"`
 }
 
-// ReferenceOverride is an organisation's replacement for one row of a bundled table.
-type ReferenceOverride struct {
-	Record
-	TableName api.ReferenceTableName
-	RowKey    string
-	Value     JSON
-}
-
 // Contractor is a firm that performs works.
 type Contractor struct {
 	Record

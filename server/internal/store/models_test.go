@@ -52,8 +52,8 @@ func TestEveryModelMatchesItsTable(t *testing.T) {
 	database := testdatabase.Open(t)
 	models := []any{
 		&store.User{}, &store.Organisation{}, &store.Member{}, &store.Invitation{}, &store.Project{},
-		&store.ReferenceOverride{}, &store.Contractor{}, &store.Operation{},
-		&store.ObligatedParty{}, &store.Batch{}, &store.Settlement{},
+		&testdatabase.ReferenceOverride{}, &store.Contractor{}, &store.Operation{},
+		&testdatabase.ObligatedParty{}, &store.Batch{}, &testdatabase.Settlement{},
 		&store.Proposal{}, &store.StoredFile{},
 	}
 	for _, model := range models {

@@ -7,8 +7,39 @@ import (
 	"github.com/shopspring/decimal"
 
 	"adret/server/api"
+	"adret/server/internal/clock"
 	"adret/server/internal/store"
 )
+
+// ObligatedParty is a buyer of certificates.
+type ObligatedParty struct {
+	store.Record
+	Name                  string
+	Siren                 string
+	RegistryAccountID     string
+	PricePerMWhc          decimal.Decimal  `gorm:"column:price_per_mwhc"`
+	PrecarityPricePerMWhc *decimal.Decimal `gorm:"column:precarity_price_per_mwhc"`
+	IncentivePricePerMWhc *decimal.Decimal `gorm:"column:incentive_price_per_mwhc"`
+}
+
+// Settlement is a payment on a batch that is not open.
+type Settlement struct {
+	store.Record
+	BatchID    uuid.UUID
+	Amount     decimal.Decimal
+	PaidAt     clock.Date
+	Reference  string
+	VoidReason *string
+	VoidedAt   *time.Time
+}
+
+// ReferenceOverride is an organisation's replacement for one row of a bundled table.
+type ReferenceOverride struct {
+	store.Record
+	TableName api.ReferenceTableName
+	RowKey    string
+	Value     store.JSON
+}
 
 // NewProject returns an unsaved project: a very modest household's house in Lyon.
 func NewProject() *store.Project {
@@ -25,8 +56,8 @@ func NewOperation(projectID uuid.UUID) *store.Operation {
 }
 
 // NewObligatedParty returns an unsaved party that pays 8 euros per MWh cumac.
-func NewObligatedParty() *store.ObligatedParty {
-	return &store.ObligatedParty{
+func NewObligatedParty() *ObligatedParty {
+	return &ObligatedParty{
 		Record: store.Record{ID: uuid.New()}, Name: "Énergie du Sud", Siren: "552081317",
 		RegistryAccountID: "0042OB", PricePerMWhc: decimal.NewFromInt(8),
 	}
