@@ -5,6 +5,7 @@ import type {
   EntityName,
   Qualification,
   ReferenceTableName,
+  SheetDefinition,
 } from '@/api/generated/schema';
 import { diffLines, type FieldChange, type ValueLine } from '@/domain/audit/changes';
 import type { Fields } from '@/domain/audit/events';
@@ -17,6 +18,13 @@ import { useLabelLookup } from './useLabelLookup';
 import { useRecordNames } from './useRecordNames';
 import { useReferenceLines } from './useReferenceLines';
 import { useValueText } from './useValueText';
+
+/** Versions of one sheet can offer different options for the same parameter. */
+function acceptsParameter({ params }: SheetDefinition, name: string, value: unknown): boolean {
+  const parameter = params.fields.find((field) => field.name === name);
+  if (!parameter) return false;
+  return parameter.options?.some((option) => option.value === value) ?? true;
+}
 
 /** Words the change of any record: its entity, its name, and each field's old and new value. */
 export function useChangeDescriber(deletedRecords?: ReadonlyMap<string, Fields>) {
@@ -40,12 +48,11 @@ export function useChangeDescriber(deletedRecords?: ReadonlyMap<string, Fields>)
   function listParameterLines(params: Fields, { sheetCode }: Fields): ValueLine[] {
     return Object.entries(params).flatMap(([name, value]) => {
       if (value === null) return [];
-      const owners = sheets.filter((sheet) =>
-        sheet.params.fields.some((field) => field.name === name),
-      );
+      const owners = sheets.filter((sheet) => acceptsParameter(sheet, name, value));
       const sheet = owners.find(({ code }) => code === sheetCode) ?? owners[0];
+      if (!sheet) return [{ key: name, label: t('values.otherField'), text: t('values.present') }];
       const text = getSheetText(sheet);
-      const label = sheet ? text.getFieldLabel(name) : t('values.otherField');
+      const label = text.getFieldLabel(name);
       return [{ key: name, label, text: text.formatValue(name, value as Condition['value']) }];
     });
   }
