@@ -24,6 +24,7 @@ export function Text({ variant = 'body', tone = 'primary', align, style, ...prop
 }
 
 const styles = StyleSheet.create({
-  // In a row, long text wraps instead of pushing its neighbours off the screen.
-  text: { flexShrink: 1 },
+  // In a row, long text wraps instead of pushing its neighbours off the screen. The minimum width
+  // is Yoga's default, and makes the preview break long words where a phone does.
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/theme';
 
@@ -21,7 +22,7 @@ export function KeyValueRow({ label, value, isStrong = false, tone, testID }: Ke
         {label}
       </Text>
       {isText ? (
-        <Text variant={isStrong ? 'heading' : 'label'} tone={tone} align="right" selectable>
+        <Text variant={isStrong ? 'heading' : 'label'} tone={tone} align="right" selectable style={styles.value}>
           {value}
         </Text>
       ) : (
@@ -30,3 +31,8 @@ export function KeyValueRow({ label, value, isStrong = false, tone, testID }: Ke
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Yoga shrinks text below its longest word, which would split an amount. The label wraps instead.
+  value: { flexShrink: 0, maxWidth: '62%' },
+});

@@ -24,7 +24,7 @@ export function ValiditySection({ draft, edit }: SheetSectionProps) {
 
   return (
     <Section title={t('version.validity')} description={t('version.validityHint')}>
-      <Grid minColumnWidth={160}>
+      <Grid minColumnWidth={180}>
         <DateInput {...getInputProps('validFrom')} onChange={(validFrom) => edit({ validFrom })} />
         <DateInput
           {...getInputProps('validTo')}

@@ -1,46 +1,55 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { IncomeRow } from '@/api/generated/schema';
-import { Row, Text, VirtualList } from '@/components';
+import { Stack, Text, VirtualList } from '@/components';
 import { CAPPED_BRACKETS } from '@/domain/geography/incomeBrackets';
 import { listCeilings } from '@/domain/sheetLibrary/incomeRows';
 import { useFormat } from '@/i18n';
 import { useBundledReferenceData, useReferenceData } from '@/sync';
+import { spacing } from '@/theme';
 
 import { useTableOverrides } from '../hooks/useTableOverrides';
 import { useTableText } from '../hooks/useTableText';
 import { IncomeRowDialog } from './IncomeRowDialog';
 import { RowCard } from './RowCard';
 
+/** Each column is as wide as its content, so with large text the grid scrolls and splits no amount. */
 function CeilingGrid({ row }: { row: IncomeRow }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { getHouseholdLabel } = useTableText();
+  const households = listCeilings(row.modest).map((_, index, { length }) =>
+    getHouseholdLabel(index, length),
+  );
+
   return (
-    <>
-      <Row gap="xs">
-        <Text style={styles.cell} />
-        {CAPPED_BRACKETS.map((bracket) => (
-          <Text key={bracket} variant="caption" tone="muted" align="right" style={styles.cell}>
-            {t(`incomeBracket.${bracket}`)}
+    <ScrollView horizontal contentContainerStyle={styles.columns}>
+      <Stack aria-hidden gap="md" justify="flex-end">
+        {households.map((household) => (
+          <Text key={household} variant="detail" tone="muted">
+            {household}
           </Text>
         ))}
-      </Row>
-      {listCeilings(row.modest).map((_, index, ceilings) => (
-        <Row key={index} gap="xs">
-          <Text variant="detail" tone="muted" style={styles.cell}>
-            {getHouseholdLabel(index, ceilings.length)}
+      </Stack>
+      {CAPPED_BRACKETS.map((bracket) => (
+        <Stack key={bracket} gap="md" align="flex-end">
+          <Text variant="caption" tone="muted">
+            {t(`incomeBracket.${bracket}`)}
           </Text>
-          {CAPPED_BRACKETS.map((bracket) => (
-            <Text key={bracket} variant="label" align="right" style={styles.cell}>
-              {format.money(listCeilings(row[bracket])[index], 0)}
+          {listCeilings(row[bracket]).map((ceiling, index) => (
+            <Text
+              key={index}
+              variant="label"
+              aria-label={`${households[index]}, ${format.money(ceiling, 0)}`}
+            >
+              {format.money(ceiling, 0)}
             </Text>
           ))}
-        </Row>
+        </Stack>
       ))}
-    </>
+    </ScrollView>
   );
 }
 
@@ -81,5 +90,5 @@ export function IncomeTable() {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1 },
+  columns: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
 });
