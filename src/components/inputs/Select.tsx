@@ -1,7 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme';
 
@@ -25,6 +26,8 @@ export interface SelectProps<Value> extends InputProps {
 }
 
 export const MAX_UNSEARCHABLE_OPTION_COUNT = 8;
+/** The fraction of the window's height below which a control opens its list upward. */
+const MAX_DOWNWARD_POSITION = 0.55;
 
 /** A short list drops down under the control. A searchable one opens in a sheet. */
 export function Select<Value>({
@@ -40,7 +43,11 @@ export function Select<Value>({
   const { t } = useTranslation();
   const { label, error, disabled } = frameProps;
   const dropdownRef = useRef<IDropdownRef>({ open() {}, close() {} });
+  const controlRef = useRef<View>(null);
+  const windowHeight = useWindowDimensions().height;
+  const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
+  const [opensUpward, setOpensUpward] = useState(false);
   // The dropdown writes to its items, so it gets copies.
   const items = useMemo<Option<Value | null>[]>(
     () => [
@@ -54,13 +61,17 @@ export function Select<Value>({
 
   function open() {
     Keyboard.dismiss();
-    if (isSearchable) setIsOpen(true);
-    else dropdownRef.current.open();
+    if (isSearchable) return setIsOpen(true);
+    // By itself the dropdown opens downward with as little as 100 points of room.
+    controlRef.current?.measureInWindow((_left, top) => {
+      setOpensUpward(top > windowHeight * MAX_DOWNWARD_POSITION);
+    });
+    dropdownRef.current.open();
   }
 
   return (
     <InputFrame {...frameProps}>
-      <View>
+      <View ref={controlRef} collapsable={false}>
         {!isSearchable && (
           // The dropdown's own trigger has no role or pressed state. It only anchors the list.
           <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -70,6 +81,7 @@ export function Select<Value>({
               labelField="label"
               valueField="value"
               mode="auto"
+              dropdownPosition={opensUpward ? 'top' : 'bottom'}
               inverted={false}
               autoScroll={false}
               activeColor={colors.highlight}
@@ -77,7 +89,10 @@ export function Select<Value>({
               selectedTextProps={{ style: styles.hidden }}
               renderRightIcon={() => null}
               style={styles.anchor}
-              containerStyle={styles.list}
+              containerStyle={[
+                styles.list,
+                opensUpward ? { marginTop: insets.top } : { marginBottom: insets.bottom },
+              ]}
               onFocus={() => setIsOpen(true)}
               onBlur={() => setIsOpen(false)}
               onChange={(item: Option<Value | null>) => onChange(item.value)}
@@ -142,5 +157,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.elevated,
     overflow: 'hidden',
+    // On Android the dropdown adds the status bar to a position that, edge to edge, includes it.
+    top: -(StatusBar.currentHeight ?? 0),
   },
 });
