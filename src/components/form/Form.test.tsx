@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { ApiError } from '@/api/ApiError';
 import { pickRules } from '@/domain/input';
@@ -78,12 +79,40 @@ describe('a form', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('250');
   });
 
+  it('scrolls to the message of a failed save', async () => {
+    const { onSubmit } = await renderDialog();
+    onSubmit.mockRejectedValue(new Error('storage is full'));
+    jest
+      .spyOn(View.prototype, 'measureLayout')
+      .mockImplementationOnce((_content, callback) => callback(0, 8, 358, 60));
+    const scrollSpy = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+    await pressButton('Save');
+    expect(scrollSpy).toHaveBeenCalledWith({ y: 0 });
+  });
+
   it('asks before a dialog with typed text closes', async () => {
     const { onClose } = await renderDialog();
     typeText('Amount', '250');
     await pressButton('Cancel');
     expect(onClose).not.toHaveBeenCalled();
     await pressButton('Discard');
-    expect(onClose).toHaveBeenCalled();
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
+  });
+});
+
+describe('a dialog', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is not dismissed together with its confirmation on iOS', async () => {
+    const { onClose } = await renderDialog();
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    typeText('Amount', '250');
+    await pressButton('Cancel');
+
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Discard' })));
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+    expect(onClose).not.toHaveBeenCalled();
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
   });
 });

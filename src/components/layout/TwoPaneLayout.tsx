@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useIsViewportShort } from '@/hooks/useIsViewportShort';
 import { colors, spacing } from '@/theme';
 
 import { Icon } from '../basics/Icon';
@@ -20,6 +21,7 @@ interface TwoPaneLayoutProps {
 
 export function TwoPaneLayout({ aside, summary, summaryLabel, children }: TwoPaneLayoutProps) {
   const { isWide } = useBreakpoint();
+  const isViewportShort = useIsViewportShort();
   const [isExpanded, setIsExpanded] = useState(false);
 
   function toggleSummary() {
@@ -30,7 +32,7 @@ export function TwoPaneLayout({ aside, summary, summaryLabel, children }: TwoPan
   // The form keeps its position in the tree, so that rotating the device does not remount it.
   return (
     <View style={styles.fill}>
-      {!isWide && (
+      {!isWide && !isViewportShort && (
         <Touchable
           accessibilityLabel={summaryLabel}
           aria-expanded={isExpanded}

@@ -9,10 +9,12 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { Panel } from './Panel';
+import { DISMISSAL_DURATION_MS } from './useIsPresentable';
 
 interface ConfirmOptions {
   title: string;
@@ -23,6 +25,7 @@ interface ConfirmOptions {
 }
 
 interface ConfirmRequest extends ConfirmOptions {
+  close(): void;
   resolve(isConfirmed: boolean): void;
 }
 
@@ -44,10 +47,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
       new Promise<boolean>((resolve) => {
         const request: ConfirmRequest = {
           ...options,
-          resolve(isConfirmed) {
-            setRequests((current) => current.filter((other) => other !== request));
-            resolve(isConfirmed);
-          },
+          close: () => setRequests((current) => current.filter((other) => other !== request)),
+          resolve,
         };
         setRequests((current) => [...current, request]);
       }),
@@ -78,14 +79,25 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
  * Shows the pending confirmation if this is the newest outlet. Every dialog has one, because iOS
  * presents a second modal only from inside the first.
  */
-export function ConfirmOutlet() {
+export function ConfirmOutlet({ isInDialog = false }: { isInDialog?: boolean }) {
   const { t } = useTranslation();
   const outletId = useId();
   const { request, topOutletId, registerOutlet } = useContext(ConfirmStateContext) ?? {};
   useEffect(() => registerOutlet?.(outletId), [registerOutlet, outletId]);
 
   if (!request || topOutletId !== outletId) return null;
-  const cancel = () => request.resolve(false);
+  const cancel = () => {
+    request.close();
+    request.resolve(false);
+  };
+  const accept = () => {
+    request.close();
+    // The caller may now close the dialog. If iOS is still dismissing the confirmation, it drops
+    // that second dismissal, and the emptied dialog blocks every touch.
+    const waitsForDismissal = isInDialog && Platform.OS === 'ios';
+    if (waitsForDismissal) setTimeout(() => request.resolve(true), DISMISSAL_DURATION_MS);
+    else request.resolve(true);
+  };
   return (
     <Panel
       placement="center"
@@ -102,7 +114,7 @@ export function ConfirmOutlet() {
           <Button
             variant={request.isDestructive ? 'danger' : 'primary'}
             label={request.confirmLabel}
-            onPress={() => request.resolve(true)}
+            onPress={accept}
           />
         </>
       }

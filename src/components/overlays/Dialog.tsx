@@ -8,7 +8,7 @@ export function Dialog({ children, ...props }: PanelProps) {
   return (
     <Panel placement="center" {...props}>
       {children}
-      <ConfirmOutlet />
+      <ConfirmOutlet isInDialog />
     </Panel>
   );
 }
@@ -19,7 +19,7 @@ export function BottomSheet({ children, ...props }: PanelProps) {
   return (
     <Panel placement={isPhone ? 'bottom' : 'center'} {...props}>
       {children}
-      <ConfirmOutlet />
+      <ConfirmOutlet isInDialog />
     </Panel>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsViewportShort } from '@/hooks/useIsViewportShort';
 import { radii, spacing } from '@/theme';
 
 import { IconButton } from '../basics/IconButton';
@@ -36,6 +37,8 @@ export function Panel({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isSheet = placement === 'bottom';
+  // The title and the buttons return when the keyboard closes.
+  const isBodyOnly = useIsViewportShort();
 
   return (
     <OverlayFrame
@@ -52,7 +55,7 @@ export function Panel({
         isSheet && [styles.sheet, { paddingBottom: insets.bottom }],
       ]}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, isBodyOnly && styles.hidden]}>
         <Text variant="title" role="heading" numberOfLines={3} style={styles.title}>
           {title}
         </Text>
@@ -64,7 +67,7 @@ export function Panel({
         <View style={styles.body}>{children}</View>
       )}
       {!!actions && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, isBodyOnly && styles.hidden]}>
           <ButtonBar>{actions}</ButtonBar>
         </View>
       )}
@@ -87,4 +90,5 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: spacing.sm },
   body: { flexGrow: 0, flexShrink: 1 },
   actions: { padding: spacing.xl, paddingTop: spacing.md },
+  hidden: { display: 'none' },
 });

@@ -1,7 +1,8 @@
 import { useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-const DISMISSAL_DURATION_MS = 100;
+/** How long iOS may take to dismiss a modal that is not animated. */
+export const DISMISSAL_DURATION_MS = 100;
 
 /** The number of modals that were unmounted in this turn of the event loop. */
 let dismissalCount = 0;
