@@ -23,6 +23,8 @@ export interface FieldRule<Value> {
   control: 'text' | 'number' | 'value';
   isRequired: boolean;
   defaultValue?: Value;
+  /** An amount of money, whose cents are written with two digits. */
+  hasCents?: boolean;
   parse(input: unknown): ParseResult<Value>;
 }
 
@@ -120,9 +122,10 @@ export function dateRule(): FieldRule<string> {
 
 /** An exact decimal string, not negative unless `limits.minimum` allows it. */
 export function decimalRule(limits: NumberLimits = {}): FieldRule<string> {
-  return createTextualRule('number', (text) =>
+  const rule = createTextualRule('number', (text) =>
     parseLimitedDecimal(text, { ...limits, minimum: limits.minimum ?? 0 }),
   );
+  return { ...rule, hasCents: limits.maxDecimals === 2 };
 }
 
 export function numberRule(limits: NumberLimits = {}): FieldRule<number> {

@@ -7,7 +7,9 @@ export type FormInputs = Record<string, unknown>;
 export function toInput(rule: FieldRule<unknown>, value: unknown, format: Formatter): unknown {
   if (rule.control === 'value') return value ?? null;
   if (value === null || value === undefined) return '';
-  return rule.control === 'number' ? format.editableNumber(String(value)) : String(value);
+  if (rule.control === 'text') return String(value);
+  const text = format.editableNumber(String(value));
+  return rule.hasCents ? text.replace(/[.,]\d$/, '$&0') : text;
 }
 
 export function toInputs(rules: FieldRules, values: FormInputs, format: Formatter): FormInputs {

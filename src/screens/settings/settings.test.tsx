@@ -34,13 +34,11 @@ describe('Settings', () => {
   it('tells an admin that the backup is failing', async () => {
     const { services } = await renderApp({ path: '/settings' });
     await screen.findByText('Not configured');
-    jest
-      .spyOn(services.apiClient.accounts, 'getBackupStatus')
-      .mockResolvedValue({
-        state: 'archive_failing',
-        lastArchivedAt: '2027-01-04T10:00:00Z',
-        lastBackupAt: null,
-      });
+    jest.spyOn(services.apiClient.accounts, 'getBackupStatus').mockResolvedValue({
+      state: 'archive_failing',
+      lastArchivedAt: '2027-01-04T10:00:00Z',
+      lastBackupAt: null,
+    });
 
     await pressButton('Check the backup again');
 
