@@ -20,7 +20,9 @@ describe('a select in a window 844 points high', () => {
     jest
       .spyOn(View.prototype, 'measureInWindow')
       .mockImplementation((callback) => callback(16, top, 358, 48));
-    await renderWithSync(<Select label="Energy" options={OPTIONS} value={null} onChange={jest.fn()} />);
+    await renderWithSync(
+      <Select label="Energy" options={OPTIONS} value={null} onChange={jest.fn()} />,
+    );
 
     await settle(() => fireEvent.press(screen.getByRole('combobox', { name: 'Energy' })));
 

@@ -10,8 +10,6 @@ import { spacing } from '@/theme';
 
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
-export { ScrollToViewContext };
-
 const MAX_WIDTHS = { narrow: 640, medium: 880, full: undefined };
 
 /** Leaves room under the focused field for its error message. */

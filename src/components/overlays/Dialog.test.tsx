@@ -9,7 +9,11 @@ async function renderOverKeyboard(width: number, height: number) {
   Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
   jest.mocked(useKeyboardState).mockReturnValue(true);
   await renderWithSync(
-    <Dialog title="Invite" onClose={jest.fn()} actions={<Button label="Send" onPress={jest.fn()} />}>
+    <Dialog
+      title="Invite"
+      onClose={jest.fn()}
+      actions={<Button label="Send" onPress={jest.fn()} />}
+    >
       <TextInput label="Email" value="" onChange={jest.fn()} />
     </Dialog>,
   );

@@ -22,7 +22,13 @@ export function KeyValueRow({ label, value, isStrong = false, tone, testID }: Ke
         {label}
       </Text>
       {isText ? (
-        <Text variant={isStrong ? 'heading' : 'label'} tone={tone} align="right" selectable style={styles.value}>
+        <Text
+          variant={isStrong ? 'heading' : 'label'}
+          tone={tone}
+          align="right"
+          selectable
+          style={styles.value}
+        >
           {value}
         </Text>
       ) : (
