@@ -129,6 +129,29 @@ test('a rejected operation is resubmitted as a linked draft', async ({ page, acc
     );
 });
 
+test('a resubmitted operation keeps its grant', async ({ page, account }) => {
+  const { batch, operations } = await createClosedBatch(account);
+  const operationId = operations[0]!.id;
+  await account.createRecord('grantApplication', {
+    operationId,
+    status: 'granted',
+    amount: '5000',
+  });
+  await account.updateRecord('operation', operationId, {
+    isRejected: true,
+    rejectionReason: 'Wrong invoice',
+  });
+  await openApp(page, account, `/batches/${batch.id}`);
+
+  await new BatchesPage(page).chooseOperationAction('Dupont', 'Correct and resubmit');
+
+  await expect
+    .poll(() => account.listRecords('operation'))
+    .toContainEqual(
+      expect.objectContaining({ resubmittedFromId: operationId, grantAmount: '5000' }),
+    );
+});
+
 test('the pipeline files an operation, and filters by party', async ({ page, account }) => {
   await createOpenBatch(account);
   await createObligatedParty(account, { name: 'Alpine', precarityPricePerMWhc: '10' });

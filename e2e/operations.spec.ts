@@ -184,5 +184,5 @@ test("choosing a party shows the value and proposes the household's premium", as
   await getButton(page, 'Use €3,272.40').click();
 
   await expect(page.getByTestId('operation-value')).toContainText('€4,090.50');
-  await expect(getField(page, 'Household’s CEE premium')).toHaveValue('3272.4');
+  await expect(getField(page, 'Household’s CEE premium')).toHaveValue('3272.40');
 });
