@@ -65,7 +65,7 @@ func readFormFiles(c fiber.Ctx, field string) ([][]byte, error) {
 	var files [][]byte
 	for {
 		part, err := reader.NextPart()
-		if err == io.EOF { // A truncated body gives a wrapped io.EOF instead.
+		if err == io.EOF { //nolint:errorlint // A wrapped io.EOF means a truncated body.
 			break
 		}
 		if err != nil {
