@@ -178,3 +178,18 @@ func TestHistoryListsTheSettlementsOfTheBatch(t *testing.T) {
 		"Règlement", "VIR 42", "Création", "", "", "Référence : VIR 42 ; Lot : LOT-0001 ; Montant (€) : 600 ; Date du règlement : 11/01/2027",
 	})
 }
+
+func TestHistoryNamesTheSheetVersionsOfAnOperation(t *testing.T) {
+	f := newBatchFixture(t)
+	operationID := f.createHeatPump(nil)
+	batchID := f.createOpenBatch(operationID)
+	f.patchRecord("/operations", operationID, batchFields{"signedAt": "2026-08-01"}).RequireStatus(http.StatusOK)
+
+	response := f.Send("GET", "/batches/"+batchID.String()+"/history", nil).RequireStatus(http.StatusOK)
+
+	var changes [][]string
+	for _, row := range readWorkbookRows(t, response.Body) {
+		changes = append(changes, row[5:])
+	}
+	assert.Contains(t, changes, []string{"Barème appliqué", "BAR-TH-171 A82-5", "BAR-TH-171 A78-4"})
+}
