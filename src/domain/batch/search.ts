@@ -1,18 +1,35 @@
-import type { Operation, Project } from '@/api/generated/schema';
+import type { Operation, OperationSnapshot, Project } from '@/api/generated/schema';
 import { createSearchMatcher, normalizeSearchText } from '@/domain/input';
-import { buildSearchIndex } from '@/domain/projects';
+import { buildSearchIndex, getClientFullName, getProjectLocality } from '@/domain/projects';
 
-/** Finds the operations whose reference, sheet code and project hold every word of `query`. */
+export type SnapshotsById = ReadonlyMap<string, OperationSnapshot>;
+
+function getSnapshotText(snapshot: OperationSnapshot): string {
+  const parts = [getClientFullName(snapshot), snapshot.address, getProjectLocality(snapshot)];
+  return normalizeSearchText(parts.join(' '));
+}
+
+/**
+ * Finds the operations whose reference, sheet code and client hold every word of `query`. The
+ * client is that of the operation's snapshot if `snapshots` has one, and else that of its project.
+ */
 export function searchOperations<
-  Member extends Pick<Operation, 'projectId' | 'reference' | 'sheetCode'>,
->(operations: readonly Member[], projects: readonly Project[], query: string): readonly Member[] {
+  Member extends Pick<Operation, 'id' | 'projectId' | 'reference' | 'sheetCode'>,
+>(
+  operations: readonly Member[],
+  projects: readonly Project[],
+  query: string,
+  snapshots?: SnapshotsById,
+): readonly Member[] {
   if (query.trim() === '') return operations;
   const matchesQuery = createSearchMatcher(query);
   const projectTexts = new Map(
     buildSearchIndex(projects).map(({ project, text }) => [project.id, text]),
   );
-  return operations.filter(({ projectId, reference, sheetCode }) => {
+  return operations.filter(({ id, projectId, reference, sheetCode }) => {
+    const snapshot = snapshots?.get(id);
+    const clientText = snapshot ? getSnapshotText(snapshot) : projectTexts.get(projectId);
     const codes = normalizeSearchText(`${reference ?? ''} ${sheetCode}`);
-    return matchesQuery(`${projectTexts.get(projectId) ?? ''} ${codes}`);
+    return matchesQuery(`${clientText ?? ''} ${codes}`);
   });
 }

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Role } from '@/api/generated/schema';
 import { addDays, getToday } from '@/domain/dates';
 
+import { freezeBatch } from '../../../dev/inMemory/freezeBatch';
 import { addClientOperation, createServerWithBatch } from '../../../dev/testing/batchFixtures';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/pressControls';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -121,6 +122,23 @@ describe('a closed batch', () => {
 
     expect(await screen.findByText('Dupont')).toBeOnTheScreen();
     expect(screen.queryByText('Durand')).toBeNull();
+  });
+
+  it('finds a client by the name that it had at closure', async () => {
+    const records = createServerWithBatch('open');
+    const { server, batchId, dupont } = records;
+    const addOperationIds = ['Roux', 'Perrin', 'Blanc', 'Faure'].map(
+      (name) => addClientOperation(server, name).operationId,
+    );
+    server.updateRecord('batch', batchId, { addOperationIds });
+    server.writeRecords((context) => freezeBatch(context, batchId));
+    server.updateRecord('project', dupont.projectId, { clientName: 'Durand', address: '2 quai' });
+    await renderBatch(records);
+
+    await fireEvent.changeText(screen.getByPlaceholderText(/^Client, town/), 'dupont');
+
+    expect(await screen.findByText('Dupont')).toBeOnTheScreen();
+    expect(screen.queryByText('Martin')).toBeNull();
   });
 
   it('shows the parameters that an operation was filed with', async () => {

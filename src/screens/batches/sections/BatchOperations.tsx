@@ -25,6 +25,7 @@ import { usePermissions, useSyncEngine } from '@/sync';
 import { SnapshotDialog } from '../dialogs/SnapshotDialog';
 import { useOperationActions } from '../hooks/useOperationActions';
 import { useOperationSearch } from '../hooks/useOperationSearch';
+import { useSnapshots } from '../hooks/useSnapshots';
 import { NoMatchingOperations } from './Filters';
 import { OperationCard } from './OperationCard';
 
@@ -99,7 +100,8 @@ export function BatchOperations({ batch, operations, header, hasAside }: BatchOp
   const isOpen = batch.status === 'open';
 
   const sortedOperations = useMemo(() => sortByReference(operations), [operations]);
-  const visibleOperations = useOperationSearch(sortedOperations, query);
+  const snapshots = useSnapshots(batch.id, operations, !isOpen && query !== '');
+  const visibleOperations = useOperationSearch(sortedOperations, query, snapshots);
   const blockerCount = useMemo(
     () => (isOpen ? listBlockers(operations, getToday()).length : 0),
     [isOpen, operations],
