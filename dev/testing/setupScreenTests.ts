@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
+import { cleanup } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
 import { version } from 'react-native/package.json';
 
@@ -18,3 +19,6 @@ Object.assign(Platform.constants, {
   // `Animated` then jumps to its end value, and renders no frames outside `act`.
   isDisableAnimations: true,
 });
+
+// The library's own clean-up first yields to timers, whose state updates would be outside `act`.
+afterEach(cleanup);
