@@ -143,4 +143,14 @@ test.describe('on a phone', () => {
 
     await expect(new ProjectsPage(page).emptyState).toBeInViewport();
   });
+
+  test('the expanded summary shows every income ceiling', async ({ page, account }) => {
+    await openApp(page, account, '/project-form');
+    await getField(page, 'Postcode').fill('69003');
+    await getField(page, 'Household size').fill('3');
+
+    await getButton(page, 'Climate zone and income ceilings').click();
+
+    await expect(page.getByText(/^above €/)).toBeInViewport({ ratio: 1 });
+  });
 });

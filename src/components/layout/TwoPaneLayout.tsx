@@ -45,14 +45,16 @@ export function TwoPaneLayout({ aside, summary, summaryLabel, children }: TwoPan
       )}
       <View style={[styles.fill, isWide && styles.row]}>
         {!isWide && isExpanded && (
-          <KeyboardAwareScrollView
-            bottomOffset={KEYBOARD_OFFSET}
-            keyboardShouldPersistTaps="handled"
-            style={styles.expandedSummary}
-            contentContainerStyle={styles.asideContent}
-          >
-            {aside}
-          </KeyboardAwareScrollView>
+          // KeyboardAwareScrollView puts its style inside a wrapper that shrinks, so a view sizes it.
+          <View style={styles.expandedSummary}>
+            <KeyboardAwareScrollView
+              bottomOffset={KEYBOARD_OFFSET}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.asideContent}
+            >
+              {aside}
+            </KeyboardAwareScrollView>
+          </View>
         )}
         <ScrollContent width="medium">{children}</ScrollContent>
         {isWide && (
@@ -85,8 +87,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   expandedSummary: {
-    flexGrow: 0,
-    flexShrink: 0,
     maxHeight: '80%',
     borderBottomWidth: 1,
     borderBottomColor: colors.borderStrong,
