@@ -67,6 +67,30 @@ async function renderSelectedFace(options?: DesignerOptions) {
 
 const getTotal = (name: 'panels' | 'power' | 'production') => screen.getByTestId(`total-${name}`);
 
+describe('an unfinished outline', () => {
+  async function startOutline() {
+    await renderDesigner();
+    await pressButton('Face');
+    await tapFace();
+  }
+
+  test('is not dropped by a save', async () => {
+    await startOutline();
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Finish or cancel the outline before saving.')).toBeOnTheScreen();
+  });
+
+  test('is not dropped by going back without a question', async () => {
+    await startOutline();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+  });
+});
+
 describe('editing', () => {
   test('a preset is saved as joined faces, and the Solar tab opens', async () => {
     const { server } = await renderDesigner({ hasFace: false });

@@ -24,7 +24,7 @@ export function Workspace(options: DesignerOptions) {
   const { t } = useTranslation(['roofDesigner', 'common']);
   const designer = useDesigner(options);
   const { editor, canEdit, models, isSheetOpen } = designer;
-  const { save, isSaving } = useSaveRoof(options.project.id, editor);
+  const { save, isSaving } = useSaveRoof(options.project.id, designer);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { isPhone } = useBreakpoint();

@@ -3,6 +3,7 @@ export const roofDesigner = {
   undo: 'Undo',
   redo: 'Redo',
   saved: 'Roof saved',
+  unfinishedSketch: 'Finish or cancel the outline before saving.',
   duplicate: 'Duplicate',
   name: 'Name',
   outOfRange: 'Enter a value from {{minimum}} to {{maximum}}',

@@ -5,6 +5,7 @@ export const roofDesigner: typeof english = {
   undo: 'Annuler la modification',
   redo: 'Rétablir',
   saved: 'Toiture enregistrée',
+  unfinishedSketch: 'Terminez ou annulez le tracé avant d’enregistrer.',
   duplicate: 'Dupliquer',
   name: 'Nom',
   outOfRange: 'Saisissez une valeur de {{minimum}} à {{maximum}}',

@@ -7,19 +7,24 @@ import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useErrorMessage } from '@/i18n';
 import { useSubmitMutations } from '@/sync';
 
-import type { RoofEditor } from './useRoofEditor';
+import type { Designer } from './useDesigner';
 
 /** Saves every change in one submission, then returns to the Solar tab. */
-export function useSaveRoof(projectId: string, editor: RoofEditor) {
+export function useSaveRoof(projectId: string, { editor, sketch }: Designer) {
   const { t } = useTranslation(['roofDesigner', 'common']);
   const navigation = useNavigation();
   const submitMutations = useSubmitMutations();
   const describeError = useErrorMessage();
-  const leave = useUnsavedChangesGuard(editor.isDirty, { onDiscard: editor.removeDraft });
+  const hasUnsavedWork = editor.isDirty || sketch !== null;
+  const leave = useUnsavedChangesGuard(hasUnsavedWork, { onDiscard: editor.removeDraft });
   const [isSaving, setIsSaving] = useState(false);
 
   async function save() {
     if (isSaving) return;
+    if (sketch) {
+      showToast(t('unfinishedSketch'), 'info');
+      return;
+    }
     if (editor.activeInput?.isValid === false) {
       showToast(t('common:form.hasErrors'), 'error');
       return;
