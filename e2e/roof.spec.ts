@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { DevAccount } from '../dev/stack/DevAccount';
 import { RoofDesignerPage } from './pages/roofDesigner';
+import { dragFingers } from './pages/touch';
 import { createProject } from './records/projects';
 import { createRoof } from './records/roofs';
 import { expect, openApp, setOffline, test } from './support/fixtures';
@@ -240,7 +241,7 @@ test('two fingers zoom and pan, and fit to view returns', async ({ page, account
   const fitted = await measureEave();
   const at = (offset: number) => ({ x: fitted.middle + offset, y: 250 });
 
-  await designer.dragFingers([
+  await dragFingers(page, [
     [at(-200), at(20)],
     [at(200), at(180)],
   ]);

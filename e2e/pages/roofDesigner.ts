@@ -1,12 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Point2 } from '@/domain/roof/types';
-import { interpolate2 } from '@/domain/roof/vector';
 
-/** A finger slows down before it lifts. */
-const DRAG_PROGRESS = [0, 0.17, 0.4, 0.7, 0.97, 1];
-
-type TouchPath = [from: Point2, to: Point2];
+import { dragFingers } from './touch';
 
 /** The open Roof Designer. Positions are in page pixels, and every touch is a real touch event. */
 export class RoofDesignerPage {
@@ -109,25 +105,12 @@ export class RoofDesignerPage {
     for (const [x, y] of offsets) await this.tapAt({ x: center.x + x, y: center.y + y });
   }
 
-  /** Moves one finger along each path, and calls `beforeRelease` while they are still down. */
-  async dragFingers(paths: TouchPath[], beforeRelease?: () => Promise<void>): Promise<void> {
-    const session = await this.page.context().newCDPSession(this.page);
-    for (const progress of DRAG_PROGRESS) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: progress === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: paths.map(([from, to], id) => ({
-          id,
-          ...interpolate2(from, to, progress),
-        })),
-      });
-    }
-    await beforeRelease?.();
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await session.detach();
-  }
-
   async dragBy(element: Locator, offset: Point2, beforeRelease?: () => Promise<void>) {
     const from = await this.getCenter(element);
-    await this.dragFingers([[from, { x: from.x + offset.x, y: from.y + offset.y }]], beforeRelease);
+    await dragFingers(
+      this.page,
+      [[from, { x: from.x + offset.x, y: from.y + offset.y }]],
+      beforeRelease,
+    );
   }
 }

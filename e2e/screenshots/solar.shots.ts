@@ -85,6 +85,10 @@ test('a Linky import', async ({ page, account }) => {
   await expect(page.getByTestId('load-curve')).toBeVisible();
   await scrollToHeading(page, 'Foyer');
   await captureScreen(page, 'simulation-linky');
+
+  await setOffline(page, true);
+  await expect(getButton(page, 'Remplacer les fichiers')).toBeDisabled();
+  await captureScreen(page, 'simulation-offline');
 });
 
 test('proposals', async ({ page, account }) => {
@@ -126,4 +130,15 @@ test('as a viewer', async ({ page, account }) => {
   await page.goto(`/projects/${project.id}/proposal`);
   await expect(page.getByText('Aucune proposition').last()).toBeVisible();
   await captureScreen(page, 'proposal-empty');
+});
+
+test.describe('in English', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('a simulation', async ({ page, account }) => {
+    const project = await createStudiedProject(account);
+    await openApp(page, account, `/projects/${project.id}/simulation`);
+    await expect(page.getByRole('heading', { name: 'Monthly production' })).toBeVisible();
+    await captureScreen(page, 'simulation-english');
+  });
 });
