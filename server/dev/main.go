@@ -98,6 +98,7 @@ func runServer(listenAddress string, hasDemo bool) error {
 	if err != nil {
 		return err
 	}
+	config.ApplyDefaultMemoryLimit()
 	return httpapi.Serve(ctx, app, listener)
 }
 

@@ -54,5 +54,6 @@ func runServe(ctx context.Context, logger *slog.Logger) error {
 		return fmt.Errorf("LISTEN_ADDRESS: %w", err)
 	}
 	logger.Info("listening", "address", listener.Addr().String())
+	config.ApplyDefaultMemoryLimit()
 	return httpapi.Serve(ctx, app, listener)
 }
