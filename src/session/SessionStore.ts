@@ -7,8 +7,10 @@ import type { Services } from '@/platform/services';
 import type { StoredTokens } from '@/platform/types';
 import { clearAccountData } from '@/sync/storage/clearAccountData';
 
-/** The user of the last session that expired. Their cache and queue are still on the device. */
-const EXPIRED_USER_KEY = 'session.expiredUser';
+/** Set while the last session on the device is one that expired. */
+const EXPIRED_EMAIL_KEY = 'session.expiredEmail';
+/** By email, the users whose session expired. Their cache and queue are still on the device. */
+const EXPIRED_USER_KEY_PREFIX = 'session.expiredUser.';
 const KNOWN_USER_KEY_PREFIX = 'session.knownUser.';
 
 type SessionUser = Omit<AccessTokenClaims, 'exp'>;
@@ -67,16 +69,14 @@ export class SessionStore {
 
   /** Clears the tokens and files. The cache and queue belong to the sync engine. */
   async signOut(reason: SignOutReason): Promise<void> {
-    const { apiClient, fileCache, keyValueStorage, tokenStorage } = this.services;
+    const { apiClient, fileCache, tokenStorage } = this.services;
     const user = this.state.status === 'signedIn' ? this.state.user : undefined;
     const tokens = await tokenStorage.readTokens();
     await tokenStorage.clearTokens();
     // Offline, the revocation fails, and the token expires with no copy of it left.
     if (tokens) apiClient.accounts.revokeRefreshToken(tokens.refreshToken).catch(() => undefined);
     await this.runOrReport(() => fileCache.clearFiles());
-    if (user && reason === 'expired') {
-      await this.runOrReport(() => keyValueStorage.setItem(EXPIRED_USER_KEY, JSON.stringify(user)));
-    }
+    if (user && reason === 'expired') await this.runOrReport(() => this.recordExpiry(user));
     this.setState({
       status: 'signedOut',
       reason,
@@ -98,28 +98,27 @@ export class SessionStore {
   private async readStoredState(): Promise<SessionState> {
     const tokens = await this.services.tokenStorage.readTokens();
     if (tokens) return { status: 'signedIn', user: decodeUser(tokens), hasPasskeyOffer: false };
-    const expiredUser = await this.readExpiredUser();
-    return { status: 'signedOut', reason: expiredUser && 'expired', email: expiredUser?.email };
+    const email = await this.services.keyValueStorage.getItem(EXPIRED_EMAIL_KEY);
+    return email === null ? { status: 'signedOut' } : { status: 'signedOut', reason: 'expired', email };
   }
 
-  private async readExpiredUser(): Promise<SessionUser | undefined> {
-    const json = await this.services.keyValueStorage.getItem(EXPIRED_USER_KEY);
-    return json === null ? undefined : (JSON.parse(json) as SessionUser);
+  private recordExpiry(user: SessionUser): Promise<void> {
+    return this.services.keyValueStorage.setItems([
+      [EXPIRED_USER_KEY_PREFIX + user.email, JSON.stringify(user)],
+      [EXPIRED_EMAIL_KEY, user.email],
+    ]);
   }
 
   /** Erases what an expired session left, if its user has since left that organisation. */
   private async clearObsoleteData(user: SessionUser): Promise<void> {
     const { keyValueStorage } = this.services;
-    const { email, userId, orgId } = (await this.readExpiredUser()) ?? {};
-    if (
-      email === user.email &&
-      userId &&
-      orgId &&
-      (userId !== user.userId || orgId !== user.orgId)
-    ) {
+    const key = EXPIRED_USER_KEY_PREFIX + user.email;
+    const json = await keyValueStorage.getItem(key);
+    const { userId, orgId } = json === null ? user : (JSON.parse(json) as SessionUser);
+    if (orgId && (userId !== user.userId || orgId !== user.orgId)) {
       await clearAccountData(keyValueStorage, { userId, orgId });
     }
-    await keyValueStorage.removeItems([EXPIRED_USER_KEY]);
+    await keyValueStorage.removeItems([key, EXPIRED_EMAIL_KEY]);
   }
 
   /** Returns whether this is the user's first sign-in on the device. */
