@@ -7,7 +7,6 @@ import type { Account } from '@/sync/types';
 
 import { createAccountsInMemoryService } from './accountsInMemory';
 import { createBatchesInMemoryService } from './batchesInMemory';
-import { createCeeInMemoryService } from './ceeInMemory';
 import type { InMemoryServer } from './InMemoryServer';
 import { createInMemoryTokens, readClaims } from './inMemoryTokens';
 import { createSolarInMemoryService } from './solarInMemory';
@@ -20,7 +19,6 @@ export type Authenticate = () => Promise<Account>;
 export class InMemoryApiClient implements ApiClient {
   readonly accounts: ApiClient['accounts'];
   readonly batches: ApiClient['batches'];
-  readonly cee: ApiClient['cee'];
   readonly solar: ApiClient['solar'];
   readonly sync: ApiClient['sync'];
   /** A test emits `expired` to simulate a refused refresh token. */
@@ -34,7 +32,6 @@ export class InMemoryApiClient implements ApiClient {
     const authenticate = () => this.authenticate();
     this.accounts = createAccountsInMemoryService(server, authenticate, tokenStorage);
     this.batches = createBatchesInMemoryService(server, authenticate);
-    this.cee = createCeeInMemoryService(server, authenticate);
     this.solar = createSolarInMemoryService(server, authenticate);
     this.sync = createSyncInMemoryService(server, authenticate);
   }

@@ -21,7 +21,6 @@ import { bundledReferenceData } from '../testing/bundledReferenceData';
 import { accountsServerRules } from './accountsInMemory';
 import { createAuditEntries, type AuditOrigin } from './auditEntries';
 import { batchesServerRules } from './batchesInMemory';
-import { ceeServerRules } from './ceeInMemory';
 import { requireUnchangedChildren, resolveFieldConflicts, storeFieldEdits } from './conflicts';
 import { InMemoryDatabase, type FieldEdit } from './InMemoryDatabase';
 import { solarServerRules } from './solarInMemory';
@@ -131,7 +130,7 @@ export class InMemoryServer {
   }
 
   private createEnvironment(account: Account): RuleEnvironment {
-    const serverRules = [accountsServerRules, ceeServerRules, batchesServerRules, solarServerRules];
+    const serverRules = [accountsServerRules, batchesServerRules, solarServerRules];
     return {
       account,
       today: getToday(this.getNow()),

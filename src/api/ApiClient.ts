@@ -2,7 +2,6 @@ import type { StoredTokens } from '@/platform/types';
 
 import type { AccountsService } from './services/accountsService';
 import type { BatchesService } from './services/batchesService';
-import type { CeeService } from './services/ceeService';
 import type { SolarService } from './services/solarService';
 import type { SyncService } from './services/syncService';
 
@@ -12,7 +11,6 @@ export type SessionEndReason = 'expired' | 'membership_revoked';
 export interface ApiClient {
   accounts: AccountsService;
   batches: BatchesService;
-  cee: CeeService;
   solar: SolarService;
   sync: SyncService;
   /** Replaces the stored tokens with new ones, whose claims are up to date. */

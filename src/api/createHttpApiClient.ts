@@ -2,7 +2,6 @@ import type { ApiClient } from './ApiClient';
 import { createHttpClient, type HttpClientOptions } from './http/createHttpClient';
 import { createAccountsService } from './services/accountsService';
 import { createBatchesService } from './services/batchesService';
-import { createCeeService } from './services/ceeService';
 import { createSolarService } from './services/solarService';
 import { createSyncService } from './services/syncService';
 
@@ -11,7 +10,6 @@ export function createHttpApiClient(options: HttpClientOptions): ApiClient {
   return {
     accounts: createAccountsService(http),
     batches: createBatchesService(http),
-    cee: createCeeService(http),
     solar: createSolarService(http),
     sync: createSyncService(http),
     refreshTokens: http.refreshTokens,

@@ -32,7 +32,10 @@ describe('the data of an expired session on a shared device', () => {
   it('is erased when its user returns without the organisation', async () => {
     const { account, session, hasAccountData } = await shareDeviceAfterExpiry();
 
-    await session.signIn(createInMemoryTokens({ userId: account.userId, email: account.email }), 'code');
+    await session.signIn(
+      createInMemoryTokens({ userId: account.userId, email: account.email }),
+      'code',
+    );
 
     expect(await hasAccountData()).toBe(false);
   });

@@ -99,7 +99,9 @@ export class SessionStore {
     const tokens = await this.services.tokenStorage.readTokens();
     if (tokens) return { status: 'signedIn', user: decodeUser(tokens), hasPasskeyOffer: false };
     const email = await this.services.keyValueStorage.getItem(EXPIRED_EMAIL_KEY);
-    return email === null ? { status: 'signedOut' } : { status: 'signedOut', reason: 'expired', email };
+    return email === null
+      ? { status: 'signedOut' }
+      : { status: 'signedOut', reason: 'expired', email };
   }
 
   private recordExpiry(user: SessionUser): Promise<void> {

@@ -12,16 +12,10 @@ import type { ReferenceDataResolver } from './createReferenceDataResolver';
 import { mergeFields } from './mergeFields';
 import { getRole, requirePermission } from './permissions';
 import { getParentKey, listDescendants } from './relations';
-import { solarRules } from './solarRules';
 import type { AreaRules, RecordWrite, RuleContext, WriteHooks } from './types';
 
 /** Batches come after CEE, because statuses and totals depend on eligibility and volumes. */
-export const LOCAL_RULES: readonly AreaRules[] = [
-  accountsRules,
-  ceeRules,
-  batchesRules,
-  solarRules,
-];
+export const LOCAL_RULES: readonly AreaRules[] = [accountsRules, ceeRules, batchesRules];
 
 export interface RuleEnvironment {
   account: Account;

@@ -1,3 +1,0 @@
-import type { AreaRules } from './types';
-
-export const solarRules: AreaRules = {};
