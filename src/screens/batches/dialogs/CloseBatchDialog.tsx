@@ -6,7 +6,6 @@ import { Banner, BottomSheet, Button, Text } from '@/components';
 
 import { useBatchLabels } from '../hooks/useBatchLabels';
 import { useCloseBatch } from '../hooks/useCloseBatch';
-import { useSubmitWithToast } from '../hooks/useSubmitWithToast';
 import { CloseBlockers } from '../sections/CloseBlockers';
 import { CloseSummary } from '../sections/CloseSummary';
 
@@ -19,19 +18,12 @@ interface CloseBatchDialogProps {
 export function CloseBatchDialog({ batch, operations, onClose }: CloseBatchDialogProps) {
   const { t } = useTranslation(['batches', 'common']);
   const { title } = useBatchLabels(batch);
-  const submitWithToast = useSubmitWithToast();
-  const { blockers, errorMessage, isClosing, closeBatch } = useCloseBatch(
+  const { blockers, errorMessage, isClosing, closeBatch, removeBlockers } = useCloseBatch(
     batch,
     operations,
     onClose,
   );
   const isBlocked = blockers.length > 0 || operations.length === 0;
-
-  function removeBlockers() {
-    const fields = { removeOperationIds: blockers.map(({ operation }) => operation.id) };
-    const message = t('operation.removed', { count: blockers.length });
-    void submitWithToast([{ action: 'update', entity: 'batch', id: batch.id, fields }], message);
-  }
 
   return (
     <BottomSheet

@@ -8,7 +8,7 @@ import { showToast } from '@/components';
 import { createCloseRequest, listBlockers, parseBlockers } from '@/domain/batch/closeChecks';
 import { getToday } from '@/domain/dates';
 import { useErrorMessage } from '@/i18n';
-import { useOnlineAction } from '@/sync';
+import { useOnlineAction, useSubmitMutations } from '@/sync';
 
 import { isDisconnectionError } from '../isDisconnectionError';
 
@@ -19,6 +19,7 @@ export function useCloseBatch(
 ) {
   const { t } = useTranslation('batches');
   const runOnlineAction = useOnlineAction();
+  const submitMutations = useSubmitMutations();
   const describeError = useErrorMessage();
   const [isClosing, setIsClosing] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
@@ -26,6 +27,17 @@ export function useCloseBatch(
   const localBlockers = useMemo(() => listBlockers(operations, getToday()), [operations]);
   // The server's date decides, and the device's can differ from it.
   const serverBlockers = parseBlockers(error?.fieldErrors ?? [], operations);
+  const blockers = localBlockers.length > 0 ? localBlockers : serverBlockers;
+
+  async function removeBlockers(): Promise<void> {
+    const fields = { removeOperationIds: blockers.map(({ operation }) => operation.id) };
+    try {
+      await submitMutations([{ action: 'update', entity: 'batch', id: batch.id, fields }]);
+      showToast(t('operation.removed', { count: blockers.length }));
+    } catch (removalError) {
+      setError(toApiError(removalError));
+    }
+  }
 
   async function closeBatch(): Promise<void> {
     const request = createCloseRequest(batch, operations);
@@ -48,7 +60,8 @@ export function useCloseBatch(
   }
 
   return {
-    blockers: localBlockers.length > 0 ? localBlockers : serverBlockers,
+    blockers,
+    removeBlockers,
     errorMessage: getErrorMessage(),
     isClosing,
     closeBatch,
