@@ -43,6 +43,10 @@ async function createPortfolio(account: DevAccount) {
   return project;
 }
 
+function isPhoneProject(): boolean {
+  return ['phone', 'large-text'].includes(test.info().project.name);
+}
+
 test('list', async ({ page, account }) => {
   await createPortfolio(account);
   await openApp(page, account, '/projects');
@@ -59,7 +63,7 @@ test('empty list and drawer', async ({ page, account }) => {
   await expect(getVisibleText(page, 'Créez votre premier chantier')).toBeVisible();
   await captureScreen(page, 'projects-empty');
 
-  if (test.info().project.name !== 'phone') return;
+  if (!isPhoneProject()) return;
   await getButton(page, 'Ouvrir le menu').click();
   await captureScreen(page, 'shell-drawer');
 });
@@ -93,7 +97,7 @@ test('form', async ({ page, account }) => {
   await getVisibleText(page, /Proposée d’après/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'projects-form');
 
-  if (test.info().project.name === 'phone') {
+  if (isPhoneProject()) {
     await getButton(page, 'Zone climatique et plafonds de revenus').click();
     await captureScreen(page, 'projects-form-summary');
   }
