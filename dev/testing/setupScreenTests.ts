@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
 import { version } from 'react-native/package.json';
 
@@ -21,4 +21,4 @@ Object.assign(Platform.constants, {
 });
 
 // The library's own clean-up first yields to timers, whose state updates would be outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
