@@ -31,7 +31,10 @@ function createScreenProject(platform) {
 
 // Logic tests (*.test.ts) run once in Node. Screen tests (*.test.tsx) run under both phone presets.
 module.exports = {
-  testTimeout: 60_000,
+  // On a cold cache, a file's first test also compiles the modules that React Native loads lazily.
+  testTimeout: 180_000,
+  // Each screen test file leaves React Native's module registry in its worker.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...sharedOptions,

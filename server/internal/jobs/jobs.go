@@ -10,6 +10,7 @@ import (
 	"adret/server/internal/backup"
 	"adret/server/internal/clock"
 	"adret/server/internal/mail"
+	"adret/server/internal/release"
 	"adret/server/internal/store"
 )
 
@@ -32,10 +33,14 @@ func NewJobs(database *store.Store, jobClock clock.Clock, mailer mail.Mailer) []
 		}
 		return backup.AlertAdmins(ctx, database, mailer, status.State)
 	}
+	refreshEstimates := func(ctx context.Context) error {
+		return release.RefreshEstimates(ctx, database, clock.Today(jobClock))
+	}
 	invitationSender := account.InvitationSender{Store: database, Clock: jobClock, Mailer: mailer}
 	return []Job{
 		{Name: "purge_expired", Interval: 15 * time.Minute, Run: purgeExpired},
 		{Name: "send_invitations", Interval: 2 * time.Minute, Run: invitationSender.SendAllUnsent},
 		{Name: "check_backup", Interval: 5 * time.Minute, Run: checkBackup},
+		{Name: "refresh_estimates", Interval: time.Hour, Run: refreshEstimates},
 	}
 }

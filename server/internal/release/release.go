@@ -1,4 +1,5 @@
-// Package release brings stored operations up to date with the reference data of the running binary.
+// Package release brings stored operations up to date with the reference data of the running
+// binary, and with the date.
 package release
 
 import (
@@ -31,19 +32,43 @@ func ApplyReferenceData(ctx context.Context, database *store.Store, today clock.
 		return fmt.Errorf("list organisations: %w", err)
 	}
 	for _, orgID := range orgIDs {
-		if err := reevaluateOrganisation(ctx, database, orgID, today); err != nil {
-			return fmt.Errorf("re-evaluate the operations of organisation %s: %w", orgID, err)
+		if err := reevaluateScope(ctx, database, orgID, evaluation.Scope{IncludesAll: true}, today); err != nil {
+			return err
 		}
 	}
 	return database.AsOwner(ctx).Exec("UPDATE reference_data_status SET checksum = ?", checksum).Error
 }
 
-func reevaluateOrganisation(ctx context.Context, database *store.Store, orgID uuid.UUID, today clock.Date) error {
-	return database.WithSystemTransaction(ctx, store.Tenant{OrgID: orgID}, func(tx *store.Tx) error {
-		changedIDs, err := evaluation.Reevaluate(tx, evaluation.Scope{IncludesAll: true}, today)
+// RefreshEstimates re-evaluates the unsigned operations. Their volume is an estimate "if signed
+// today", so it changes on the day that a sheet version or a factor does.
+func RefreshEstimates(ctx context.Context, database *store.Store, today clock.Date) error {
+	var projects []struct{ OrgID, ProjectID uuid.UUID }
+	err := database.AsOwner(ctx).Raw("SELECT DISTINCT org_id, project_id FROM operations WHERE signed_at IS NULL").Scan(&projects).Error
+	if err != nil {
+		return fmt.Errorf("list the projects with an unsigned operation: %w", err)
+	}
+	projectIDsByOrgID := map[uuid.UUID][]uuid.UUID{}
+	for _, project := range projects {
+		projectIDsByOrgID[project.OrgID] = append(projectIDsByOrgID[project.OrgID], project.ProjectID)
+	}
+	for orgID, projectIDs := range projectIDsByOrgID {
+		if err := reevaluateScope(ctx, database, orgID, evaluation.Scope{ProjectIDs: projectIDs}, today); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func reevaluateScope(ctx context.Context, database *store.Store, orgID uuid.UUID, scope evaluation.Scope, today clock.Date) error {
+	err := database.WithSystemTransaction(ctx, store.Tenant{OrgID: orgID}, func(tx *store.Tx) error {
+		changedIDs, err := evaluation.Reevaluate(tx, scope, today)
 		if err != nil {
 			return err
 		}
 		return batch.RefreshStatuses(tx, changedIDs, nil)
 	})
+	if err != nil {
+		return fmt.Errorf("re-evaluate the operations of organisation %s: %w", orgID, err)
+	}
+	return nil
 }

@@ -99,3 +99,19 @@ func TestUnchangedDataReevaluatesNothing(t *testing.T) {
 
 	require.Nil(t, f.getOperation(id).FinalCumac)
 }
+
+func TestAnUnsignedEstimateFollowsTheDate(t *testing.T) {
+	f := newFixture(t)
+	tenant := testdatabase.CreateOrganisation(t, f.database)
+	project := testdatabase.NewProject()
+	operation := testdatabase.NewOperation(project.ID)
+	operation.Params = store.JSON(`{"insulatedAreaM2": 100}`)
+	testdatabase.Insert(t, f.database, tenant, project, operation)
+	const lastValidDate = clock.Date("2027-04-30")
+	require.NoError(t, release.RefreshEstimates(t.Context(), f.database, lastValidDate))
+	require.Equal(t, "170000", f.getOperation(operation.ID).FinalCumac.String())
+
+	require.NoError(t, release.RefreshEstimates(t.Context(), f.database, lastValidDate.AddDays(1)))
+
+	require.Nil(t, f.getOperation(operation.ID).FinalCumac)
+}
