@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { PullPage } from '@/api/generated/schema';
-
 import { confirmDialog, getButton, getField, getVisibleText } from '../pages/controls';
 import { getOperationPath } from '../pages/operations';
 import { closeBatch, createOpenBatch } from '../records/batches';
@@ -9,16 +7,7 @@ import { createHeatPumpOperation } from '../records/operations';
 import { createProject } from '../records/projects';
 import { expect, openApp, setOffline, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
-
-/** Makes the download of `entity` look like the first third of a long one, which then stalls. */
-async function stallDownload(page: Page, entity: string) {
-  await page.route(new RegExp(`/sync\\?.*entities=${entity}`), async (route) => {
-    if (route.request().url().includes('since=')) return;
-    const response = await route.fetch();
-    const json = (await response.json()) as PullPage;
-    await route.fulfill({ response, json: { ...json, hasMore: true, remainingCount: 9 } });
-  });
-}
+import { stallDownload } from './stallDownload';
 
 async function saveFields(page: Page, path: string, valuesByLabel: Record<string, string>) {
   await page.goto(path);
