@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  Form,
-  MissingRecordScreen,
-  Screen,
-  ScrollContent,
-  showToast,
-} from '@/components';
+import { Banner, Form, MissingRecordScreen, Screen, ScrollContent, showToast } from '@/components';
 import { RefusedEditBanner } from '@/components/sync/RefusedEditBanner';
 import { pickRules } from '@/domain/input';
 import { useConfirmSiren } from '@/hooks/useConfirmSiren';
@@ -30,7 +22,7 @@ const RULES = pickRules('obligatedParty', [
   'incentivePricePerMWhc',
 ]);
 
-export function ObligatedPartyFormScreen({ navigation, route }: ScreenProps<'ObligatedPartyForm'>) {
+export function ObligatedPartyFormScreen({ route }: ScreenProps<'ObligatedPartyForm'>) {
   const { t } = useTranslation(['obligatedParties', 'common']);
   const { isAdmin } = usePermissions();
   const confirmSiren = useConfirmSiren();
@@ -73,22 +65,7 @@ export function ObligatedPartyFormScreen({ navigation, route }: ScreenProps<'Obl
             ]
           : []
       }
-      footer={
-        isAdmin && (
-          <>
-            <Button
-              variant="secondary"
-              label={t('common:actions.cancel')}
-              onPress={navigation.goBack}
-            />
-            <Button
-              label={t('common:actions.save')}
-              isLoading={form.isSubmitting}
-              onPress={form.submit}
-            />
-          </>
-        )
-      }
+      submitAction={isAdmin ? { onPress: form.submit, isLoading: form.isSubmitting } : undefined}
     >
       <ScrollContent width="medium">
         {party && <RefusedEditBanner entity="obligatedParty" id={party.id} />}

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Project } from '@/api/generated/schema';
 import type { OperationSummary } from '@/api/records';
 import {
-  Button,
   Form,
   MissingRecordScreen,
   Screen,
@@ -47,7 +45,7 @@ export function OperationEditorScreen({ route }: ScreenProps<'OperationEditor'>)
   return (
     <Screen title={t('editor.title')}>
       <ScrollContent>
-        <SkeletonList />
+        <SkeletonList hasPadding={false} />
       </ScrollContent>
     </Screen>
   );
@@ -61,7 +59,6 @@ interface OperationEditorProps {
 
 function OperationEditor({ project, operation, isLocked }: OperationEditorProps) {
   const { t } = useTranslation(['operations', 'common']);
-  const navigation = useNavigation();
   const deleteOperation = useDeleteRecord('operation');
   const batch = useRecord('batch', operation?.batchId);
   const isEditable = usePermissions().canEdit && !isLocked;
@@ -100,22 +97,7 @@ function OperationEditor({ project, operation, isLocked }: OperationEditorProps)
       title={operation ? operation.sheetCode : t('editor.newTitle')}
       subtitle={operation?.reference ? `${client} · ${operation.reference}` : client}
       menuActions={operation && isEditable ? [createDeleteAction(operation)] : []}
-      footer={
-        isEditable && (
-          <>
-            <Button
-              variant="secondary"
-              label={t('common:actions.cancel')}
-              onPress={navigation.goBack}
-            />
-            <Button
-              label={t('common:actions.save')}
-              isLoading={form.isSubmitting}
-              onPress={form.submit}
-            />
-          </>
-        )
-      }
+      submitAction={isEditable ? { onPress: form.submit, isLoading: form.isSubmitting } : undefined}
     >
       <TwoPaneLayout
         summaryLabel={t('eligibility.summaryLabel')}

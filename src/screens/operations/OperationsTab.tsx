@@ -38,7 +38,7 @@ export function OperationsTab({ project }: { project: Project }) {
     return (
       <ScrollContent>
         {isDownloading ? (
-          <SkeletonList />
+          <SkeletonList hasPadding={false} />
         ) : (
           <EmptyState
             illustration="documents"

@@ -52,7 +52,7 @@ function ProjectSimulation({ project }: { project: Project }) {
           {saved.error ? (
             <ErrorState error={saved.error} onRetry={saved.refetch} />
           ) : (
-            <SkeletonList />
+            <SkeletonList hasPadding={false} />
           )}
         </ScrollContent>
       </Screen>

@@ -37,7 +37,7 @@ export function SolarTab({ project }: { project: Project }) {
         </View>
       );
     }
-    if (isDownloading) return <SkeletonList />;
+    if (isDownloading) return <SkeletonList hasPadding={false} />;
     return (
       <EmptyState
         illustration="roof"
