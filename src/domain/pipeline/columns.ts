@@ -91,36 +91,44 @@ export function filterOperations<Member extends PipelineOperation>(
   );
 }
 
-function summarizeColumn<Member extends PipelineOperation>(
-  operations: Member[],
+interface ColumnTotals<Member> extends Omit<ColumnSummary<Member>, 'amount'> {
+  /** Whole kWh add up exactly as numbers, which leaves two decimal products per price list. */
+  volumesByPrices: Map<PartyPrices, ClassVolumes>;
+}
+
+function addOperation<Member extends PipelineOperation>(
+  totals: ColumnTotals<Member>,
+  operation: Member,
   lookups: PipelineLookups,
-): ColumnSummary<Member> {
-  // Whole kWh add up exactly as numbers, which leaves two decimal products per price list.
-  const volumesByPrices = new Map<PartyPrices, ClassVolumes>();
-  let totalCumac = 0;
-  let unpricedCount = 0;
-  for (const operation of operations) {
-    if (operation.finalCumac === null) continue;
-    const cumac = Number(operation.finalCumac);
-    totalCumac += cumac;
-    const prices = getOperationPrices(operation, lookups);
-    if (!prices) {
-      unpricedCount += 1;
-      continue;
-    }
-    let volumes = volumesByPrices.get(prices);
-    if (!volumes) {
-      volumes = { standard: 0, precarity: 0 };
-      volumesByPrices.set(prices, volumes);
-    }
-    volumes[operation.certificateClass] += cumac;
+): void {
+  totals.operations.push(operation);
+  if (operation.finalCumac === null) return;
+  const cumac = Number(operation.finalCumac);
+  totals.totalCumac += cumac;
+  const prices = getOperationPrices(operation, lookups);
+  if (!prices) {
+    totals.unpricedCount += 1;
+    return;
   }
+  let volumes = totals.volumesByPrices.get(prices);
+  if (!volumes) {
+    volumes = { standard: 0, precarity: 0 };
+    totals.volumesByPrices.set(prices, volumes);
+  }
+  if (operation.certificateClass === 'precarity') volumes.precarity += cumac;
+  else volumes.standard += cumac;
+}
+
+function priceColumn<Member>({
+  volumesByPrices,
+  ...totals
+}: ColumnTotals<Member>): ColumnSummary<Member> {
   const amount = [...volumesByPrices].reduce(
     (sum, [prices, volumes]) => sum.plus(getVolumesValue(volumes, prices)),
     Big(0),
   );
-  const isUnknown = unpricedCount > 0 && volumesByPrices.size === 0;
-  return { operations, totalCumac, amount: isUnknown ? null : roundAmount(amount), unpricedCount };
+  const isUnknown = totals.unpricedCount > 0 && volumesByPrices.size === 0;
+  return { ...totals, amount: isUnknown ? null : roundAmount(amount) };
 }
 
 function mapColumns<Value>(getValue: (column: PipelineColumn) => Value) {
@@ -132,11 +140,17 @@ export function summarizePipeline<Member extends PipelineOperation>(
   operations: readonly Member[],
   lookups: PipelineLookups,
 ): Record<PipelineColumn, ColumnSummary<Member>> {
-  const operationsByColumn = mapColumns((): Member[] => []);
-  for (const operation of operations) {
-    operationsByColumn[getPipelineColumn(operation)].push(operation);
-  }
-  return mapColumns((column) => summarizeColumn(operationsByColumn[column], lookups));
+  const totalsByColumn = mapColumns((): ColumnTotals<Member> => ({
+    operations: [],
+    totalCumac: 0,
+    unpricedCount: 0,
+    volumesByPrices: new Map(),
+  }));
+  // One pass, because reading 30,000 records from memory costs more than adding them up.
+  operations.forEach((operation) =>
+    addOperation(totalsByColumn[getPipelineColumn(operation)], operation, lookups),
+  );
+  return mapColumns((column) => priceColumn(totalsByColumn[column]));
 }
 
 /** Returns the YYYY-MM months in which an operation was signed, newest first. */
