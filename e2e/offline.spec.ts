@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { closeBatch } from '../dev/stack/closeBatch';
 import type { DevAccount } from '../dev/stack/DevAccount';
 import { getButton, getField, getVisibleText, goBack } from './pages/controls';
 import { getOperationPath, OperationsPage } from './pages/operations';
@@ -7,7 +8,7 @@ import { ProjectsPage } from './pages/projects';
 import { RoofDesignerPage } from './pages/roofDesigner';
 import { SolarTabPage } from './pages/solar';
 import { SyncPage } from './pages/sync';
-import { closeBatch, createOpenBatch } from './records/batches';
+import { createOpenBatch } from './records/batches';
 import { createHeatPumpOperation } from './records/operations';
 import { createProject } from './records/projects';
 import { expect, openApp, setOffline, test } from './support/fixtures';

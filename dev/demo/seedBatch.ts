@@ -1,6 +1,4 @@
-import type { Batch } from '@/api/generated/schema';
-import { createCloseRequest } from '@/domain/batch/closeChecks';
-
+import { closeBatch } from '../stack/closeBatch';
 import type { DevAccount } from '../stack/DevAccount';
 import type { DemoBatchName } from './demoProjects';
 import { getDateDaysAgo } from './getDateDaysAgo';
@@ -18,16 +16,6 @@ export interface DemoBatch {
   obligatedPartyId: string;
   operationIds: string[];
   rejectedOperationIds: string[];
-}
-
-async function closeBatch(account: DevAccount, batch: Batch): Promise<void> {
-  const operations = await account.listRecords('operation');
-  const members = operations.filter(({ batchId }) => batchId === batch.id);
-  await account.requestJson(
-    'POST',
-    `/batches/${batch.id}/close`,
-    createCloseRequest(batch, members),
-  );
 }
 
 async function settleBatch(account: DevAccount, batchId: string, isPaidInFull: boolean) {
@@ -50,7 +38,7 @@ export async function seedBatch(account: DevAccount, demoBatch: DemoBatch): Prom
   });
   if (name === 'open') return;
 
-  await closeBatch(account, batch);
+  await closeBatch(account, batch.id);
   if (name === 'closed') return;
 
   await account.sendRequest('POST', `/batches/${batch.id}/export?format=xml`);

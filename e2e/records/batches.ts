@@ -1,7 +1,6 @@
-import type { Batch } from '@/api/generated/schema';
 import type { CreateFields } from '@/api/records';
-import { createCloseRequest } from '@/domain/batch/closeChecks';
 
+import { closeBatch } from '../../dev/stack/closeBatch';
 import type { DevAccount } from '../../dev/stack/DevAccount';
 import { createHeatPumpOperation } from './operations';
 import { createProject } from './projects';
@@ -48,18 +47,6 @@ export async function createOpenBatch(account: DevAccount, clientNames = ['Dupon
     addOperationIds: operations.map(({ id }) => id),
   });
   return { party, operations, batch };
-}
-
-/** Closes a batch as it is, acknowledging its warnings. */
-export async function closeBatch(account: DevAccount, batchId: string): Promise<Batch> {
-  const batch = await account.getRecord('batch', batchId);
-  const operations = await account.listRecords('operation');
-  const members = operations.filter((operation) => operation.batchId === batchId);
-  return account.requestJson(
-    'POST',
-    `/batches/${batchId}/close`,
-    createCloseRequest(batch, members),
-  );
 }
 
 export async function createClosedBatch(account: DevAccount, clientNames?: string[]) {

@@ -2,9 +2,10 @@ import type { CreateFields } from '@/api/records';
 import { listWarningCodes } from '@/domain/batch/filing';
 import { addDays, getToday } from '@/domain/dates';
 
+import { closeBatch } from '../../dev/stack/closeBatch';
 import type { DevAccount } from '../../dev/stack/DevAccount';
 import { ATTIC_PARAMS } from '../../dev/testing/operationFixtures';
-import { closeBatch, createObligatedParty } from './batches';
+import { createObligatedParty } from './batches';
 import { createContractor, createHeatPumpOperation } from './operations';
 import { createProject } from './projects';
 

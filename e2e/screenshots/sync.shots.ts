@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { closeBatch } from '../../dev/stack/closeBatch';
 import { confirmDialog, getButton, getField, getVisibleText } from '../pages/controls';
 import { getOperationPath } from '../pages/operations';
-import { closeBatch, createOpenBatch } from '../records/batches';
+import { createOpenBatch } from '../records/batches';
 import { createHeatPumpOperation } from '../records/operations';
 import { createProject } from '../records/projects';
 import { expect, openApp, setOffline, test } from '../support/fixtures';
